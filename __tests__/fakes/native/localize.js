@@ -1,0 +1,23 @@
+const DEFAULT_TAGS = ['en-US'];
+
+let tags = DEFAULT_TAGS;
+
+// A phone always adds a country: its own, where the language names none.
+function localeOf(tag) {
+  const [, languageCode, scriptCode, countryCode = 'US'] =
+    /^([a-z]+)(?:-([A-Z][a-z]{3}))?(?:-([A-Z]{2}))?$/.exec(tag);
+  const parts = [languageCode, scriptCode, countryCode].filter(Boolean);
+  return {languageCode, scriptCode, countryCode, languageTag: parts.join('-')};
+}
+
+exports.library = {getLocales: () => tags.map(localeOf)};
+
+exports.fakeLocales = {
+  set(...preferred) {
+    tags = preferred;
+  },
+};
+
+exports.reset = () => {
+  tags = DEFAULT_TAGS;
+};
