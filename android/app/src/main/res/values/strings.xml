@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">StickyNoteDiary</string>
+    <string name="app_name">Sticky Note Diary</string>
 </resources>

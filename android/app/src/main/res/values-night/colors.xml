@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#121212</color>
+</resources>
