@@ -3,6 +3,7 @@ import {
   appendFile,
   exists,
   mkdir,
+  moveFile,
   unlink,
 } from 'react-native-fs';
 import {bufferToString, stringToBuffer} from 'react-native-quick-crypto';
@@ -28,6 +29,9 @@ export const files: Files = {
       start += PIECE_BYTES;
     } while (start < bytes.byteLength);
   },
+
+  rename: (name, newName) =>
+    moveFile(`${OUTGOING}/${name}`, `${OUTGOING}/${newName}`),
 
   async share(names) {
     const urls = names.map(name => encodeURI(`file://${OUTGOING}/${name}`));

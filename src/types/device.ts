@@ -49,6 +49,7 @@ export interface Files {
   pick(): Promise<PickedFile | null>;
   /** Adds UTF-8 text to an outgoing file, creating it on first use. */
   append(name: string, text: string): Promise<void>;
+  rename(name: string, newName: string): Promise<void>;
   /** Offers outgoing files to the user. Closing the share sheet is no error. */
   share(names: string[]): Promise<void>;
   /** Deletes the outgoing files. */
@@ -68,4 +69,9 @@ export interface Device {
   setSwitcherCover(enabled: boolean): void;
   /** The system's preferred languages as BCP 47 tags, best first. */
   systemLanguages(): string[];
+  /** Tells when an input method starts and ends composing in a text field. Phones never do. */
+  watchComposition(
+    field: unknown,
+    onChange: (isComposing: boolean) => void,
+  ): () => void;
 }

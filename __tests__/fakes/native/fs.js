@@ -23,6 +23,13 @@ exports.library = {
   exists: async path => disk.entries.has(plain(path)),
   mkdir: async path => disk.makeFolder(plain(path)),
   unlink: async path => disk.remove(existing(path)),
+  async moveFile(path, newPath) {
+    if (Platform.OS === 'ios' && disk.entries.has(plain(newPath))) {
+      throw new Error('An item with the same name already exists.');
+    }
+    disk.entries.set(plain(newPath), disk.entries.get(existing(path)));
+    disk.remove(plain(path));
+  },
   stat: async path => ({path, size: sizeOf(existing(path))}),
   async readDir(path) {
     const folder = existing(path);

@@ -1,0 +1,24 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Failure} from '../store/failure';
+import {Label} from './Label';
+import type {Tone} from './Label';
+
+interface CauseProps {
+  failure: Failure;
+  tone?: Tone;
+  centred?: boolean;
+}
+
+export function Cause({
+  failure,
+  tone = 'secondText',
+  centred,
+}: CauseProps): React.JSX.Element {
+  const {t} = useTranslation();
+  return (
+    <Label $size={14} $tone={tone} $centred={centred} numberOfLines={6}>
+      {'known' in failure ? t(`failure.${failure.known}`) : failure.detail}
+    </Label>
+  );
+}

@@ -1,0 +1,36 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {Label} from './Label';
+import {Prompt} from './Prompt';
+
+interface ConfirmationProps {
+  title: string;
+  body: string;
+  action: string;
+  onConfirm(): void;
+  onCancel(): void;
+  cancel?: string;
+}
+
+/** Asks before something is destroyed. */
+export function Confirmation({
+  title,
+  body,
+  action,
+  cancel,
+  onConfirm,
+  onCancel,
+}: ConfirmationProps): React.JSX.Element {
+  const {t} = useTranslation();
+  return (
+    <Prompt
+      title={title}
+      onDismiss={onCancel}
+      actions={[
+        {title: cancel ?? t('cancel'), testID: 'dismiss', onPress: onCancel},
+        {title: action, testID: 'confirm', kind: 'danger', onPress: onConfirm},
+      ]}>
+      <Label $tone="secondText">{body}</Label>
+    </Prompt>
+  );
+}

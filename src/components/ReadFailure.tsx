@@ -1,0 +1,37 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Failure} from '../store/failure';
+import {Cause} from './Cause';
+import {Glyph} from './Glyph';
+import {Label} from './Label';
+import {Centred} from './layout';
+import {TextButton} from './TextButton';
+
+interface ReadFailureProps {
+  failure: Failure;
+  onRetry(): void;
+  title?: string;
+}
+
+export function ReadFailure({
+  failure,
+  onRetry,
+  title,
+}: ReadFailureProps): React.JSX.Element {
+  const {t} = useTranslation();
+  return (
+    <Centred role="alert">
+      <Glyph name="error-outline" tone="danger" size={36} />
+      <Label $size={18} $bold $centred>
+        {title ?? t('failure.read')}
+      </Label>
+      <Cause failure={failure} centred />
+      <TextButton
+        testID="retry"
+        kind="primary"
+        title={t('retry')}
+        onPress={onRetry}
+      />
+    </Centred>
+  );
+}

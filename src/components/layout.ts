@@ -1,0 +1,35 @@
+import {SafeAreaView} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {WIDEST_CONTENT} from '../theme/tokens';
+
+export const Page = styled(SafeAreaView)`
+  flex: 1;
+  width: 100%;
+  max-width: ${WIDEST_CONTENT}px;
+  align-self: center;
+`;
+
+/** The tab bar keeps clear of the home bar itself. */
+export const TabPage = styled(Page).attrs({edges: ['top', 'left', 'right']})``;
+
+export const Row = styled.View<{$gap?: number}>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${({$gap = 0}) => $gap}px;
+`;
+
+export const Column = styled.View<{$gap?: number}>`
+  gap: ${({$gap = 0}) => $gap}px;
+`;
+
+export const Fill = styled.View`
+  flex: 1;
+`;
+
+export const Centred = styled.View`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 12px;
+  padding: 16px;
+`;

@@ -1,0 +1,14 @@
+import React, {memo, useMemo} from 'react';
+import {contentOf} from '../../rules/note';
+import type {Note} from '../../types/note';
+import {NoteSheet} from './NoteSheet';
+
+interface KeptSheetProps {
+  note: Note;
+  side: number;
+}
+
+export const KeptSheet = memo(({note, side}: KeptSheetProps) => {
+  const content = useMemo(() => contentOf(note), [note]);
+  return <NoteSheet content={content} side={side} />;
+});

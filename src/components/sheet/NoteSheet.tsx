@@ -1,0 +1,121 @@
+import {Canvas} from '@shopify/react-native-skia';
+import React, {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, Text, View} from 'react-native';
+import type {ViewStyle} from 'react-native';
+import {PAPERS} from '../../theme/papers';
+import type {Paper} from '../../theme/papers';
+import type {SheetContent, Stroke} from '../../types/note';
+import {describeSheet} from './describeSheet';
+import {useInkImage} from './inkImage';
+import {SheetMarks} from './SheetMarks';
+import type {LiveLine} from './SheetMarks';
+import {SHEET_TEXT_PROPS, sheetTextStyle} from './textStyle';
+
+interface NoteSheetProps extends React.PropsWithChildren {
+  content: SheetContent;
+  side: number;
+  /** The editor's text field, in place of the kept text. */
+  field?: React.ReactNode;
+  liveLine?: LiveLine;
+}
+
+const CORNER = 0.085;
+
+type MarksProps = Omit<React.ComponentProps<typeof SheetMarks>, 'ink'> & {
+  drawing: Stroke[];
+};
+
+const Marks = memo(({drawing, ...rest}: MarksProps) => {
+  const ink = useInkImage(drawing, rest.paper);
+  return (
+    <View style={styles.overlay}>
+      <Canvas style={{width: rest.side, height: rest.side}}>
+        <SheetMarks {...rest} ink={ink} />
+      </Canvas>
+    </View>
+  );
+});
+
+function paperStyles(
+  paper: Paper,
+  side: number,
+): Record<'face' | 'edge' | 'corner', ViewStyle> {
+  const corner = CORNER * side;
+  const outline = {borderRadius: 2, borderBottomRightRadius: corner};
+  return {
+    face: {
+      ...outline,
+      width: side,
+      height: side,
+      backgroundColor: paper.sheet,
+      boxShadow: `0 3px 10px ${paper.text}40`,
+    },
+    edge: {...outline, borderColor: paper.edge},
+    corner: {
+      width: corner,
+      height: corner,
+      borderTopLeftRadius: corner / 6,
+      borderBottomRightRadius: corner,
+      borderColor: paper.edge,
+      backgroundColor: paper.fold,
+      boxShadow: `-1px -1px 3px ${paper.edge}66`,
+    },
+  };
+}
+
+/** A note as it was written, at any size: in the editor, the Day viewer and the Rediscover card. */
+export function NoteSheet({
+  content,
+  side,
+  field,
+  liveLine,
+  children,
+}: NoteSheetProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const {drawing, stickers} = content;
+  const paper = PAPERS[content.paperColor];
+  const look = paperStyles(paper, side);
+  const isKept = !field;
+  return (
+    <View
+      testID="sheet"
+      accessible={isKept}
+      role={isKept ? 'img' : 'group'}
+      aria-label={describeSheet(isKept ? content : {...content, text: ''}, t)}
+      style={look.face}>
+      {field ?? (
+        <ScrollView nestedScrollEnabled>
+          <Text {...SHEET_TEXT_PROPS} style={sheetTextStyle(content, side)}>
+            {content.text}
+          </Text>
+        </ScrollView>
+      )}
+      <View style={[styles.overlay, styles.edge, look.edge]} />
+      <View style={[styles.corner, look.corner]} />
+      {(liveLine || drawing.length + stickers.length > 0) && (
+        <Marks {...{side, paper, drawing, stickers, liveLine}} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
+  edge: {borderWidth: 1},
+  corner: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    borderWidth: 1,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,24 @@
+import type {TFunction} from 'i18next';
+import {isEmptySheet} from '../../rules/note';
+import {PAPERS} from '../../theme/papers';
+import type {SheetContent} from '../../types/note';
+import {isKnownSticker} from './stickerArt';
+
+/** What a screen reader says of a sheet. The text is joined on, never passed through a template. */
+export function describeSheet(
+  {paperColor, text, drawing, stickers}: SheetContent,
+  t: TFunction,
+): string {
+  const hasInk = !isEmptySheet({text: '', stickers: [], drawing});
+  return [
+    t('sheet.paper', {paper: t(`paper.${PAPERS[paperColor].name}`)}),
+    text.trim(),
+    hasInk && t('sheet.drawing'),
+    ...stickers
+      .map(({stickerId}) => stickerId)
+      .filter(isKnownSticker)
+      .map(id => t('sheet.sticker', {sticker: t(`sticker.${id}`)})),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}

@@ -1,0 +1,1 @@
+export const systemLanguages = (): string[] => [...navigator.languages];

@@ -1,0 +1,93 @@
+import React, {useEffect, useLayoutEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {useStore} from 'react-redux';
+import styled from 'styled-components/native';
+import {Label} from '../components/Label';
+import {Centred, Page} from '../components/layout';
+import {ReadFailure} from '../components/ReadFailure';
+import {chooseLanguage} from '../rules/language';
+import {LockScreen} from '../screens/lock/LockScreen';
+import {useDevice, useDiaryDispatch, useDiarySelector} from '../store/hooks';
+import {openDiary} from '../store/thunks/launch';
+import {watchDate, watchPresence} from '../store/thunks/lifecycle';
+import {RootRoutes} from '.';
+
+/** Nothing of the diary is mounted until it has been read and unlocked. */
+export function Gate(): React.JSX.Element {
+  const {t, i18n} = useTranslation();
+  const store = useStore();
+  const dispatch = useDiaryDispatch();
+  const device = useDevice();
+  const {phase, failure, locked, inBackground} = useDiarySelector(
+    state => state.session,
+  );
+  const lockType = useDiarySelector(state => state.settings.lockType);
+  const language = useDiarySelector(state => state.settings.language);
+  const hasLock = lockType !== 'off';
+
+  useEffect(() => {
+    dispatch(openDiary(store));
+    const watchers = [dispatch(watchDate()), dispatch(watchPresence())];
+    return () => watchers.forEach(stop => stop());
+  }, [dispatch, store]);
+
+  // Also after each return: Android doesn't restart the app when its language changes.
+  useLayoutEffect(() => {
+    const chosen = chooseLanguage(language, device.systemLanguages());
+    if (chosen !== i18n.language) {
+      i18n.changeLanguage(chosen);
+    }
+  }, [language, inBackground, device, i18n]);
+
+  useEffect(() => {
+    if (phase === 'ready') {
+      device.setSwitcherCover(hasLock);
+    }
+  }, [phase, hasLock, device]);
+
+  function content(): React.JSX.Element {
+    if (failure) {
+      return (
+        <Page>
+          <ReadFailure
+            title={t('launch.failed')}
+            failure={failure}
+            onRetry={() => dispatch(openDiary(store))}
+          />
+        </Page>
+      );
+    }
+    if (phase !== 'ready') {
+      return (
+        <Centred>
+          {phase === 'loading' ? (
+            <ActivityIndicator aria-label={t('loading')} />
+          ) : (
+            <Label $centred>{t('launch.openElsewhere')}</Label>
+          )}
+        </Centred>
+      );
+    }
+    return locked && hasLock ? <LockScreen kind={lockType} /> : <RootRoutes />;
+  }
+
+  return (
+    <Ground role="main">
+      {content()}
+      {/* Hides the first frame of a return, before it is known whether to lock. */}
+      {inBackground && hasLock && <Cover />}
+    </Ground>
+  );
+}
+
+const Ground = styled.View`
+  flex: 1;
+  background-color: ${({theme}) => theme.page};
+`;
+
+const Cover = styled(Ground)`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+`;

@@ -1,0 +1,65 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {Theme} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import React, {memo, useMemo} from 'react';
+import {useTheme} from 'styled-components/native';
+import {DayViewerScreen} from '../screens/calendar/DayViewerScreen';
+import {EditorScreen} from '../screens/editor/EditorScreen';
+import {LockSetupScreen} from '../screens/lock/LockSetupScreen';
+import {TransferPrompt} from '../screens/settings/TransferPrompt';
+import {HomeTabs} from './HomeTabs';
+import {ScreenFrame} from './ScreenFrame';
+import type {RootRouteParams} from './types';
+
+const Stack = createNativeStackNavigator<RootRouteParams>();
+
+const framed = ({children}: React.PropsWithChildren): React.JSX.Element => (
+  <ScreenFrame>{children}</ScreenFrame>
+);
+
+// It fades, so that the fold on the jar behind is seen from its start.
+const EDITOR = {
+  presentation: 'fullScreenModal',
+  animation: 'fade',
+  animationDuration: 150,
+} as const;
+
+export const RootRoutes = memo(() => {
+  const {dark, page, card, text, line, accentText} = useTheme();
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        ...DefaultTheme.colors,
+        background: page,
+        card,
+        text,
+        border: line,
+        primary: accentText,
+      },
+    }),
+    [dark, page, card, text, line, accentText],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false}}
+        screenLayout={framed}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={EDITOR} />
+        <Stack.Screen
+          name="Day"
+          component={DayViewerScreen}
+          options={{fullScreenGestureEnabled: false}}
+        />
+        <Stack.Screen
+          name="LockSetup"
+          component={LockSetupScreen}
+          options={{gestureEnabled: false}}
+        />
+      </Stack.Navigator>
+      <TransferPrompt />
+    </NavigationContainer>
+  );
+});

@@ -1,0 +1,24 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {LockType} from '../types/settings';
+
+export type HomeTabRoutes = {
+  Jar: undefined;
+  Days: undefined;
+  Preferences: undefined;
+};
+
+export type RootRouteParams = {
+  Home: undefined;
+  Editor: undefined;
+  Day: {dayKey: string};
+  LockSetup: {lockType: LockType};
+};
+
+export type RootScreenProps<Route extends keyof RootRouteParams> =
+  NativeStackScreenProps<RootRouteParams, Route>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRouteParams {}
+  }
+}

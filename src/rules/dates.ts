@@ -1,0 +1,45 @@
+import dayjs from 'dayjs';
+
+const DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
+const TIMESTAMP =
+  /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/;
+
+export const dayKeyOf = (date: dayjs.ConfigType): string =>
+  dayjs(date).format('YYYY-MM-DD');
+
+export const monthOf = (dayKey: string): string => dayKey.slice(0, 7);
+
+/** ISO 8601 with the local UTC offset, so the clock time travels with the note. */
+export const localTimestamp = (now: number): string =>
+  dayjs(now).format('YYYY-MM-DDTHH:mm:ss.SSSZ');
+
+/** Midnight UTC of the day, or NaN when the calendar has no such day. */
+function startOfDay(dayKey: string): number {
+  const parts = DAY.exec(dayKey);
+  if (!parts) {
+    return NaN;
+  }
+  const month = Number(parts[2]) - 1;
+  const date = new Date(0);
+  date.setUTCFullYear(Number(parts[1]), month, Number(parts[3]));
+  return date.getUTCMonth() === month ? date.getTime() : NaN;
+}
+
+export const isRealDay = (dayKey: string): boolean =>
+  !Number.isNaN(startOfDay(dayKey));
+
+/** NaN for anything but an ISO 8601 date and time. One without an offset counts as UTC. */
+export function instantOf(timestamp: string): number {
+  const parts = TIMESTAMP.exec(timestamp);
+  if (!parts) {
+    return NaN;
+  }
+  const part = (index: number): number => Number(parts[index] ?? 0);
+  const offset = (parts[6] === '-' ? -1 : 1) * (part(7) * 60 + part(8));
+  const seconds = (part(2) * 60 + part(3) - offset) * 60 + part(4);
+  const milliseconds = Number((parts[5] ?? '').padEnd(3, '0').slice(0, 3));
+  return startOfDay(parts[1]) + seconds * 1000 + milliseconds;
+}
+
+/** "HH:mm" on the writer's clock, wherever the reader is now. */
+export const clockOf = (timestamp: string): string => timestamp.slice(11, 16);

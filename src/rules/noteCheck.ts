@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import type {NoteFault} from '../types/backup';
+import type {Note} from '../types/note';
+import {isRecord, parseJson} from './json';
+import {isEmptySheet} from './note';
+import {isPlainlyTooBig, limitPassedByNote} from './noteLimits';
+import {drawingSchema, noteSchema, stickersSchema} from './schemas';
+import {capText} from './text';
+
+export type NoteCheck = {note: Note; shortened: boolean} | {fault: NoteFault};
+
+const FIRST_FAULT_ONLY = {abortEarly: true};
+
+/** Judges a note from outside. A valid one comes back with the spec's fields only. */
+export function checkNote(value: unknown): NoteCheck {
+  if (!isRecord(value)) {
+    return {fault: 'notANote'};
+  }
+  const fields = v.safeParse(noteSchema, value, FIRST_FAULT_ONLY);
+  if (!fields.success) {
+    return {fault: fields.issues[0].path?.[0].key as keyof Note};
+  }
+  const note = fields.output;
+  if (isPlainlyTooBig(note)) {
+    return {fault: 'overLimit'};
+  }
+  const drawing = parseJson(note.drawing);
+  if (!v.is(drawingSchema, drawing)) {
+    return {fault: 'drawing'};
+  }
+  const stickers = parseJson(note.stickers);
+  if (!v.is(stickersSchema, stickers)) {
+    return {fault: 'stickers'};
+  }
+  note.text = capText(note.text);
+  const parsed = {text: note.text, drawing, stickers};
+  if (isEmptySheet(parsed)) {
+    return {fault: 'empty'};
+  }
+  if (limitPassedByNote(note, parsed)) {
+    return {fault: 'overLimit'};
+  }
+  return {note, shortened: note.text !== value.text};
+}
+
+/** Null for a value that is missing, blanked by a delete, or damaged. */
+export function storedNote(value: string | null): Note | null {
+  const check = value ? checkNote(parseJson(value)) : null;
+  return check && 'note' in check ? check.note : null;
+}

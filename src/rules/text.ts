@@ -1,0 +1,74 @@
+import {
+  collectGraphemes,
+  countGraphemes,
+  splitGraphemes,
+} from 'unicode-segmenter/grapheme';
+
+export const MAX_CHARACTERS = 200;
+
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export const countCharacters = countGraphemes;
+
+export function capText(text: string, limit = MAX_CHARACTERS): string {
+  if (text.length <= limit) {
+    return text;
+  }
+  let count = 0;
+  let end = 0;
+  for (const character of splitGraphemes(text)) {
+    if (count++ >= limit) {
+      break;
+    }
+    end += character.length;
+  }
+  return text.slice(0, end);
+}
+
+/** The text before and after what an edit inserted. */
+function surroundings(
+  previous: string,
+  next: string,
+  selection: TextRange,
+): [head: string, tail: string] {
+  const head = previous.slice(0, selection.start);
+  const tail = previous.slice(selection.end);
+  if (next.startsWith(head) && next.slice(head.length).endsWith(tail)) {
+    return [head, tail];
+  }
+  // The selection was reported late, or an input method rewrote text beside it.
+  const before = collectGraphemes(previous);
+  let start = 0;
+  let from = 0;
+  while (start < before.length && next.startsWith(before[start], from)) {
+    from += before[start++].length;
+  }
+  let end = before.length;
+  let to = next.length;
+  while (end > start && next.slice(from, to).endsWith(before[end - 1])) {
+    to -= before[--end].length;
+  }
+  return [next.slice(0, from), next.slice(to)];
+}
+
+/** An edit within the limit stands as it is; one past it loses the end of what it inserted. */
+export function limitEdit(
+  previous: string,
+  next: string,
+  selection: TextRange,
+): string {
+  if (capText(next) === next) {
+    return next;
+  }
+  const [head, tail] = surroundings(previous, next, selection);
+  const room = MAX_CHARACTERS - countCharacters(tail);
+  const limited =
+    capText(next.slice(0, next.length - tail.length), room) + tail;
+  // Characters can join or part at the cut, which changes their number.
+  return limited.startsWith(head) && capText(limited) === limited
+    ? limited
+    : previous;
+}

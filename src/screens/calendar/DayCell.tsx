@@ -1,0 +1,67 @@
+import React, {createContext, useContext} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {DateData} from 'react-native-calendars';
+import styled from 'styled-components/native';
+import {Choice} from '../../components/Choice';
+import {Label} from '../../components/Label';
+import {DOT_SIZE, PaperDot} from '../../components/PaperDot';
+import {useDateLabels} from '../../i18n/useDateLabels';
+import {PAPERS} from '../../theme/papers';
+import type {DayMarks} from '../../types/diary';
+
+export interface DayGridState {
+  /** Undefined while they are being read. */
+  marks?: DayMarks;
+  today: string;
+  selected: string;
+  onChoose(dayKey: string): void;
+}
+
+/** A context, as the calendar library memoises its cells' props. */
+export const DayGridContext = createContext<DayGridState | null>(null);
+
+export function DayCell({date}: {date?: DateData}): React.JSX.Element {
+  const {t} = useTranslation();
+  const dates = useDateLabels();
+  const {marks, today, selected, onChoose} = useContext(DayGridContext)!;
+  const {dateString: dayKey, day} = date!;
+  const mark = marks?.[dayKey];
+  const paper = mark && PAPERS[mark.latest.paperColor];
+  const isToday = dayKey === today;
+  const isOutOfReach = dayKey > today && !mark;
+  const label = [
+    isToday && t('calendar.today'),
+    dates.day(dayKey, 'fullDate'),
+    marks && t('notes', {count: mark?.count ?? 0}),
+    paper && t('calendar.latest', {paper: t(`paper.${paper.name}`)}),
+  ];
+  return (
+    <Cell
+      testID={`day-${dayKey}`}
+      aria-label={label.filter(Boolean).join(', ')}
+      aria-checked={dayKey === selected}
+      disabled={isOutOfReach}
+      onPress={() => onChoose(dayKey)}>
+      <Label
+        $bold={isToday}
+        $tone={isToday ? 'accentText' : 'text'}
+        maxFontSizeMultiplier={1.6}>
+        {day}
+      </Label>
+      <DotPlace>
+        {paper && <PaperDot testID={`dot-${dayKey}`} $paper={paper} />}
+      </DotPlace>
+    </Cell>
+  );
+}
+
+const Cell = styled(Choice)`
+  width: 100%;
+  min-width: 0;
+  min-height: 48px;
+  gap: 3px;
+`;
+
+const DotPlace = styled.View`
+  height: ${DOT_SIZE}px;
+`;

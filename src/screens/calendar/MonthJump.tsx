@@ -1,0 +1,80 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {Choice} from '../../components/Choice';
+import {Label} from '../../components/Label';
+import {Row} from '../../components/layout';
+import {Prompt} from '../../components/Prompt';
+import {useDateLabels} from '../../i18n/useDateLabels';
+import {monthOf} from '../../rules/dates';
+import {Pager} from './Pager';
+
+interface MonthJumpProps {
+  shown: string;
+  lastDay: string;
+  onJump(dayKey: string): void;
+  onClose(): void;
+}
+
+const firstOf = (year: number, month: number): string =>
+  `${String(year).padStart(4, '0')}-${String(month).padStart(2, '0')}-01`;
+
+export function MonthJump({
+  shown,
+  lastDay,
+  onJump,
+  onClose,
+}: MonthJumpProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const dates = useDateLabels();
+  const [year, setYear] = useState(Number(shown.slice(0, 4)));
+  const months = Array.from({length: 12}, (_, month) =>
+    firstOf(year, month + 1),
+  );
+  return (
+    <Prompt
+      title={t('calendar.jump')}
+      onDismiss={onClose}
+      actions={[{title: t('cancel'), testID: 'dismiss', onPress: onClose}]}>
+      <Pager
+        name="year"
+        previous={{
+          label: t('calendar.previousYear'),
+          onPress: () => setYear(year - 1),
+        }}
+        next={{
+          label: t('calendar.nextYear'),
+          onPress:
+            firstOf(year + 1, 1) <= lastDay
+              ? () => setYear(year + 1)
+              : undefined,
+        }}>
+        <Label $size={18} $bold aria-live="polite">
+          {dates.day(months[0], 'year')}
+        </Label>
+      </Pager>
+      <Months $gap={6}>
+        {months.map(first => (
+          <Month
+            key={first}
+            testID={`month-${monthOf(first)}`}
+            aria-label={dates.day(first, 'month')}
+            aria-checked={monthOf(first) === monthOf(shown)}
+            disabled={first > lastDay}
+            onPress={() => onJump(first)}>
+            <Label>{dates.monthName(first)}</Label>
+          </Month>
+        ))}
+      </Months>
+    </Prompt>
+  );
+}
+
+const Months = styled(Row)`
+  flex-wrap: wrap;
+`;
+
+const Month = styled(Choice)`
+  flex-basis: 30%;
+  flex-grow: 1;
+`;

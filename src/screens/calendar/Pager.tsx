@@ -1,0 +1,44 @@
+import React from 'react';
+import styled from 'styled-components/native';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/layout';
+
+interface Turn {
+  label: string;
+  /** Absent at the end of the pages. */
+  onPress?(): void;
+}
+
+interface PagerProps extends React.PropsWithChildren {
+  name: string;
+  previous: Turn;
+  next: Turn;
+}
+
+/** Arrows on both sides of a title: the tap alternative to every swipe. */
+export const Pager = ({
+  name,
+  previous,
+  next,
+  children,
+}: PagerProps): React.JSX.Element => (
+  <Line>
+    <IconButton
+      testID={`previous-${name}`}
+      icon="chevron-left"
+      {...previous}
+      disabled={!previous.onPress}
+    />
+    {children}
+    <IconButton
+      testID={`next-${name}`}
+      icon="chevron-right"
+      {...next}
+      disabled={!next.onPress}
+    />
+  </Line>
+);
+
+const Line = styled(Row)`
+  justify-content: space-between;
+`;

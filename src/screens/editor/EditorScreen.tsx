@@ -1,0 +1,68 @@
+import {usePreventRemove} from '@react-navigation/native';
+import React, {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, KeyboardAvoidingView} from 'react-native';
+import styled from 'styled-components/native';
+import {Confirmation} from '../../components/Confirmation';
+import {Page} from '../../components/layout';
+import type {RootScreenProps} from '../../navigation/types';
+import {isEmptySheet} from '../../rules/note';
+import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
+import {discardDraft, keepDraft} from '../../store/thunks/draft';
+import {EditorBar} from './EditorBar';
+import {Workbench} from './Workbench';
+
+export function EditorScreen({
+  navigation,
+}: RootScreenProps<'Editor'>): React.JSX.Element {
+  const {t} = useTranslation();
+  const dispatch = useDiaryDispatch();
+  const isOpen = useDiarySelector(state => state.draft.noteId !== null);
+  // A closed draft counts as unchanged, so that the sheet doesn't blank while the screen fades.
+  const draft = useDiarySelector(
+    state => state.draft,
+    (shown, next) => shown === next || next.noteId === null,
+  );
+  const isEmpty = isEmptySheet(draft);
+  const [isAsking, setIsAsking] = useState(false);
+
+  const keep = useCallback(() => dispatch(keepDraft()), [dispatch]);
+  const cancel = useCallback(
+    () => (isEmpty ? dispatch(discardDraft()) : setIsAsking(true)),
+    [dispatch, isEmpty],
+  );
+  usePreventRemove(isOpen, cancel);
+
+  useEffect(() => {
+    if (!isOpen) {
+      Keyboard.dismiss();
+      navigation.goBack();
+    }
+  }, [isOpen, navigation]);
+
+  return (
+    <AboveKeyboard behavior="padding">
+      <Page>
+        <EditorBar canKeep={!isEmpty} onKeep={keep} onCancel={cancel} />
+        <Workbench content={draft} />
+      </Page>
+      {isAsking && (
+        <Confirmation
+          title={t('editor.discardTitle')}
+          body={t('editor.discardBody')}
+          action={t('editor.discard')}
+          cancel={t('editor.keepWriting')}
+          onCancel={() => setIsAsking(false)}
+          onConfirm={() => {
+            setIsAsking(false);
+            dispatch(discardDraft());
+          }}
+        />
+      )}
+    </AboveKeyboard>
+  );
+}
+
+const AboveKeyboard = styled(KeyboardAvoidingView)`
+  flex: 1;
+`;

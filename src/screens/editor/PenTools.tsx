@@ -1,0 +1,102 @@
+import React, {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled, {useTheme} from 'styled-components/native';
+import {Choice} from '../../components/Choice';
+import {Glyph} from '../../components/Glyph';
+import {Label} from '../../components/Label';
+import {Column, Row} from '../../components/layout';
+import {PaperChip} from '../../components/PaperChip';
+import type {Pen} from '../../components/sheet/SheetMarks';
+import {PEN_WIDTHS} from '../../rules/stroke';
+import {useDiaryDispatch} from '../../store/hooks';
+import {editDraft} from '../../store/thunks/draft';
+import type {Paper} from '../../theme/papers';
+
+interface PenToolsProps {
+  pen: Pen;
+  paper: Paper;
+  canUndo: boolean;
+  onChange(pen: Pen): void;
+}
+
+const INKS = ['black', 'red', 'blue', 'green'] as const;
+
+export const PenTools = memo(
+  ({pen, paper, canUndo, onChange}: PenToolsProps) => {
+    const {t} = useTranslation();
+    const theme = useTheme();
+    const dispatch = useDiaryDispatch();
+    const undo = (): boolean =>
+      dispatch(editDraft(({drawing}) => ({drawing: drawing.slice(0, -1)})));
+    return (
+      <Tools $gap={8}>
+        <Tier $gap={8}>
+          {INKS.map((ink, color) => (
+            <Tool
+              key={ink}
+              testID={`ink-${color}`}
+              aria-label={t(`pen.${ink}`)}
+              aria-checked={color === pen.color && !pen.eraser}
+              onPress={() => onChange({...pen, color, eraser: false})}>
+              <PaperChip $paper={paper} $size={34}>
+                <Mark $color={paper.inks[color]} $width={18} $height={18} />
+              </PaperChip>
+            </Tool>
+          ))}
+        </Tier>
+        <Tier $gap={8}>
+          {PEN_WIDTHS.map((width, index) => (
+            <Tool
+              key={width}
+              testID={`width-${width}`}
+              aria-label={t(index === 0 ? 'pen.thin' : 'pen.thick')}
+              aria-checked={width === pen.width}
+              onPress={() => onChange({...pen, width})}>
+              <Mark
+                $color={theme.text}
+                $width={34}
+                $height={index === 0 ? 3 : 8}
+              />
+            </Tool>
+          ))}
+          <Tool
+            testID="eraser"
+            role="switch"
+            aria-checked={pen.eraser}
+            onPress={() => onChange({...pen, eraser: !pen.eraser})}>
+            <Glyph name="auto-fix-normal" tone="text" size={20} />
+            <Label $size={12} $centred>
+              {t('pen.eraser')}
+            </Label>
+          </Tool>
+          <Tool testID="undo" role="button" disabled={!canUndo} onPress={undo}>
+            <Glyph name="undo" tone="text" size={20} />
+            <Label $size={12} $centred>
+              {t('pen.undo')}
+            </Label>
+          </Tool>
+        </Tier>
+      </Tools>
+    );
+  },
+);
+
+const Tools = styled(Column)`
+  padding: 6px 16px;
+`;
+
+const Tier = styled(Row)`
+  align-items: stretch;
+`;
+
+const Tool = styled(Choice)`
+  flex: 1;
+  min-height: 52px;
+`;
+
+const Mark = styled.View<{$color: string; $width: number; $height: number}>`
+  width: ${({$width}) => $width}px;
+  height: ${({$height}) => $height}px;
+  border-radius: ${({$height}) => $height / 2}px;
+  background-color: ${({$color}) => $color};
+`;

@@ -1,0 +1,147 @@
+import {LinearProgress} from '@rneui/themed';
+import type {TFunction} from 'i18next';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {Cause} from '../../components/Cause';
+import {Label} from '../../components/Label';
+import {Prompt} from '../../components/Prompt';
+import type {PromptProps} from '../../components/Prompt';
+import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
+import {transferMoved} from '../../store/slices/transfer';
+import type {Transfer} from '../../store/slices/transfer';
+import {endTransfer, importBackup} from '../../store/thunks/transfer';
+import type {DiaryDispatch} from '../../store/types';
+import {ImportDetails} from './ImportDetails';
+
+const Remark = ({text}: {text: string}): React.JSX.Element => (
+  <Label $tone="secondText">{text}</Label>
+);
+
+function promptFor(
+  transfer: Transfer,
+  t: TFunction,
+  dispatch: DiaryDispatch,
+): PromptProps | null {
+  const end = (): void => dispatch(endTransfer());
+  const message = (title: string, children?: React.ReactNode): PromptProps => ({
+    title,
+    children,
+    onDismiss: end,
+    actions: [{title: t('ok'), testID: 'confirm', onPress: end}],
+  });
+
+  switch (transfer.step) {
+    case 'idle':
+    case 'picking':
+      return null;
+    case 'working': {
+      const title = t(`working.${transfer.job}`);
+      const {percent} = transfer;
+      const children = (
+        <LinearProgress
+          testID="progress"
+          aria-label={title}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          value={percent / 100}
+          animation={false}
+        />
+      );
+      return {title, children, actions: []};
+    }
+    case 'exported':
+      return message(
+        t('export.title'),
+        <>
+          {transfer.files > 1 && (
+            <Remark text={t('export.parts', {files: transfer.files})} />
+          )}
+          {transfer.unreadable > 0 && (
+            <Remark
+              text={t('export.unreadable', {count: transfer.unreadable})}
+            />
+          )}
+        </>,
+      );
+    case 'refused':
+      return message(
+        t('import.refused'),
+        <Remark text={t(`refusal.${transfer.refusal}`)} />,
+      );
+    case 'failed':
+      return message(
+        t(`stopped.${transfer.job}`),
+        <Cause failure={transfer.failure} />,
+      );
+    case 'imported':
+      return {
+        ...message(t('import.done', {count: transfer.count})),
+        testID: 'import-done',
+      };
+    case 'summary': {
+      const {summary} = transfer;
+      const disabled = summary.tally.count === 0;
+      const askAgain = (): unknown =>
+        dispatch(transferMoved({step: 'confirmReplace', summary}));
+      return {
+        title: t('import.title'),
+        children: <ImportDetails summary={summary} />,
+        onDismiss: end,
+        actions: [
+          {title: t('cancel'), testID: 'dismiss', onPress: end},
+          {
+            title: t('import.replace'),
+            testID: 'replace',
+            kind: 'danger',
+            disabled,
+            onPress: askAgain,
+          },
+          {
+            title: t('import.merge'),
+            testID: 'merge',
+            kind: 'primary',
+            disabled,
+            onPress: () => dispatch(importBackup('merge')),
+          },
+        ],
+      };
+    }
+    case 'confirmReplace': {
+      const {summary} = transfer;
+      const count = summary.notInFile;
+      const back = (): unknown =>
+        dispatch(transferMoved({step: 'summary', summary}));
+      return {
+        title: t('import.replaceTitle'),
+        children: (
+          <Remark
+            text={
+              count > 0
+                ? t('import.replaceLoses', {count})
+                : t('import.replaceLosesNone')
+            }
+          />
+        ),
+        onDismiss: back,
+        actions: [
+          {title: t('cancel'), testID: 'dismiss', onPress: back},
+          {
+            title: t('import.replace'),
+            testID: 'confirm',
+            kind: 'danger',
+            onPress: () => dispatch(importBackup('replace')),
+          },
+        ],
+      };
+    }
+  }
+}
+
+/** One dialog for every step, since iOS can't open a dialog while another is closing. */
+export function TransferPrompt(): React.JSX.Element | null {
+  const {t} = useTranslation();
+  const transfer = useDiarySelector(state => state.transfer);
+  const prompt = promptFor(transfer, t, useDiaryDispatch());
+  return prompt && <Prompt {...prompt} />;
+}

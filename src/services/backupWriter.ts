@@ -1,0 +1,66 @@
+import {utf8fromString} from '@exodus/bytes/utf8.js';
+import {MAX_EXPORT_BYTES, backupFrame} from '../rules/backupFile';
+import {dayKeyOf} from '../rules/dates';
+import type {Files} from '../types/device';
+import type {OnProgress} from '../types/diary';
+import type {NoteStorage} from './storage';
+import {NOTES_PER_CALL, inBatches} from './storage/batches';
+
+export interface WrittenBackup {
+  names: string[];
+  unreadable: number;
+}
+
+/** Writes the diary in pieces, as files that are each a whole backup within `maxBytes`. */
+export async function writeBackup(
+  diary: NoteStorage,
+  files: Files,
+  now: number,
+  onProgress: OnProgress,
+  maxBytes = MAX_EXPORT_BYTES,
+): Promise<WrittenBackup> {
+  const {head, tail} = backupFrame(now);
+  const stem = `sticky-note-diary-${dayKeyOf(now)}`;
+  const numbered = (part: number): string => `${stem}-${part}.json`;
+  const ids = (await diary.allEntries()).map(entry => entry.id);
+  const batches = inBatches(ids, NOTES_PER_CALL);
+  let part = 1;
+  let piece = head;
+  let noteBytes = 0;
+  let unreadable = 0;
+
+  await files.clear();
+  for (const [done, batch] of batches.entries()) {
+    for (const note of await diary.notes(batch)) {
+      if (!note) {
+        unreadable++;
+        continue;
+      }
+      const json = JSON.stringify(note);
+      const bytes = utf8fromString(json).length + ','.length;
+      if (
+        noteBytes > 0 &&
+        head.length + noteBytes + bytes + tail.length > maxBytes
+      ) {
+        await files.append(numbered(part++), piece + tail);
+        piece = head;
+        noteBytes = 0;
+      }
+      piece += noteBytes > 0 ? `,${json}` : json;
+      noteBytes += bytes;
+    }
+    await files.append(numbered(part), piece);
+    piece = '';
+    onProgress((done + 1) / batches.length);
+  }
+  await files.append(numbered(part), piece + tail);
+
+  if (part > 1) {
+    return {
+      names: Array.from({length: part}, (_, i) => numbered(i + 1)),
+      unreadable,
+    };
+  }
+  await files.rename(numbered(1), `${stem}.json`);
+  return {names: [`${stem}.json`], unreadable};
+}

@@ -1,0 +1,22 @@
+import {NewerDiaryError} from '../services/storage/generations';
+
+export class DamagedSettingsError extends Error {}
+
+/** A cause that the app can put in its own words, or else the system's. */
+export type Failure =
+  | {known: 'newerDiary' | 'damagedSettings' | 'storageFull'}
+  | {detail: string};
+
+const STORAGE_FULL =
+  /ENOSPC|SQLITE_FULL|quota|disk is full|no space left|out of space/i;
+
+export function failureOf(error: unknown): Failure {
+  if (error instanceof NewerDiaryError) {
+    return {known: 'newerDiary'};
+  }
+  if (error instanceof DamagedSettingsError) {
+    return {known: 'damagedSettings'};
+  }
+  const detail = error instanceof Error ? error.message : String(error);
+  return STORAGE_FULL.test(detail) ? {known: 'storageFull'} : {detail};
+}

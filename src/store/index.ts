@@ -1,0 +1,45 @@
+import {configureStore} from '@reduxjs/toolkit';
+import type {Store} from '@reduxjs/toolkit';
+import {createQueue} from '../services/queue';
+import {createNoteStorage} from '../services/storage';
+import type {Device} from '../types/device';
+import {createPersistence} from './persistence';
+import {diarySlice} from './slices/diary';
+import {draftSlice} from './slices/draft';
+import {noticeSlice} from './slices/notice';
+import {sessionSlice} from './slices/session';
+import {settingsSlice} from './slices/settings';
+import {transferSlice} from './slices/transfer';
+import type {DiaryAppState, DiaryDispatch, Services} from './types';
+
+export type DiaryStore = Store<DiaryAppState> & {dispatch: DiaryDispatch};
+
+export function createDiaryStore(device: Device): DiaryStore {
+  const queue = createQueue();
+  const persistence = createPersistence(device.storage, queue);
+  const services: Services = {
+    device,
+    persistence,
+    diary: createNoteStorage(device.storage, queue),
+    offered: {backup: null},
+  };
+  const reducer = {
+      settings: persistence.wrap('settings', settingsSlice.reducer),
+      draft: persistence.wrap('draft', draftSlice.reducer),
+      diary: diarySlice.reducer,
+      session: sessionSlice.reducer,
+      transfer: transferSlice.reducer,
+      notice: noticeSlice.reducer,
+    };
+  return configureStore({
+    reducer,
+    devTools: false,
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: services},
+        // Both checks would walk every point of the drawing on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

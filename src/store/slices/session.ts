@@ -1,0 +1,32 @@
+import {createSlice} from '@reduxjs/toolkit';
+import type {PayloadAction} from '@reduxjs/toolkit';
+import type {Failure} from '../failure';
+
+interface SessionState {
+  phase: 'loading' | 'openElsewhere' | 'ready';
+  /** Why the diary can't be shown. */
+  failure: Failure | null;
+  locked: boolean;
+  inBackground: boolean;
+  keeping: boolean;
+}
+
+const initialState: SessionState = {
+  phase: 'loading',
+  failure: null,
+  locked: true,
+  inBackground: false,
+  keeping: false,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionChanged(state, {payload}: PayloadAction<Partial<SessionState>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const {sessionChanged} = sessionSlice.actions;

@@ -1,0 +1,26 @@
+import {createSlice} from '@reduxjs/toolkit';
+import type {PayloadAction} from '@reduxjs/toolkit';
+import type {ImportSummary, Refusal} from '../../types/backup';
+import type {Failure} from '../failure';
+
+export type TransferJob = 'export' | 'read' | 'merge' | 'replace';
+
+/** Where an export or import stands. It is here, not in a screen, so that it outlasts the lock. */
+export type Transfer =
+  | {step: 'idle' | 'picking'}
+  | {step: 'working'; job: TransferJob; percent: number}
+  | {step: 'exported'; files: number; unreadable: number}
+  | {step: 'refused'; refusal: Refusal}
+  | {step: 'summary' | 'confirmReplace'; summary: ImportSummary}
+  | {step: 'imported'; count: number}
+  | {step: 'failed'; job: Exclude<TransferJob, 'export'>; failure: Failure};
+
+export const transferSlice = createSlice({
+  name: 'transfer',
+  initialState: {step: 'idle'} as Transfer,
+  reducers: {
+    transferMoved: (_, {payload}: PayloadAction<Transfer>) => payload,
+  },
+});
+
+export const {transferMoved} = transferSlice.actions;

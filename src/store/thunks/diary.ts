@@ -1,0 +1,56 @@
+import {dayKeyOf} from '../../rules/dates';
+import {withRecent} from '../../rules/rediscover';
+import type {IndexEntry} from '../../types/diary';
+import type {Note} from '../../types/note';
+import {failureOf} from '../failure';
+import {diaryRead} from '../slices/diary';
+import {noticeShown} from '../slices/notice';
+import {sessionChanged} from '../slices/session';
+import {settingsChanged} from '../slices/settings';
+import type {Thunk} from '../types';
+
+export const readDiary =
+  (arrival: Note | null = null): Thunk<Promise<void>> =>
+  async (dispatch, _getState, {diary}) => {
+    const today = dayKeyOf(Date.now());
+    dispatch(diaryRead({...(await diary.overview(today)), today, arrival}));
+  };
+
+/** A diary that can't be read gives way to the error screen; it never shows as empty or stale. */
+export const refreshDiary =
+  (arrival?: Note): Thunk<Promise<void>> =>
+  dispatch =>
+    dispatch(readDiary(arrival)).catch(error => {
+      dispatch(sessionChanged({failure: failureOf(error)}));
+    });
+
+export const deleteNote =
+  (entry: IndexEntry): Thunk<Promise<void>> =>
+  async (dispatch, _getState, {diary}) => {
+    try {
+      await diary.remove(entry);
+    } catch (error) {
+      dispatch(
+        noticeShown({text: 'day.deleteFailed', failure: failureOf(error)}),
+      );
+    }
+    await dispatch(refreshDiary());
+  };
+
+/** Null when no earlier day has a note. */
+export const rediscover =
+  (): Thunk<Promise<Note | null>> =>
+  async (dispatch, getState, {diary}) => {
+    const recentIds = getState().settings.lastRediscoveredIds;
+    const note = await diary.randomOlder(
+      dayKeyOf(Date.now()),
+      recentIds,
+      Math.random,
+    );
+    if (note) {
+      dispatch(
+        settingsChanged({lastRediscoveredIds: withRecent(recentIds, note.id)}),
+      );
+    }
+    return note;
+  };

@@ -1,0 +1,116 @@
+import {instantOf} from '../../rules/dates';
+import {isEmptySheet, looksTheSame, noteFromDraft} from '../../rules/note';
+import {limitPassedBySheet} from '../../rules/noteLimits';
+import type {Note, SheetContent} from '../../types/note';
+import {failureOf} from '../failure';
+import {draftChanged, draftClosed} from '../slices/draft';
+import {noticeHidden, noticeShown} from '../slices/notice';
+import {sessionChanged} from '../slices/session';
+import type {Thunk} from '../types';
+import {refreshDiary} from './diary';
+import {trySaving} from './saving';
+
+const FOLD_SEEDS = 1_000_000;
+
+/** Starts a draft on the newest note's paper and font, unless one is waiting. */
+export const openDraft =
+  (): Thunk =>
+  (dispatch, getState, {device}) => {
+    const {draft, diary} = getState();
+    if (draft.noteId === null) {
+      const {paperColor, fontId} =
+        diary.newest[diary.newest.length - 1] ?? draft;
+      dispatch(
+        draftChanged({
+          noteId: device.cryptography.randomUuid(),
+          paperColor,
+          fontId,
+          foldSeed: Math.floor(Math.random() * FOLD_SEEDS),
+          updatedAt: new Date().toISOString(),
+        }),
+      );
+    }
+  };
+
+/** False when the edit is refused. */
+export const editDraft =
+  (edit: (sheet: SheetContent) => Partial<SheetContent>): Thunk<boolean> =>
+  (dispatch, getState) => {
+    const {draft, session} = getState();
+    if (draft.noteId === null || session.keeping) {
+      return false;
+    }
+    const change = edit(draft);
+    const limit = limitPassedBySheet({...draft, ...change});
+    dispatch(
+      limit
+        ? noticeShown({text: `limit.${limit}`})
+        : draftChanged({...change, updatedAt: new Date().toISOString()}),
+    );
+    return !limit;
+  };
+
+export const discardDraft = (): Thunk => (dispatch, getState) => {
+  if (!getState().session.keeping) {
+    dispatch(draftClosed());
+    dispatch(trySaving('draft'));
+  }
+};
+
+const storeDraftAsNote =
+  (noteId: string): Thunk<Promise<Note>> =>
+  async (dispatch, getState, {device, diary}) => {
+    const note = noteFromDraft(getState().draft, noteId, Date.now());
+    const [twin] = await diary.notes([noteId]);
+    if (twin && looksTheSame(twin, note)) {
+      return twin;
+    }
+    if (twin) {
+      note.id = device.cryptography.randomUuid();
+      dispatch(draftChanged({noteId: note.id}));
+    }
+    // With the id stored first, a launch after a kill can tell whether the note made it.
+    await dispatch(trySaving('draft'));
+    await diary.add(note);
+    return note;
+  };
+
+export const keepDraft =
+  (): Thunk<Promise<void>> => async (dispatch, getState) => {
+    const {draft, session} = getState();
+    if (draft.noteId === null || session.keeping || isEmptySheet(draft)) {
+      return;
+    }
+    dispatch(sessionChanged({keeping: true}));
+    try {
+      await dispatch(
+        refreshDiary(await dispatch(storeDraftAsNote(draft.noteId))),
+      );
+      dispatch(noticeHidden());
+      dispatch(draftClosed());
+      dispatch(trySaving('draft'));
+    } catch (error) {
+      dispatch(
+        noticeShown({text: 'editor.keepFailed', failure: failureOf(error)}),
+      );
+    }
+    dispatch(sessionChanged({keeping: false}));
+  };
+
+/** After a kill between storing a note and closing its draft, only the note may stay. */
+export const dropKeptDraft =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, {diary}) => {
+    const {draft} = getState();
+    if (draft.noteId === null) {
+      return;
+    }
+    const [note] = await diary.notes([draft.noteId]);
+    const wasKept = note
+      ? looksTheSame(note, noteFromDraft(draft, note.id, 0)) ||
+        instantOf(draft.updatedAt) <= instantOf(note.createdAt)
+      : await diary.wasDeleted(draft.noteId);
+    if (wasKept) {
+      dispatch(draftClosed());
+    }
+  };

@@ -1,0 +1,59 @@
+import dayjs from 'dayjs';
+import {AppState} from 'react-native';
+import {dayKeyOf} from '../../rules/dates';
+import {wasAwayTooLong} from '../../rules/lockout';
+import type {Clocks} from '../../rules/lockout';
+import {sessionChanged} from '../slices/session';
+import type {Thunk} from '../types';
+import {refreshDiary} from './diary';
+import {trySaving} from './saving';
+
+/** The date can also change with the time zone, so midnight isn't the only time to look. */
+const LONGEST_WAIT = 60_000;
+
+const readClocks = (): Clocks => ({
+  wall: Date.now(),
+  monotonic: performance.now(),
+});
+
+const followToday = (): Thunk => (dispatch, getState) => {
+  const {session, diary} = getState();
+  if (session.phase === 'ready' && diary.today !== dayKeyOf(Date.now())) {
+    dispatch(refreshDiary());
+  }
+};
+
+/** Moves "today" on, until the returned function is called. */
+export const watchDate = (): Thunk<() => void> => dispatch => {
+  let timer: ReturnType<typeof setTimeout>;
+  function look(): void {
+    dispatch(followToday());
+    const untilMidnight = dayjs().endOf('day').diff() + 1;
+    timer = setTimeout(look, Math.min(untilMidnight, LONGEST_WAIT));
+  }
+  look();
+  return () => clearTimeout(timer);
+};
+
+/** Saves on leaving and locks on a late return, until the returned function is called. */
+export const watchPresence = (): Thunk<() => void> => (dispatch, getState) => {
+  let left: Clocks | null = null;
+  const subscription = AppState.addEventListener('change', status => {
+    if (status === 'background') {
+      left ??= readClocks();
+      dispatch(sessionChanged({inBackground: true}));
+      dispatch(trySaving('draft'));
+      dispatch(trySaving('settings'));
+    } else if (left) {
+      const {settings, session} = getState();
+      const isLate =
+        settings.lockType !== 'off' && wasAwayTooLong(left, readClocks());
+      left = null;
+      dispatch(
+        sessionChanged({inBackground: false, locked: session.locked || isLate}),
+      );
+      dispatch(followToday());
+    }
+  });
+  return () => subscription.remove();
+};

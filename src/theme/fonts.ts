@@ -1,0 +1,8 @@
+/** By `fontId`. Each is also the name of its file in `src/assets/fonts`. */
+export const FONTS = [
+  'JarPen',
+  'JarPencil',
+  'JarMarker',
+  'JarFelt',
+  'JarRound',
+] as const;

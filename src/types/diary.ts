@@ -1,0 +1,43 @@
+/** What the jar and the calendar know of a note without reading it. */
+export interface IndexEntry {
+  id: string;
+  dayKey: string;
+  /** `createdAt` in milliseconds since 1970. */
+  at: number;
+  paperColor: number;
+  fontId: number;
+  foldSeed: number;
+}
+
+/** The catalogue's line for one page of the index. A page lies within one month. */
+export interface PageSummary {
+  page: number;
+  firstDay: string;
+  lastDay: string;
+  newestAt: number;
+  /** Notes on each paper. */
+  papers: number[];
+}
+
+export interface Tally {
+  count: number;
+  papers: number[];
+  /** Null without notes. */
+  span: {firstDay: string; lastDay: string} | null;
+}
+
+export interface Overview {
+  tally: Tally;
+  /** The notes that the jar draws, oldest first. */
+  newest: IndexEntry[];
+  todayCount: number;
+}
+
+export interface DayMark {
+  count: number;
+  latest: IndexEntry;
+}
+
+export type DayMarks = Partial<Record<string, DayMark>>;
+
+export type OnProgress = (fraction: number) => void;
