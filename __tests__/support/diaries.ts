@@ -28,18 +28,28 @@ export function seededRandom(seed) {
   /* eslint-enable no-bitwise */
 }
 
-const rounded = value => Math.round(Math.min(1, Math.max(0, value)) * 1000) / 1000;
+const rounded = value =>
+  Math.round(Math.min(1, Math.max(0, value)) * 1000) / 1000;
 
 /** A wandering line of so many points. */
 export function scribble(random, length) {
-  let [x, y, heading] = [0.2 + random() * 0.6, 0.45 + random() * 0.4, random() * 6];
+  let [x, y, heading] = [
+    0.2 + random() * 0.6,
+    0.45 + random() * 0.4,
+    random() * 6,
+  ];
   const points = Array.from({length}, () => {
     heading += random() * 0.5 - 0.15;
     x += Math.cos(heading) * 0.008;
     y += Math.sin(heading) * 0.008;
     return [rounded(x), rounded(y)];
   });
-  return {points, color: Math.floor(random() * 4), width: 1 + Math.floor(random() * 2), eraser: false};
+  return {
+    points,
+    color: Math.floor(random() * 4),
+    width: 1 + Math.floor(random() * 2),
+    eraser: false,
+  };
 }
 
 export function makeNote(fields = {}) {
@@ -60,12 +70,19 @@ export function makeNote(fields = {}) {
 }
 
 /** Notes spread over the days that end with `lastDay`, oldest first. */
-export function makeDiary(count, {lastDay, days = 3650, seed = 1, drawings = 0.3, stickers = 0.4}) {
+export function makeDiary(
+  count,
+  {lastDay, days = 3650, seed = 1, drawings = 0.3, stickers = 0.4},
+) {
   const random = seededRandom(seed);
   const below = limit => Math.floor(random() * limit);
-  const hex = length => Array.from({length}, () => below(16).toString(16)).join('');
+  const hex = length =>
+    Array.from({length}, () => below(16).toString(16)).join('');
   const end = Date.parse(lastDay) + DAY;
-  const times = Array.from({length: count}, () => end - 1 - below(days * DAY)).sort((a, b) => a - b);
+  const times = Array.from(
+    {length: count},
+    () => end - 1 - below(days * DAY),
+  ).sort((a, b) => a - b);
   return times.map(time => {
     const clock = new Date(time).toISOString().slice(0, -1);
     const strokes = random() < drawings ? 3 + below(8) : 0;
@@ -77,7 +94,9 @@ export function makeDiary(count, {lastDay, days = 3650, seed = 1, drawings = 0.3
       paperColor: below(8),
       fontId: below(5),
       text: SENTENCES[below(SENTENCES.length)],
-      drawing: JSON.stringify(Array.from({length: strokes}, () => scribble(random, 20 + below(90)))),
+      drawing: JSON.stringify(
+        Array.from({length: strokes}, () => scribble(random, 20 + below(90))),
+      ),
       stickers: JSON.stringify(
         Array.from({length: placed}, () => ({
           stickerId: STICKER_IDS[below(STICKER_IDS.length)],
@@ -93,4 +112,9 @@ export function makeDiary(count, {lastDay, days = 3650, seed = 1, drawings = 0.3
 }
 
 export const backupOf = notes =>
-  JSON.stringify({format: 'jar-diary-backup', version: 1, exportedAt: '2024-07-01T09:00:00Z', notes});
+  JSON.stringify({
+    format: 'jar-diary-backup',
+    version: 1,
+    exportedAt: '2024-07-01T09:00:00Z',
+    notes,
+  });

@@ -29,8 +29,19 @@ export async function writeNote(page, text, ...choices) {
 /** `file` is a path or the file's bytes. */
 export async function chooseFile(page, file) {
   await tap(page, 'tab-settings');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'import')]);
-  await chooser.setFiles(typeof file === 'string' ? file : {name: 'backup.json', mimeType: 'application/octet-stream', buffer: file});
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'import'),
+  ]);
+  await chooser.setFiles(
+    typeof file === 'string'
+      ? file
+      : {
+          name: 'backup.json',
+          mimeType: 'application/octet-stream',
+          buffer: file,
+        },
+  );
 }
 
 export async function importFile(page, file, how = 'merge') {
@@ -40,20 +51,28 @@ export async function importFile(page, file, how = 'merge') {
   await tap(page, 'confirm');
 }
 
-export const importNotes = (page, notes, how) => importFile(page, Buffer.from(backupOf(notes)), how);
+export const importNotes = (page, notes, how) =>
+  importFile(page, Buffer.from(backupOf(notes)), how);
 
 export async function exportFile(page) {
   await tap(page, 'tab-settings');
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'export')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tap(page, 'export'),
+  ]);
   return readFileSync(await download.path());
 }
 
-export const exportNotes = async page => JSON.parse(await exportFile(page)).notes;
+export const exportNotes = async page =>
+  JSON.parse(await exportFile(page)).notes;
 
 /** Drags through points given as shares of an element's width and height. */
 export async function dragOver(page, locator, points, steps = 6) {
   const box = await locator.boundingBox();
-  const [first, ...rest] = points.map(([x, y]) => [box.x + x * box.width, box.y + y * box.height]);
+  const [first, ...rest] = points.map(([x, y]) => [
+    box.x + x * box.width,
+    box.y + y * box.height,
+  ]);
   await page.mouse.move(...first);
   await page.mouse.down();
   for (const point of rest) {
@@ -62,7 +81,8 @@ export async function dragOver(page, locator, points, steps = 6) {
   await page.mouse.up();
 }
 
-export const enterPasscode = (page, code) => tap(page, ...[...code].map(digit => `key-${digit}`), 'key-ok');
+export const enterPasscode = (page, code) =>
+  tap(page, ...[...code].map(digit => `key-${digit}`), 'key-ok');
 
 export async function setPasscode(page, code) {
   await tap(page, 'tab-settings', 'lock-passcode', 'confirm');
@@ -71,23 +91,38 @@ export async function setPasscode(page, code) {
   await page.getByTestId('change-code').waitFor();
 }
 
-export const setLanguage = (page, language) => tap(page, 'tab-settings', 'language', `language-${language}`);
+export const setLanguage = (page, language) =>
+  tap(page, 'tab-settings', 'language', `language-${language}`);
 
 /** Sends samples of the pull in g at 30 Hz, as a browser reports them. */
 export const move = (page, samples) =>
   page.evaluate(async pulls => {
     for (const pull of pulls) {
       const [x, y, z] = pull.map(g => g * -9.80665);
-      window.dispatchEvent(new DeviceMotionEvent('devicemotion', {accelerationIncludingGravity: {x, y, z}}));
+      window.dispatchEvent(
+        new DeviceMotionEvent('devicemotion', {
+          accelerationIncludingGravity: {x, y, z},
+        }),
+      );
       await new Promise(resolve => setTimeout(resolve, 34));
     }
   }, samples);
 
-export const shake = page => move(page, [[0, -1, 0], [2.4, -1, 0], [-2.4, -1, 0], [2.4, -1, 0], [0, -1, 0]]);
+export const shake = page =>
+  move(page, [
+    [0, -1, 0],
+    [2.4, -1, 0],
+    [-2.4, -1, 0],
+    [2.4, -1, 0],
+    [0, -1, 0],
+  ]);
 
 export const setHidden = (page, hidden) =>
   page.evaluate(value => {
     Object.defineProperty(document, 'hidden', {value, configurable: true});
-    Object.defineProperty(document, 'visibilityState', {value: value ? 'hidden' : 'visible', configurable: true});
+    Object.defineProperty(document, 'visibilityState', {
+      value: value ? 'hidden' : 'visible',
+      configurable: true,
+    });
     document.dispatchEvent(new Event('visibilitychange'));
   }, hidden);

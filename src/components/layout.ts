@@ -12,14 +12,17 @@ export const Page = styled(SafeAreaView)`
 /** The tab bar keeps clear of the home bar itself. */
 export const TabPage = styled(Page).attrs({edges: ['top', 'left', 'right']})``;
 
+const gap = ({$gap}: {$gap?: number}): string =>
+  $gap === undefined ? '' : `gap: ${$gap}px;`;
+
 export const Row = styled.View<{$gap?: number}>`
   flex-direction: row;
   align-items: center;
-  gap: ${({$gap = 0}) => $gap}px;
+  ${gap}
 `;
 
 export const Column = styled.View<{$gap?: number}>`
-  gap: ${({$gap = 0}) => $gap}px;
+  ${gap}
 `;
 
 export const Fill = styled.View`

@@ -13,7 +13,9 @@ const STEPS_TO_REST = 8;
 /** Left alone, the pile moves freely at first and is then calmed, so it always comes to rest. */
 const FREE_STEPS = 50;
 const LAST_STEP = 200;
-const START_ROW = 6;
+const START_RISE = 1.42;
+/** Enough for every note to land; the last creep isn't worth a slower launch. */
+const SETTLING_STEPS = 60;
 
 export interface Pile extends Circles {
   /** What each note looks like, oldest first. The solver doesn't read it. */
@@ -87,21 +89,23 @@ export function settledPile(looks: number[], fill: number): Pile {
     stepsStill: 0,
   };
   looks.forEach((look, n) => {
-    const row = Math.floor(n / START_ROW);
-    const seat = n % START_ROW;
-    // Seats fill from the middle outwards, so that a few notes lie together.
-    const offset = (seat % 2 ? -1 : 1) * (Math.floor(seat / 2) + 0.5);
     const seed = n + look / 64;
+    // The golden ratio spreads notes evenly from the middle, with no columns.
+    const across = ((0.5 + n * 0.618) % 1) - 0.5;
     const place = {
-      x: JAR_WIDTH / 2 + offset * 14 + scatter(row) * 4 + scatter(seed),
-      y: pile.floor - 7 - row * 9 + scatter(seed + 0.3),
-      angle: scatter(seed + 0.6) * 1.1,
+      x:
+        JAR_WIDTH / 2 +
+        across * Math.min(84, 30 + 4 * looks.length) +
+        scatter(seed) * 2,
+      y: pile.floor - 8 - n * START_RISE,
+      angle: (scatter(seed + 0.6) * Math.PI) / 2,
     };
     addNote(pile, look, place, 0);
   });
-  while (!isResting(pile)) {
+  for (let step = 0; step < SETTLING_STEPS && !isResting(pile); step++) {
     stepPile(pile);
   }
+  pile.stepsAwake = LAST_STEP;
   return pile;
 }
 

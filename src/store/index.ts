@@ -24,13 +24,13 @@ export function createDiaryStore(device: Device): DiaryStore {
     offered: {backup: null},
   };
   const reducer = {
-      settings: persistence.wrap('settings', settingsSlice.reducer),
-      draft: persistence.wrap('draft', draftSlice.reducer),
-      diary: diarySlice.reducer,
-      session: sessionSlice.reducer,
-      transfer: transferSlice.reducer,
-      notice: noticeSlice.reducer,
-    };
+    settings: persistence.wrap('settings', settingsSlice.reducer),
+    draft: persistence.wrap('draft', draftSlice.reducer),
+    diary: diarySlice.reducer,
+    session: sessionSlice.reducer,
+    transfer: transferSlice.reducer,
+    notice: noticeSlice.reducer,
+  };
   return configureStore({
     reducer,
     devTools: false,

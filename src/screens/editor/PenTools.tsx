@@ -64,7 +64,7 @@ export const PenTools = memo(
             role="switch"
             aria-checked={pen.eraser}
             onPress={() => onChange({...pen, eraser: !pen.eraser})}>
-            <Glyph name="auto-fix-normal" tone="text" size={20} />
+            <Rubber />
             <Label $size={12} $centred>
               {t('pen.eraser')}
             </Label>
@@ -99,4 +99,15 @@ const Mark = styled.View<{$color: string; $width: number; $height: number}>`
   height: ${({$height}) => $height}px;
   border-radius: ${({$height}) => $height / 2}px;
   background-color: ${({$color}) => $color};
+`;
+
+/** The icon font has no eraser. */
+const Rubber = styled.View`
+  width: 18px;
+  height: 11px;
+  margin: 4px 0 5px;
+  border: 2px solid ${({theme}) => theme.text};
+  border-right-width: 9px;
+  border-radius: 3px;
+  transform: rotate(-40deg);
 `;

@@ -48,7 +48,20 @@ const LEFT_EDGE = {x: 0, y: 0};
 const RIGHT_EDGE = {x: JAR_WIDTH, y: 0};
 const FOOT = {x: JAR_WIDTH / 2, y: BASE_Y};
 
-/** All the glass's body lies behind the notes, so that it never tints them. */
+const SHINES = [
+  {path: 'M5.2 24Q5 9.5 15 6', width: 2.2, opacity: 0.9},
+  {path: 'M5.2 31V44', width: 2.2, opacity: 0.75},
+  {path: 'M95.4 20V38', width: 1.1, opacity: 0.55},
+  {path: `M-1.3 22V${JAR_HEIGHT - 24}`, width: 0.9, opacity: 0.9},
+  {path: `M101.3 50V${JAR_HEIGHT - 22}`, width: 0.7, opacity: 0.6},
+  {
+    path: `M22 ${BASE_Y - 2.3}H60M65 ${BASE_Y - 2.3}H72`,
+    width: 1.1,
+    opacity: 0.8,
+  },
+];
+
+/** The glass and its highlights lie behind the notes, so that it never tints them. */
 export const GlassBack = memo(({tokens}: {tokens: Tokens}) => (
   <>
     <Group origin={FOOT} transform={[{scaleY: 0.085}]}>
@@ -82,23 +95,21 @@ export const GlassBack = memo(({tokens}: {tokens: Tokens}) => (
       color={tokens.glassEdge}
       opacity={0.45}
     />
+    {SHINES.map(({path, width, opacity}) => (
+      <Path
+        key={path}
+        path={path}
+        style="stroke"
+        strokeCap="round"
+        strokeWidth={width}
+        color={tokens.glassShine}
+        opacity={opacity * tokens.shineStrength}
+      />
+    ))}
   </>
 ));
 
-const SHINES = [
-  {path: 'M5.2 24Q5 9.5 15 6', width: 2.2, opacity: 0.9},
-  {path: 'M5.2 31V44', width: 2.2, opacity: 0.75},
-  {path: 'M95.4 20V38', width: 1.1, opacity: 0.55},
-  {path: `M-1.3 22V${JAR_HEIGHT - 24}`, width: 0.9, opacity: 0.9},
-  {path: `M101.3 50V${JAR_HEIGHT - 22}`, width: 0.7, opacity: 0.6},
-  {
-    path: `M22 ${BASE_Y - 2.3}H60M65 ${BASE_Y - 2.3}H72`,
-    width: 1.1,
-    opacity: 0.8,
-  },
-];
-
-/** The rim, the neck's ring and a few highlights, kept to the edges. */
+/** The outline and the rings of the neck. */
 export const GlassFront = memo(({tokens}: {tokens: Tokens}) => (
   <>
     <Path
@@ -127,16 +138,5 @@ export const GlassFront = memo(({tokens}: {tokens: Tokens}) => (
         </Group>
       );
     })}
-    {SHINES.map(({path, width, opacity}) => (
-      <Path
-        key={path}
-        path={path}
-        style="stroke"
-        strokeCap="round"
-        strokeWidth={width}
-        color={tokens.glassShine}
-        opacity={opacity * tokens.shineStrength}
-      />
-    ))}
   </>
 ));

@@ -1,0 +1,114 @@
+// async-storage in memory: one setMany is one transaction, and any write can fail or be the last.
+const MOST_KEYS = 500;
+const LARGEST_VALUE = 1024 * 1024;
+const never = () => new Promise(() => {});
+
+export const FAULTS = [
+  'fails',
+  'fails from then on',
+  'fails though written',
+  'stops before it',
+  'stops after it',
+];
+
+export function createMemoryStore(initial = {}) {
+  let run = 0;
+  let planned = null;
+
+  const store = {
+    values: new Map(Object.entries(initial)),
+    writes: 0,
+    keysRead: [],
+    isFull: false,
+    /** Called with the keys of each read; it may throw, or return a promise to hold the read. */
+    onRead: null,
+    faultWasHit: false,
+
+    /** Makes the nth write from now, counted from 0, go wrong in one of the FAULTS' ways. */
+    breakWrite(nth, fault) {
+      planned = {at: store.writes + nth, fault};
+      store.faultWasHit = false;
+    },
+    /** No call of an earlier connection lands or returns any more. */
+    kill() {
+      run++;
+    },
+    mend() {
+      Object.assign(store, {isFull: false, onRead: null});
+      planned = null;
+    },
+    reset(values = {}) {
+      store.kill();
+      store.mend();
+      Object.assign(store, {
+        values: new Map(Object.entries(values)),
+        writes: 0,
+        keysRead: [],
+      });
+    },
+    snapshot: () => Object.fromEntries(store.values),
+
+    connect() {
+      const own = run;
+
+      async function read(keys, answer) {
+        if (keys.length > MOST_KEYS) {
+          throw new Error('too many SQL variables');
+        }
+        await store.onRead?.(keys);
+        store.keysRead.push(...keys);
+        return own === run ? answer() : never();
+      }
+
+      async function write(entries) {
+        await null;
+        if (own !== run) {
+          return never();
+        }
+        if (
+          entries.length > MOST_KEYS ||
+          entries.some(([, value]) => value?.length > LARGEST_VALUE)
+        ) {
+          throw new Error('too big for SQLite');
+        }
+        const fault = planned?.at === store.writes++ ? planned.fault : null;
+        store.faultWasHit ||= fault !== null;
+        store.isFull ||= fault === 'fails from then on';
+        if (store.isFull || fault === 'fails') {
+          throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+        }
+        if (fault !== 'stops before it') {
+          for (const [key, value] of entries) {
+            value === null
+              ? store.values.delete(key)
+              : store.values.set(key, value);
+          }
+        }
+        if (fault === 'fails though written') {
+          throw new Error('disk I/O error');
+        }
+        if (fault) {
+          store.kill();
+          return never();
+        }
+      }
+
+      const valueOf = key => store.values.get(key) ?? null;
+      return {
+        getItem: key => read([key], () => valueOf(key)),
+        getMany: keys =>
+          read(keys, () =>
+            Object.fromEntries(keys.map(key => [key, valueOf(key)])),
+          ),
+        getAllKeys: () => read([], () => [...store.values.keys()]),
+        setItem: (key, value) => write([[key, value]]),
+        setMany: entries => write(Object.entries(entries)),
+        removeMany: keys => write(keys.map(key => [key, null])),
+      };
+    },
+  };
+  return store;
+}
+
+/** The store behind the app in screen tests. */
+export const phoneStore = createMemoryStore();
