@@ -15,10 +15,10 @@ const fontUrls = import.meta.glob<string>('../src/assets/fonts/*.ttf', {
   import: 'default',
 });
 
-function addFont(family: string, url: string): FontFace {
+function loadFont(family: string, url: string): Promise<FontFace> {
   const font = new FontFace(family, `url(${url})`);
   document.fonts.add(font);
-  return font;
+  return font.load();
 }
 
 async function start(): Promise<void> {
@@ -26,11 +26,14 @@ async function start(): Promise<void> {
     document.documentElement.lang = language;
     document.title = i18n.t('appName');
   });
-  const icons = addFont('MaterialIcons-Regular', iconFont);
-  FONTS.forEach(family =>
-    addFont(family, fontUrls[`../src/assets/fonts/${family}.ttf`]),
-  );
-  await Promise.all([LoadSkiaWeb({locateFile: () => wasmUrl}), icons.load()]);
+  // Everything is fetched now, so that the open app needs no server.
+  await Promise.all([
+    LoadSkiaWeb({locateFile: () => wasmUrl}),
+    loadFont('MaterialIcons-Regular', iconFont),
+    ...FONTS.map(family =>
+      loadFont(family, fontUrls[`../src/assets/fonts/${family}.ttf`]),
+    ),
+  ]);
   // Skia reads the global CanvasKit when it is first imported, so the app loads afterwards.
   const {default: App} = await import('../App');
   AppRegistry.registerComponent(name, () => App);

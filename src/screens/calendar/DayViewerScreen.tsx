@@ -9,7 +9,6 @@ import {useDateLabels} from '../../i18n/useDateLabels';
 import type {RootScreenProps} from '../../navigation/types';
 import {useDiaryDispatch, useDiaryRead} from '../../store/hooks';
 import {deleteNote} from '../../store/thunks/diary';
-import type {IndexEntry} from '../../types/diary';
 import {NotePager} from './NotePager';
 
 export function DayViewerScreen({
@@ -26,7 +25,7 @@ export function DayViewerScreen({
     retry,
   } = useDiaryRead(useCallback(diary => diary.day(dayKey), [dayKey]));
   const [turnedTo, setTurnedTo] = useState(0);
-  const [doomed, setDoomed] = useState<IndexEntry | null>(null);
+  const [isAsking, setIsAsking] = useState(false);
   const place = Math.min(turnedTo, (entries?.length ?? 0) - 1);
   const isEmpty = entries?.length === 0;
 
@@ -45,7 +44,7 @@ export function DayViewerScreen({
             icon="delete-outline"
             tone="danger"
             label={t('day.delete')}
-            onPress={() => setDoomed(entries[place])}
+            onPress={() => setIsAsking(true)}
           />
         )}
       </TitleBar>
@@ -58,15 +57,15 @@ export function DayViewerScreen({
           onTurn={setTurnedTo}
         />
       )}
-      {doomed && (
+      {entries && isAsking && (
         <Confirmation
           title={t('day.deleteTitle')}
           body={t('day.deleteBody')}
           action={t('delete')}
-          onCancel={() => setDoomed(null)}
+          onCancel={() => setIsAsking(false)}
           onConfirm={() => {
-            setDoomed(null);
-            dispatch(deleteNote(doomed));
+            setIsAsking(false);
+            dispatch(deleteNote(entries[place]));
           }}
         />
       )}

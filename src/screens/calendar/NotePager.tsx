@@ -19,8 +19,8 @@ interface NotePagerProps {
 const CHROME_HEIGHT = 130;
 const TIME_HEIGHT = 64;
 const MARGIN = 16;
-/** The shown note and its neighbours; no other is read or drawn. */
-const PAGES_DRAWN = 3;
+/** The shown note and one to each side; no other is read or drawn. */
+const RENDER_WINDOW = 2;
 const TURN = {type: 'timing', duration: 240} as const;
 
 export function NotePager({
@@ -54,12 +54,12 @@ export function NotePager({
           data={entries}
           loop={false}
           defaultIndex={firstPlace}
-          renderWindowSize={PAGES_DRAWN}
+          renderWindowSize={RENDER_WINDOW}
           animation={TURN}
           onConfigurePanGesture={swipe => swipe.activeOffsetX([-10, 10])}
           onSnapToItem={onTurn}
-          renderItem={({item, index}) => (
-            <NotePage aria-hidden={index !== place}>
+          renderItem={({item}) => (
+            <NotePage>
               <StoredSheet id={item.id} side={side} />
             </NotePage>
           )}

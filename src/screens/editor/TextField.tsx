@@ -66,7 +66,7 @@ export function TextField({
       aria-label={t('editor.field')}
       multiline
       autoFocus={isEmptySheet(content)}
-      readOnly={!isActive}
+      editable={isActive}
       value={composed ?? content.text}
       onChangeText={onChangeText}
       onSelectionChange={event =>

@@ -1,0 +1,165 @@
+import {screen} from '@testing-library/react-native';
+import {PAPERS} from '../src/theme/papers';
+import {phoneStore} from './fakes/memoryStore';
+import {fakeLocales} from './fakes/native';
+import {
+  TODAY,
+  gesture,
+  isShown,
+  launch,
+  leaveFor,
+  tap,
+  wait,
+} from './support/app';
+import {DAY, makeDiary, makeNote} from './support/diaries';
+import {backupNotes} from './support/fixtures';
+
+const swipe = translationX =>
+  gesture('calendar-swipe', [{translationX: 0}, {translationX}]);
+const shownDays = () =>
+  screen.getAllByTestId(/^day-\d/).map(day => day.props.testID.slice(4));
+
+async function openDay(dayKey, notes) {
+  await launch(notes);
+  await tap(
+    'tab-calendar',
+    'month-title',
+    `month-${dayKey.slice(0, 7)}`,
+    `day-${dayKey}`,
+  );
+}
+
+test('the week strip swipes by weeks, expands, and swipes by months up to today', async () => {
+  await launch();
+  await tap('tab-calendar');
+  expect(shownDays()).toEqual(
+    [14, 15, 16, 17, 18, 19, 20].map(day => `2024-07-${day}`),
+  );
+  await swipe(90);
+  expect(shownDays()[0]).toBe('2024-07-07');
+  await tap('calendar-toggle');
+  await swipe(90);
+  expect([shownDays()[0], shownDays().at(-1)]).toEqual([
+    '2024-06-01',
+    '2024-06-30',
+  ]);
+  await swipe(-90);
+  await swipe(-90);
+  expect(screen.getByText('July 2024')).toBeVisible();
+  expect(screen.getByTestId('next-page')).toBeDisabled();
+});
+
+test('the month title jumps to a year and month', async () => {
+  await launch();
+  await tap('tab-calendar', 'month-title');
+  expect(screen.getByTestId('month-2024-08')).toBeDisabled();
+  await tap(
+    'previous-year',
+    'previous-year',
+    'previous-year',
+    'previous-year',
+    'month-2020-02',
+  );
+  expect(shownDays().at(-1)).toBe('2020-02-29');
+});
+
+test('an empty day says so, and a future day opens only if it has notes', async () => {
+  await launch([
+    makeNote({dayKey: '2024-07-19', text: 'across the date line'}),
+  ]);
+  await tap('tab-calendar', 'day-2024-07-15');
+  expect(screen.getByText('Monday, July 15')).toBeVisible();
+  expect(screen.getByText('No notes this day')).toBeVisible();
+  expect(screen.getByTestId('day-2024-07-18')).toBeDisabled();
+  await tap('day-2024-07-19');
+  expect(screen.getByText('across the date line')).toBeVisible();
+});
+
+test("notes sort by instant and show the writer's clock; the dot follows deletes", async () => {
+  await openDay('2024-06-10', backupNotes('travelled.json'));
+  for (const [text, time] of [
+    ['first', '3:30 PM'],
+    ['second', '6:00 PM'],
+    ['third', '9:00 AM'],
+  ]) {
+    expect(screen.getByTestId('sheet')).toHaveTextContent(text);
+    expect(screen.getByTestId('note-time')).toHaveTextContent(time);
+    await tap('next-note');
+    await wait(400);
+  }
+  const dot = () =>
+    screen.getByTestId('dot-2024-06-10', {includeHiddenElements: true});
+  expect(dot()).toHaveStyle({backgroundColor: PAPERS[6].dot});
+  await tap('delete-note', 'confirm');
+  expect(screen.getByTestId('note-place')).toHaveTextContent('2 / 2');
+  expect(screen.getByTestId('sheet')).toHaveTextContent('second');
+  expect(dot()).toHaveStyle({backgroundColor: PAPERS[2].dot});
+  await tap('back');
+  expect(screen.getByTestId('day-2024-06-10')).toHaveAccessibleName(
+    'Monday, June 10, 2024, 2 notes, latest on Coral paper',
+  );
+  await tap('open-day', 'delete-note', 'confirm', 'delete-note', 'confirm');
+  expect([isShown('day-viewer'), isShown('dot-2024-06-10')]).toEqual([
+    false,
+    false,
+  ]);
+  expect(screen.getByText('No notes this day')).toBeVisible();
+});
+
+test('a day with 1,000 notes reads only the ones in view', async () => {
+  await launch(makeDiary(1000, {lastDay: TODAY, days: 1, drawings: 0}));
+  await tap('tab-calendar');
+  phoneStore.keysRead = [];
+  await tap(`day-${TODAY}`);
+  expect(screen.getByTestId('note-place')).toHaveTextContent('1 / 1000');
+  expect(phoneStore.keysRead.length).toBeLessThanOrEqual(3);
+});
+
+test('a sheet reads out its paper, words and stickers, with markup as typed', async () => {
+  const text = '<b>{{count}}</b> $t(cancel)';
+  const stickers = JSON.stringify(
+    ['cat', 'constructor'].map(stickerId => ({
+      stickerId,
+      x: 0,
+      y: 0,
+      scale: 1,
+      rotation: 0,
+    })),
+  );
+  await openDay('2024-06-01', [makeNote({text, stickers, paperColor: 4})]);
+  expect(screen.getByText(text)).toBeVisible();
+  expect(screen.getByTestId('sheet')).toHaveAccessibleName(
+    `Lilac paper. ${text}. Cat sticker`,
+  );
+});
+
+test('a damaged note says so, and the next one still opens', async () => {
+  await launch([makeNote({id: 'a'}), makeNote({id: 'b', text: 'whole'})]);
+  phoneStore.values.set('g1/note/a', '\0');
+  await openDay('2024-06-01');
+  expect(screen.getByText(/This note is damaged/)).toBeVisible();
+  await tap('next-note');
+  await wait(400);
+  expect(screen.getByText('whole')).toBeVisible();
+});
+
+test('a month that fails to load shows Retry, not an empty calendar', async () => {
+  await launch([makeNote(), ...makeDiary(60, {lastDay: TODAY, days: 10})]);
+  await tap('tab-calendar', 'calendar-toggle');
+  phoneStore.onRead = () => Promise.reject(new Error('disk I/O error'));
+  await tap('previous-page');
+  expect(isShown('day-2024-06-01')).toBe(false);
+  phoneStore.mend();
+  await tap('retry');
+  expect(isShown('dot-2024-06-01')).toBe(true);
+});
+
+test('today and the system language move on a return to the foreground', async () => {
+  await launch([makeNote({dayKey: TODAY})]);
+  fakeLocales.set('zh-HK');
+  await leaveFor(DAY);
+  expect(screen.getByText('7月18日 星期四')).toBeVisible();
+  expect(screen.getByTestId('today-count')).toHaveTextContent(
+    '今天 0 張便利貼',
+  );
+});

@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import {clockOf, dayKeyOf, instantOf, isRealDay, localTimestamp} from './dates';
+
+test('a timestamp keeps the instant, the local day and the local clock', () => {
+  fc.assert(
+    fc.property(fc.integer({min: 0, max: 4e12}), now => {
+      const timestamp = localTimestamp(now);
+      expect(instantOf(timestamp)).toBe(now);
+      expect(timestamp.slice(0, 10)).toBe(dayKeyOf(now));
+      expect(clockOf(timestamp)).toBe(new Date(now).toTimeString().slice(0, 5));
+    }),
+  );
+});
+
+test.each([
+  ['2024-06-30T22:14:00+09:00', '2024-06-30T13:14:00Z'],
+  ['2024-06-30T22:14-0330', '2024-07-01T01:44:00Z'],
+  ['2024-06-30T22:14:05.123456Z', '2024-06-30T22:14:05.123Z'],
+  ['2024-06-30T22:14:05', '2024-06-30T22:14:05Z'],
+])('%s is %s', (timestamp, utc) => {
+  expect(instantOf(timestamp)).toBe(Date.parse(utc));
+});
+
+test.each([
+  'yesterday',
+  '2024-06-30',
+  '2024-02-30T10:00Z',
+  '2024-06-30T24:10Z',
+  '',
+])('"%s" is no timestamp', text => {
+  expect(instantOf(text)).toBeNaN();
+});
+
+test('a day must be on the calendar', () => {
+  const days = [
+    '2024-02-29',
+    '2023-02-29',
+    '2024-13-01',
+    '2024-00-10',
+    '2024-04-31',
+    '2024-04-00',
+    '2024-4-1',
+  ];
+  expect(days.filter(isRealDay)).toEqual(['2024-02-29']);
+});

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import {DROP_POINT, FOLD_START, foldFrame} from './foldMotion';
+import {FOLD_SHAPES, shapeIndexOf} from './foldShapes';
+
+function bounds({outline, flap}) {
+  const [xs, ys] = [0, 1].map(axis =>
+    [...outline, ...flap].map(corner => corner[axis]),
+  );
+  return [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
+}
+
+test('any integer picks one of at least five shapes', () => {
+  expect(
+    new Set([0, 1, 2, 3, 4].map(seed => FOLD_SHAPES[shapeIndexOf(seed)])).size,
+  ).toBe(5);
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.maxSafeInteger(), fc.constantFrom(1e300, -1e300)),
+      seed => {
+        expect(FOLD_SHAPES[shapeIndexOf(seed)]).toBeDefined();
+      },
+    ),
+  );
+});
+
+describe.each(FOLD_SHAPES.map((shape, index) => [index, shape]))(
+  'the fold into shape %i',
+  (_index, shape) => {
+    test('starts as the whole sheet', () => {
+      const {x, y, side} = FOLD_START;
+      expect(bounds(foldFrame(0, shape))).toEqual([
+        x - side / 2,
+        y - side / 2,
+        x + side / 2,
+        y + side / 2,
+      ]);
+    });
+
+    test('ends as exactly that shape at the drop point', () => {
+      const {x, y, angle} = DROP_POINT;
+      const placed = corners =>
+        corners.map(([a, b]) => [
+          expect.closeTo(x + a * Math.cos(angle) - b * Math.sin(angle)),
+          expect.closeTo(y + a * Math.sin(angle) + b * Math.cos(angle)),
+        ]);
+      expect(foldFrame(1, shape)).toEqual({
+        outline: placed(shape.outline),
+        flap: placed(shape.flap),
+        shade: 1,
+      });
+    });
+
+    test('never jumps', () => {
+      const frames = Array.from({length: 1001}, (_, i) =>
+        bounds(foldFrame(i / 1000, shape)),
+      );
+      const moves = frames
+        .slice(1)
+        .flatMap((frame, i) =>
+          frame.map((edge, side) => Math.abs(edge - frames[i][side])),
+        );
+      expect(Math.max(...moves)).toBeLessThan(1.5);
+    });
+  },
+);

@@ -1,0 +1,70 @@
+import {createMemoryStore} from '../../../__tests__/fakes/memoryStore';
+import {makeDiary} from '../../../__tests__/support/diaries';
+import {
+  byId,
+  diaryOn,
+  ignore,
+  notesIn,
+} from '../../../__tests__/support/storage';
+import {entryOf} from '../../rules/dayIndex';
+import {NewerDiaryError} from './generations';
+
+const [deleted, ...notes] = makeDiary(40, {lastDay: '2024-07-01', days: 90});
+let store;
+
+beforeEach(async () => {
+  store = createMemoryStore();
+  const diary = diaryOn(store);
+  await diary.merge(makeDiary(5, {lastDay: '2020-01-01', seed: 9}), ignore);
+  await diary.replace([deleted, ...notes], new Set(), ignore);
+  await diary.remove(entryOf(deleted));
+});
+
+describe.each(['root', 'g2/catalogue', 'g2/page/2'])('with %s', key => {
+  test.each(['{"cut', 'null', '[[1]]', '', undefined])(
+    'damaged to %j, every note is found and no deleted one',
+    async value => {
+      expect(store.values.has(key)).toBe(true);
+      value === undefined
+        ? store.values.delete(key)
+        : store.values.set(key, value);
+      expect(await notesIn(diaryOn(store))).toEqual(byId(notes));
+    },
+  );
+});
+
+test('a page that has lost an entry is rebuilt', async () => {
+  store.values.set(
+    'g2/page/2',
+    JSON.stringify(JSON.parse(store.values.get('g2/page/2')).slice(1)),
+  );
+  expect(await notesIn(diaryOn(store))).toEqual(byId(notes));
+});
+
+test('a damaged note hides no other, and a Merge mends it', async () => {
+  store.values.set(`g2/note/${notes[3].id}`, '{"id":');
+  const diary = diaryOn(store);
+  expect(await diary.notes([notes[2].id, notes[3].id])).toEqual([
+    notes[2],
+    null,
+  ]);
+  expect(await diary.merge(notes, ignore)).toBe(1);
+  expect(await notesIn(diary)).toEqual(byId(notes));
+});
+
+test('a failed read is no empty diary, and nothing is written', async () => {
+  const before = store.snapshot();
+  store.onRead = () => Promise.reject(new Error('disk I/O error'));
+  await expect(diaryOn(store).overview('2024-07-01')).rejects.toThrow(
+    'disk I/O error',
+  );
+  await expect(diaryOn(store).add(deleted)).rejects.toThrow('disk I/O error');
+  expect(store.snapshot()).toEqual(before);
+});
+
+test('a diary of a later format is left alone', async () => {
+  store.values.set('root', '{"format":2}');
+  const before = store.snapshot();
+  await expect(diaryOn(store).add(deleted)).rejects.toThrow(NewerDiaryError);
+  expect(store.snapshot()).toEqual(before);
+});

@@ -1,0 +1,82 @@
+import {createMemoryStore} from '../../../__tests__/fakes/memoryStore';
+import {
+  makeDiary,
+  makeNote,
+  seededRandom,
+} from '../../../__tests__/support/diaries';
+import {diaryOn, ignore} from '../../../__tests__/support/storage';
+import {withRecent} from '../../rules/rediscover';
+
+const TODAY = '2024-07-17';
+
+async function storeWith(notes) {
+  const store = createMemoryStore();
+  await diaryOn(store).merge(notes, ignore);
+  store.keysRead = [];
+  return store;
+}
+
+const on = (dayKey, count) =>
+  Array.from({length: count}, (_, i) =>
+    makeNote({id: `${dayKey}-${i}`, dayKey}),
+  );
+
+async function draws(notes, count, remember) {
+  const diary = diaryOn(await storeWith(notes));
+  const random = seededRandom(5);
+  const drawn = [];
+  let recent = [];
+  while (drawn.length < count) {
+    const {id} = await diary.randomOlder(TODAY, recent, random);
+    drawn.push(id);
+    recent = remember ? withRecent(recent, id) : [];
+  }
+  return drawn;
+}
+
+test('Rediscover is uniform over older notes, not over days or months', async () => {
+  const older = [
+    ...on('2021-01-01', 1),
+    ...on('2024-06-03', 30),
+    ...on('2024-06-04', 2),
+    ...on('2024-07-16', 7),
+  ];
+  const drawn = await draws(
+    [...older, ...on(TODAY, 9), ...on('2024-08-01', 3)],
+    8000,
+    false,
+  );
+  expect(new Set(drawn)).toEqual(new Set(older.map(({id}) => id)));
+  const expected = drawn.length / older.length;
+  const chiSquared = older.reduce(
+    (total, {id}) =>
+      total +
+      (drawn.filter(each => each === id).length - expected) ** 2 / expected,
+    0,
+  );
+  // The 99.9th percentile for 39 degrees of freedom.
+  expect(chiSquared).toBeLessThan(72.1);
+});
+
+test('Rediscover leaves out the last five only when there are more than five', async () => {
+  const repeats = drawn =>
+    drawn.filter((id, i) => drawn.slice(Math.max(0, i - 5), i).includes(id))
+      .length;
+  expect(repeats(await draws(on('2024-07-01', 6), 200, true))).toBe(0);
+  const ofFive = await draws(on('2024-07-01', 5), 200, true);
+  expect(ofFive.some((id, i) => id === ofFive[i - 1])).toBe(true);
+});
+
+test('the jar, the dots and a keep read a few pages and no other note', async () => {
+  const store = await storeWith(
+    makeDiary(6000, {lastDay: TODAY, days: 730, drawings: 0}),
+  );
+  const diary = diaryOn(store);
+  await diary.overview(TODAY);
+  await diary.marks('2023-03-01', '2023-03-31');
+  await diary.add(makeNote({dayKey: TODAY}));
+  expect(store.keysRead.filter(key => key.includes('/note/'))).toEqual([
+    'g1/note/note',
+  ]);
+  expect(store.keysRead.length).toBeLessThanOrEqual(6);
+});
