@@ -37,6 +37,8 @@ for (const platform of ['android', 'ios']) {
     'false',
     '--entry-file',
     'index.js',
+    '--sourcemap-output',
+    `build/${platform}.map`,
     '--bundle-output',
     bundle,
   );

@@ -17,6 +17,13 @@
         display: flex;
         overflow: hidden;
       }
+      /* Korean labels break between words. A note breaks the same way in every language. */
+      html:lang(ko) {
+        word-break: keep-all;
+      }
+      [data-testid='sheet'] {
+        word-break: normal;
+      }
       /* The caret and the selection take the paper's text colour, as on phones. */
       textarea {
         outline: none;

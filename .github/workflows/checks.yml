@@ -20,6 +20,4 @@ jobs:
         with:
           node-version: 20
           cache: npm
-      - run: npm ci
-      - run: npx playwright install --with-deps chromium
       - run: bash .ci/run

@@ -15,7 +15,9 @@ interface LabelProps {
   $centred?: boolean;
 }
 
-export const Label = styled.Text<LabelProps>`
+export const Label = styled.Text.attrs({
+  lineBreakStrategyIOS: 'hangul-word',
+})<LabelProps>`
   color: ${({theme, $tone = 'text'}) => theme[$tone]};
   font-size: ${({$size = 16}) => $size}px;
   font-weight: ${({$bold}) => ($bold ? 'bold' : 'normal')};

@@ -14,7 +14,7 @@ export const ko: Translation = {
   'format.day': 'M월 D일 dddd',
   'format.date': 'YYYY년 M월 D일',
   'format.fullDate': 'YYYY년 M월 D일 dddd',
-  'format.shortDate': 'YYYY. M. D.',
+  'format.shortDate': 'YYYY.MM.DD',
   'format.month': 'YYYY년 M월',
   'format.year': 'YYYY년',
   'format.weekday': 'dd',

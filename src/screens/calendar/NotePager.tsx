@@ -16,7 +16,7 @@ interface NotePagerProps {
   onTurn(place: number): void;
 }
 
-const CHROME_HEIGHT = 130;
+const CHROME_HEIGHT = 124;
 const TIME_HEIGHT = 64;
 const MARGIN = 16;
 /** The shown note and one to each side; no other is read or drawn. */

@@ -29,7 +29,14 @@ export function StickerLayer({
   const {t} = useTranslation();
   const {shown, selected, select, hold, release, remove} = stickers;
   const grabbed = useRef(-1);
+  const grabbedAt = useRef({x: 0, y: 0});
   const isTwoFingered = useRef(false);
+
+  function moveBy(x: number, y: number): void {
+    if (grabbed.current >= 0) {
+      hold({moveX: x / side, moveY: y / side});
+    }
+  }
 
   const drag = usePanGesture({
     testID: 'sticker-drag',
@@ -38,6 +45,7 @@ export function StickerLayer({
     averageTouches: true,
     onBegin: ({x, y}) => {
       isTwoFingered.current = false;
+      grabbedAt.current = {x, y};
       grabbed.current = stickerAt(shown, x / side, y / side);
       if (grabbed.current >= 0) {
         select(grabbed.current);
@@ -46,11 +54,13 @@ export function StickerLayer({
     onTouchesDown: ({numberOfTouches}) => {
       isTwoFingered.current = numberOfTouches > 1;
     },
-    onUpdate: ({changeX, changeY}) => {
-      if (grabbed.current >= 0) {
-        hold({moveX: changeX / side, moveY: changeY / side});
+    // Changes count from here, so the way that the finger has already come is made up.
+    onActivate: ({x, y}) => {
+      if (!isTwoFingered.current) {
+        moveBy(x - grabbedAt.current.x, y - grabbedAt.current.y);
       }
     },
+    onUpdate: ({changeX, changeY}) => moveBy(changeX, changeY),
     onFinalize: release,
   });
   const pinch = usePinchGesture({

@@ -73,6 +73,7 @@ export function usePenLine(
       points.value = [];
       follow(touch);
     },
+    onActivate: follow,
     onUpdate: follow,
     onFinalize: () => {
       'worklet';

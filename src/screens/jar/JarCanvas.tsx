@@ -38,7 +38,7 @@ export const JarCanvas = memo(
     );
 
     useEffect(() => {
-      lifted.value = withTiming(isLidOpen ? 0.45 : 0, {duration: 180});
+      lifted.value = withTiming(isLidOpen ? 0.2 : 0, {duration: 180});
     }, [isLidOpen, lifted]);
 
     return (
