@@ -1,6 +1,6 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import type {BackupContents, BackupFile, Refusal} from '../types/backup';
-import {isRecord} from './json';
+import {isRecord, parseJson} from './json';
 import {checkNote} from './noteCheck';
 
 const FORMAT = 'jar-diary-backup';
@@ -20,12 +20,19 @@ export function backupFrame(now: number): {head: string; tail: string} {
   return {head: JSON.stringify(empty).slice(0, -tail.length), tail};
 }
 
-/** The file's notes, still unchecked, or why the file is no backup. */
-export function openBackup(bytes: Uint8Array): unknown[] | Refusal {
-  let file: unknown;
+/** Null for bytes that aren't UTF-8. */
+export function backupText(bytes: Uint8Array): string | null {
   try {
-    file = JSON.parse(utf8toString(bytes).replace(/^\ufeff/, ''));
+    return utf8toString(bytes).replace(/^\ufeff/, '');
   } catch {
+    return null;
+  }
+}
+
+/** The file's notes, still unchecked, or why the file is no backup. */
+export function openBackup(text: string | null): unknown[] | Refusal {
+  const file = parseJson(text);
+  if (file === undefined) {
     return 'notJson';
   }
   if (!isRecord(file) || file.format !== FORMAT) {

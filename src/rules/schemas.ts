@@ -10,25 +10,32 @@ const MAX_ID_LENGTH = 128;
 const indexBelow = (count: number) =>
   v.picklist(Array.from({length: count}, (_, index) => index));
 const between = (low: number, high: number) =>
-  v.pipe(v.number(), v.minValue(low), v.maxValue(high));
+  v.custom<number>(
+    value => typeof value === 'number' && value >= low && value <= high,
+  );
 const textThat = (holds: (text: string) => boolean) =>
   v.custom<string>(value => typeof value === 'string' && holds(value));
 
-const isOnSheet = (value: unknown): boolean =>
-  typeof value === 'number' && value >= 0 && value <= 1;
-
-/** A plain loop: a schema per point is four times slower over a whole backup. */
+/** A plain loop with no calls of its own, as a backup has millions of points. */
 function arePoints(points: unknown): boolean {
-  if (!Array.isArray(points)) {
+  const {isArray} = Array;
+  if (!isArray(points)) {
     return false;
   }
-  for (let i = 0; i < points.length; i++) {
+  for (let i = points.length - 1; i >= 0; i--) {
     const point: unknown = points[i];
+    if (!isArray(point) || point.length !== 2) {
+      return false;
+    }
+    const x: unknown = point[0];
+    const y: unknown = point[1];
     if (
-      !Array.isArray(point) ||
-      point.length !== 2 ||
-      !isOnSheet(point[0]) ||
-      !isOnSheet(point[1])
+      typeof x !== 'number' ||
+      typeof y !== 'number' ||
+      x < 0 ||
+      x > 1 ||
+      y < 0 ||
+      y > 1
     ) {
       return false;
     }
@@ -55,8 +62,8 @@ export const drawingSchema = v.array(
 export const stickersSchema = v.array(
   v.object({
     stickerId: v.string(),
-    x: v.custom<number>(isOnSheet),
-    y: v.custom<number>(isOnSheet),
+    x: between(0, 1),
+    y: between(0, 1),
     scale: between(MIN_STICKER_SCALE, MAX_STICKER_SCALE),
     rotation: v.custom<number>(Number.isFinite),
   }),

@@ -1,5 +1,6 @@
 import {
   MAX_IMPORT_BYTES,
+  backupText,
   createNoteSorter,
   openBackup,
 } from '../rules/backupFile';
@@ -18,9 +19,10 @@ async function openFile(
   onProgress: OnProgress,
 ): Promise<unknown[] | Refusal> {
   try {
+    // In two steps, so that the bytes can be freed before the text is parsed.
     return file.size > MAX_IMPORT_BYTES
       ? 'tooLarge'
-      : openBackup(await file.read(onProgress));
+      : openBackup(await file.read(onProgress).then(backupText));
   } finally {
     await file.release();
   }

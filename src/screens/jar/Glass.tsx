@@ -62,7 +62,7 @@ const SHINES = [
 ];
 
 /** The glass and its highlights lie behind the notes, so that it never tints them. */
-export const GlassBack = memo(({tokens}: {tokens: Tokens}) => (
+export const GlassBody = memo(({tokens}: {tokens: Tokens}) => (
   <>
     <Group origin={FOOT} transform={[{scaleY: 0.085}]}>
       <Oval x={FOOT.x - 62} y={FOOT.y - 62} width={124} height={124}>
@@ -110,7 +110,7 @@ export const GlassBack = memo(({tokens}: {tokens: Tokens}) => (
 ));
 
 /** The outline and the rings of the neck. */
-export const GlassFront = memo(({tokens}: {tokens: Tokens}) => (
+export const GlassRim = memo(({tokens}: {tokens: Tokens}) => (
   <>
     <Path
       path={OUTER}

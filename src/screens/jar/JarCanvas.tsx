@@ -9,7 +9,7 @@ import {
 import {useTheme} from 'styled-components/native';
 import {lidOpening} from '../../rules/foldMotion';
 import {FoldingNote} from './FoldingNote';
-import {GlassBack, GlassFront} from './Glass';
+import {GlassBody, GlassRim} from './Glass';
 import type {JarView} from './jarView';
 import {Lid} from './Lid';
 import {LooseNotes} from './LooseNotes';
@@ -22,6 +22,38 @@ interface JarCanvasProps extends Omit<JarContents, 'run'> {
 }
 
 /** Covers the whole screen, since the folding note rises above the jar. */
+const Layer = ({
+  view,
+  children,
+}: React.PropsWithChildren<{view: JarView}>): React.JSX.Element => (
+  <View style={styles.screen}>
+    <Canvas style={CANVAS}>
+      <Group
+        transform={[
+          {translateX: view.x},
+          {translateY: view.y},
+          {scale: view.scale},
+        ]}>
+        {children}
+      </Group>
+    </Canvas>
+  </View>
+);
+
+/** On a canvas of its own, so that a frame of moving notes doesn't draw it again. */
+const StillLayer = memo(
+  ({view, olderPapers}: Pick<JarCanvasProps, 'view' | 'olderPapers'>) => {
+    const tokens = useTheme();
+    return (
+      <Layer view={view}>
+        <GlassBody tokens={tokens} />
+        <OlderNotes papers={olderPapers} glass={tokens.glass} />
+        <GlassRim tokens={tokens} />
+      </Layer>
+    );
+  },
+);
+
 export const JarCanvas = memo(
   ({
     view,
@@ -42,23 +74,14 @@ export const JarCanvas = memo(
     }, [isLidOpen, lifted]);
 
     return (
-      <View style={styles.screen}>
-        <Canvas style={CANVAS}>
-          <Group
-            transform={[
-              {translateX: view.x},
-              {translateY: view.y},
-              {scale: view.scale},
-            ]}>
-            <GlassBack tokens={tokens} />
-            <OlderNotes papers={olderPapers} glass={tokens.glass} />
-            <LooseNotes pile={pile} />
-            <GlassFront tokens={tokens} />
-            <Lid tokens={tokens} opening={opening} />
-            {folding && <FoldingNote note={folding} progress={foldProgress} />}
-          </Group>
-        </Canvas>
-      </View>
+      <>
+        <StillLayer view={view} olderPapers={olderPapers} />
+        <Layer view={view}>
+          <LooseNotes pile={pile} />
+          <Lid tokens={tokens} opening={opening} />
+          {folding && <FoldingNote note={folding} progress={foldProgress} />}
+        </Layer>
+      </>
     );
   },
 );
