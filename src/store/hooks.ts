@@ -21,12 +21,13 @@ export interface DiaryRead<Value> {
   retry(): void;
 }
 
-/** Reads from the diary, and again whenever it changes. `read` must be memoised. */
+/** Reads from the diary, and again whenever it changes unless `once`. `read` must be memoised. */
 export function useDiaryRead<Value>(
   read: (diary: NoteReads) => Promise<Value>,
+  {once = false} = {},
 ): DiaryRead<Value> {
   const {diary} = useServices();
-  const revision = useDiarySelector(state => state.diary.revision);
+  const revision = useDiarySelector(state => once || state.diary.revision);
   const [attempt, setAttempt] = useState(0);
   const [answer, setAnswer] = useState<{
     to: typeof read;

@@ -50,12 +50,7 @@ export function DayViewerScreen({
       </TitleBar>
       {failure && <ReadFailure failure={failure} onRetry={retry} />}
       {entries && !isEmpty && (
-        <NotePager
-          key={entries.length}
-          entries={entries}
-          place={place}
-          onTurn={setTurnedTo}
-        />
+        <NotePager entries={entries} place={place} onTurn={setTurnedTo} />
       )}
       {entries && isAsking && (
         <Confirmation

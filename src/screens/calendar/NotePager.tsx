@@ -1,4 +1,4 @@
-import React, {useRef, useState} from 'react';
+import React, {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Carousel} from 'react-native-reanimated-carousel';
 import type {CarouselRef} from 'react-native-reanimated-carousel';
@@ -32,17 +32,16 @@ export function NotePager({
   const [{width, height}, onLayout] = useBox(CHROME_HEIGHT);
   const side = Math.floor(Math.min(width - 2 * MARGIN, height - TIME_HEIGHT));
   const carousel = useRef<CarouselRef>(null);
-  const [firstPlace] = useState(place);
 
-  function turnTo(index: number): (() => void) | undefined {
-    return (
-      entries[index] &&
-      (() => {
-        onTurn(index);
-        carousel.current?.scrollTo({index, animated: true});
-      })
-    );
-  }
+  const turnTo = (index: number): (() => void) | undefined =>
+    entries[index] &&
+    (() => carousel.current?.scrollTo({index, animated: true}));
+
+  // The place follows what is on screen, so Delete always means the note in view.
+  const follow = useCallback(
+    (progress: number) => onTurn(Math.max(0, Math.round(progress))),
+    [onTurn],
+  );
 
   return (
     <>
@@ -53,11 +52,11 @@ export function NotePager({
           style={{width, height}}
           data={entries}
           loop={false}
-          defaultIndex={firstPlace}
+          keyExtractor={entry => entry.id}
           renderWindowSize={RENDER_WINDOW}
           animation={TURN}
           onConfigurePanGesture={swipe => swipe.activeOffsetX([-10, 10])}
-          onSnapToItem={onTurn}
+          onProgressChange={follow}
           renderItem={({item}) => (
             <NotePage>
               <StoredSheet id={item.id} side={side} />

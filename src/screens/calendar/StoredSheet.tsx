@@ -13,12 +13,13 @@ interface StoredSheetProps {
   side: number;
 }
 
-/** One note with its time, read only when it comes into view. */
+/** One note with its time, read when it comes into view. It never changes, so once is enough. */
 export function StoredSheet({id, side}: StoredSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
   const {value, failure, retry} = useDiaryRead(
     useCallback(diary => diary.notes([id]), [id]),
+    {once: true},
   );
   const note = value?.[0];
   return (

@@ -33,7 +33,8 @@ export function useJarContents(
   );
   const fill = fillHeight(tally.count - newest.length);
   const folding = reduceMotion ? null : arrival;
-  const foldProgress = useSharedValue(0);
+  // It rests at 1, where the folding sheet is hidden: the canvas drops it a frame after React does.
+  const foldProgress = useSharedValue(1);
   const {pile, run} = usePileMotion(() => settledPile([], 0));
   const inPile = useRef({ids: new Set<string>(), fill: 0});
 
@@ -61,6 +62,7 @@ export function useJarContents(
     const look = lookOf(folding);
     // Behind 60 notes from the future, a new one belongs to the fill.
     const liesLoose = staying.length < newest.length;
+    foldProgress.value = 0;
     foldProgress.value = withTiming(
       1,
       {duration: FOLD_DURATION, easing: Easing.linear},
@@ -77,7 +79,7 @@ export function useJarContents(
       },
     );
     return () => {
-      foldProgress.value = 0;
+      foldProgress.value = 1;
     };
   }, [newest, fill, arrival, folding, pile, run, foldProgress, dispatch]);
 
