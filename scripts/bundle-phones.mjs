@@ -42,6 +42,12 @@ for (const platform of ['android', 'ios']) {
     '--bundle-output',
     bundle,
   );
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.log(
+      `${bundle}: not compiled, as Hermes ships no compiler for Linux on ${process.arch}`,
+    );
+    continue;
+  }
   run(hermesc, '-emit-binary', '-O', '-w', '-out', bytecode, bundle);
   console.log(`${bytecode}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB`);
 }

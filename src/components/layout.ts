@@ -36,3 +36,13 @@ export const Centred = styled.View`
   gap: 12px;
   padding: 16px;
 `;
+
+/** Lies over all of its parent and lets touches through. */
+export const Film = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  pointer-events: none;
+`;

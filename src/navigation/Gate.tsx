@@ -4,7 +4,7 @@ import {ActivityIndicator} from 'react-native';
 import {useStore} from 'react-redux';
 import styled from 'styled-components/native';
 import {Label} from '../components/Label';
-import {Centred, Page} from '../components/layout';
+import {Centred, Film, Page} from '../components/layout';
 import {ReadFailure} from '../components/ReadFailure';
 import {chooseLanguage} from '../rules/language';
 import {LockScreen} from '../screens/lock/LockScreen';
@@ -86,8 +86,6 @@ const Ground = styled.View`
   background-color: ${({theme}) => theme.page};
 `;
 
-const Cover = styled(Ground)`
-  position: absolute;
-  width: 100%;
-  height: 100%;
+const Cover = styled(Film)`
+  background-color: ${({theme}) => theme.page};
 `;

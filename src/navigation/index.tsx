@@ -8,20 +8,17 @@ import {EditorScreen} from '../screens/editor/EditorScreen';
 import {LockSetupScreen} from '../screens/lock/LockSetupScreen';
 import {TransferPrompt} from '../screens/settings/TransferPrompt';
 import {HomeTabs} from './HomeTabs';
-import {ScreenFrame} from './ScreenFrame';
+import {NoticeToast} from './NoticeToast';
 import type {RootRouteParams} from './types';
 
 const Stack = createNativeStackNavigator<RootRouteParams>();
 
-const framed = ({children}: React.PropsWithChildren): React.JSX.Element => (
-  <ScreenFrame>{children}</ScreenFrame>
-);
-
-// It fades, so that the fold on the jar behind is seen from its start.
+// A full-screen modal within the stack: one that iOS presents could stay over the lock screen,
+// or refuse to close with its dialog. It fades, so that the fold behind is seen from its start.
 const EDITOR = {
-  presentation: 'fullScreenModal',
   animation: 'fade',
   animationDuration: 150,
+  gestureEnabled: false,
 } as const;
 
 export const RootRoutes = memo(() => {
@@ -43,9 +40,7 @@ export const RootRoutes = memo(() => {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator
-        screenOptions={{headerShown: false}}
-        screenLayout={framed}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Editor" component={EditorScreen} options={EDITOR} />
         <Stack.Screen
@@ -60,6 +55,7 @@ export const RootRoutes = memo(() => {
         />
       </Stack.Navigator>
       <TransferPrompt />
+      <NoticeToast />
     </NavigationContainer>
   );
 });

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 const DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
 const TIMESTAMP =
-  /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/;
+  /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/;
 
 export const dayKeyOf = (date: dayjs.ConfigType): string =>
   dayjs(date).format('YYYY-MM-DD');

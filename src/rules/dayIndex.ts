@@ -5,7 +5,7 @@ import {PAPER_COUNT} from './note';
 import {sum} from './numbers';
 
 /** Bounds what one keep rewrites, however many notes a month has. */
-export const PAGE_SIZE = 250;
+const PAGE_SIZE = 250;
 
 /** Pages by number. An empty page has left the index. */
 export type Pages = Map<number, IndexEntry[]>;

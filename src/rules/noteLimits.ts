@@ -4,8 +4,8 @@ import type {Note, SheetContent, Stroke} from '../types/note';
 import {sum} from './numbers';
 
 export const MAX_POINTS = 20_000;
-export const MAX_STICKERS = 50;
-export const MAX_NOTE_BYTES = 1_000_000;
+const MAX_STICKERS = 50;
+const MAX_NOTE_BYTES = 1_000_000;
 /** What is left for text, drawing and stickers beside the longest other fields. */
 const CONTENT_BYTES = MAX_NOTE_BYTES - 1_000;
 /** A control character, written as an escape. */

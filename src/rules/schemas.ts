@@ -48,7 +48,7 @@ const isId = (id: string): boolean =>
   (id.length <= MAX_ID_LENGTH ||
     (id.length <= 2 * MAX_ID_LENGTH && [...id].length <= MAX_ID_LENGTH));
 
-export const timestampSchema = textThat(text => !Number.isNaN(instantOf(text)));
+const timestampSchema = textThat(text => !Number.isNaN(instantOf(text)));
 
 export const drawingSchema = v.array(
   v.object({

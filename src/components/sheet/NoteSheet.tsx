@@ -6,6 +6,7 @@ import type {ViewStyle} from 'react-native';
 import {PAPERS} from '../../theme/papers';
 import type {Paper} from '../../theme/papers';
 import type {SheetContent, Stroke} from '../../types/note';
+import {Film} from '../layout';
 import {describeSheet} from './describeSheet';
 import {useInkImage} from './inkImage';
 import {SheetMarks} from './SheetMarks';
@@ -29,11 +30,11 @@ type MarksProps = Omit<React.ComponentProps<typeof SheetMarks>, 'ink'> & {
 const Marks = memo(({drawing, ...rest}: MarksProps) => {
   const ink = useInkImage(drawing, rest.paper);
   return (
-    <View style={styles.overlay}>
+    <Film>
       <Canvas style={{width: rest.side, height: rest.side}}>
         <SheetMarks {...rest} ink={ink} />
       </Canvas>
-    </View>
+    </Film>
   );
 });
 
@@ -51,7 +52,7 @@ function paperStyles(
       backgroundColor: paper.sheet,
       boxShadow: `0 3px 10px ${paper.text}40`,
     },
-    edge: {...outline, borderColor: paper.edge},
+    edge: {...outline, borderWidth: 1, borderColor: paper.edge},
     corner: {
       width: corner,
       height: corner,
@@ -91,7 +92,7 @@ export function NoteSheet({
           </Text>
         </ScrollView>
       )}
-      <View style={[styles.overlay, styles.edge, look.edge]} />
+      <Film style={look.edge} />
       <View style={[styles.corner, look.corner]} />
       {(liveLine || drawing.length + stickers.length > 0) && (
         <Marks {...{side, paper, drawing, stickers, liveLine}} />
@@ -102,15 +103,6 @@ export function NoteSheet({
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    pointerEvents: 'none',
-  },
-  edge: {borderWidth: 1},
   corner: {
     position: 'absolute',
     right: 0,

@@ -32,7 +32,7 @@ export const PenTools = memo(
       <Tools $gap={8}>
         <Tier $gap={8}>
           {INKS.map((ink, color) => (
-            <Tool
+            <PenChoice
               key={ink}
               testID={`ink-${color}`}
               aria-label={t(`pen.${ink}`)}
@@ -41,12 +41,12 @@ export const PenTools = memo(
               <PaperChip $paper={paper} $size={34}>
                 <Mark $color={paper.inks[color]} $width={18} $height={18} />
               </PaperChip>
-            </Tool>
+            </PenChoice>
           ))}
         </Tier>
         <Tier $gap={8}>
           {PEN_WIDTHS.map((width, index) => (
-            <Tool
+            <PenChoice
               key={width}
               testID={`width-${width}`}
               aria-label={t(index === 0 ? 'pen.thin' : 'pen.thick')}
@@ -57,9 +57,9 @@ export const PenTools = memo(
                 $width={34}
                 $height={index === 0 ? 3 : 8}
               />
-            </Tool>
+            </PenChoice>
           ))}
-          <Tool
+          <PenChoice
             testID="eraser"
             role="switch"
             aria-checked={pen.eraser}
@@ -68,13 +68,17 @@ export const PenTools = memo(
             <Label $size={12} $centred>
               {t('pen.eraser')}
             </Label>
-          </Tool>
-          <Tool testID="undo" role="button" disabled={!canUndo} onPress={undo}>
+          </PenChoice>
+          <PenChoice
+            testID="undo"
+            role="button"
+            disabled={!canUndo}
+            onPress={undo}>
             <Glyph name="undo" tone="text" size={20} />
             <Label $size={12} $centred>
               {t('pen.undo')}
             </Label>
-          </Tool>
+          </PenChoice>
         </Tier>
       </Tools>
     );
@@ -89,7 +93,7 @@ const Tier = styled(Row)`
   align-items: stretch;
 `;
 
-const Tool = styled(Choice)`
+const PenChoice = styled(Choice)`
   flex: 1;
   min-height: 52px;
 `;

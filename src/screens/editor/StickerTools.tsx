@@ -30,7 +30,7 @@ export function StickerTools({
   return (
     <Row>
       {NUDGES.map(([name, icon, change]) => (
-        <Tool
+        <Nudge
           key={name}
           testID={`placed-${name}`}
           icon={icon}
@@ -43,7 +43,7 @@ export function StickerTools({
           }}
         />
       ))}
-      <Tool
+      <Nudge
         testID="placed-delete"
         icon="delete-outline"
         label={t('placed.delete')}
@@ -55,7 +55,7 @@ export function StickerTools({
   );
 }
 
-const Tool = styled(IconButton)`
+const Nudge = styled(IconButton)`
   flex: 1;
   min-width: 0;
 `;

@@ -1,12 +1,12 @@
 import {Canvas, Group} from '@shopify/react-native-skia';
 import React, {memo, useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {
   useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import {useTheme} from 'styled-components/native';
+import {Film} from '../../components/layout';
 import {lidOpening} from '../../rules/foldMotion';
 import {FoldingNote} from './FoldingNote';
 import {GlassBody, GlassRim} from './Glass';
@@ -26,7 +26,7 @@ const Layer = ({
   view,
   children,
 }: React.PropsWithChildren<{view: JarView}>): React.JSX.Element => (
-  <View style={styles.screen}>
+  <Film>
     <Canvas style={CANVAS}>
       <Group
         transform={[
@@ -37,7 +37,7 @@ const Layer = ({
         {children}
       </Group>
     </Canvas>
-  </View>
+  </Film>
 );
 
 /** On a canvas of its own, so that a frame of moving notes doesn't draw it again. */
@@ -87,14 +87,3 @@ export const JarCanvas = memo(
 );
 
 const CANVAS = {flex: 1};
-
-const styles = StyleSheet.create({
-  screen: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    pointerEvents: 'none',
-  },
-});
