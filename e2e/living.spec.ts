@@ -1,5 +1,6 @@
-import {makeNote} from '../__tests__/support/diaries';
+import {backupOf, makeDiary, makeNote} from '../__tests__/support/diaries';
 import {
+  chooseFile,
   dragOver,
   enterPasscode,
   exportFile,
@@ -99,6 +100,28 @@ test('through swipes and deletes, the note that goes is the one in view', async 
   }
   await tap(page, 'back');
   expect((await exportNotes(page)).map(note => note.text)).toEqual([...'ace']);
+});
+
+test("a Replace past the browser's quota gives the cause and leaves the diary", async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', {
+    origin: baseURL,
+    quotaSize: 300_000,
+  });
+  await openApp(page);
+  await writeNote(page, 'mine');
+  await chooseFile(
+    page,
+    Buffer.from(backupOf(makeDiary(2000, {lastDay: '2024-06-01'}))),
+  );
+  await tap(page, 'replace', 'confirm');
+  await expect(page.getByText(/Storage (is|may be) full/)).toBeVisible();
+  await openApp(page);
+  expect(await exportNotes(page)).toMatchObject([{text: 'mine'}]);
 });
 
 test('a month of writing, through midnight, travel, a lock and a full disk, moves to a new profile', async ({

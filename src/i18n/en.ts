@@ -30,6 +30,8 @@ export const en = {
   'failure.newerDiary': 'It was saved by a newer version. Update the app.',
   'failure.damagedSettings': 'Its settings are damaged.',
   'failure.storageFull': 'Storage is full. Free up some space.',
+  'failure.unexplained':
+    'Storage may be full. Free up some space and try again.',
   'unsaved.draft': "Couldn't save your draft",
   'unsaved.settings': "Couldn't save your settings",
 

@@ -33,6 +33,8 @@ export const ja: Translation = {
   'failure.damagedSettings': '設定が壊れています。',
   'failure.storageFull':
     'ストレージがいっぱいです。空き容量を増やしてください。',
+  'failure.unexplained':
+    '空き容量が足りない可能性があります。容量を増やしてからお試しください。',
   'unsaved.draft': '下書きを保存できませんでした',
   'unsaved.settings': '設定を保存できませんでした',
 

@@ -32,6 +32,8 @@ export const ko: Translation = {
     '더 새로운 버전에서 저장한 일기예요. 앱을 업데이트해 주세요.',
   'failure.damagedSettings': '설정이 손상되었어요.',
   'failure.storageFull': '저장 공간이 가득 찼어요. 공간을 확보해 주세요.',
+  'failure.unexplained':
+    '저장 공간이 부족할 수 있어요. 공간을 확보한 뒤 다시 시도해 주세요.',
   'unsaved.draft': '작성 중인 쪽지를 저장하지 못했어요',
   'unsaved.settings': '설정을 저장하지 못했어요',
 

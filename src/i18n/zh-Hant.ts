@@ -31,6 +31,7 @@ export const zhHant: Translation = {
   'failure.newerDiary': '這份日記由較新的版本儲存，請更新 App。',
   'failure.damagedSettings': '設定已損毀。',
   'failure.storageFull': '儲存空間已滿，請釋出一些空間。',
+  'failure.unexplained': '儲存空間可能不足，請釋出一些空間後再試。',
   'unsaved.draft': '無法儲存草稿',
   'unsaved.settings': '無法儲存設定',
 

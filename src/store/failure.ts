@@ -4,7 +4,7 @@ export class DamagedSettingsError extends Error {}
 
 /** A cause that the app can put in its own words, or else the system's. */
 export type Failure =
-  | {known: 'newerDiary' | 'damagedSettings' | 'storageFull'}
+  | {known: 'newerDiary' | 'damagedSettings' | 'storageFull' | 'unexplained'}
   | {detail: string};
 
 const STORAGE_FULL =
@@ -18,5 +18,9 @@ export function failureOf(error: unknown): Failure {
     return {known: 'damagedSettings'};
   }
   const detail = error instanceof Error ? error.message : String(error);
+  // Chromium's quota error has only a name, which async-storage drops.
+  if (detail === '') {
+    return {known: 'unexplained'};
+  }
   return STORAGE_FULL.test(detail) ? {known: 'storageFull'} : {detail};
 }
