@@ -144,14 +144,17 @@ test('a damaged note says so, and the next one still opens', async () => {
 });
 
 test('a month that fails to load shows Retry, not an empty calendar', async () => {
-  await launch([makeNote(), ...makeDiary(60, {lastDay: TODAY, days: 10})]);
+  await launch([
+    makeNote({dayKey: '2024-05-01'}),
+    ...makeDiary(60, {lastDay: TODAY, days: 10}),
+  ]);
   await tap('tab-calendar', 'calendar-toggle');
   phoneStore.onRead = () => Promise.reject(new Error('disk I/O error'));
-  await tap('previous-page');
-  expect(isShown('day-2024-06-01')).toBe(false);
+  await tap('previous-page', 'previous-page');
+  expect(isShown('day-2024-05-01')).toBe(false);
   phoneStore.mend();
   await tap('retry');
-  expect(isShown('dot-2024-06-01')).toBe(true);
+  expect(isShown('dot-2024-05-01')).toBe(true);
 });
 
 test('today and the system language move on a return to the foreground', async () => {

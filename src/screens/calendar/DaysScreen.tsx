@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
-import React, {useCallback, useState} from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
@@ -10,13 +10,14 @@ import {TabPage} from '../../components/layout';
 import {ReadFailure} from '../../components/ReadFailure';
 import {Tappable} from '../../components/Tappable';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {pageAround, turnPage} from '../../rules/calendarPages';
+import {turnPage} from '../../rules/calendarPages';
 import type {PageUnit} from '../../rules/calendarPages';
-import {useDiaryRead, useDiarySelector} from '../../store/hooks';
+import {useDiarySelector} from '../../store/hooks';
 import {DayGrid} from './DayGrid';
 import {MonthJump} from './MonthJump';
 import {Pager} from './Pager';
 import {SelectedDay} from './SelectedDay';
+import {usePageMarks} from './usePageMarks';
 
 export function DaysScreen(): React.JSX.Element {
   const {t} = useTranslation();
@@ -40,12 +41,8 @@ export function DaysScreen(): React.JSX.Element {
   const show = (dayKey: string): void =>
     setPlace({since: today, shown: dayKey, selected});
 
-  const [from, to] = pageAround(shown, unit);
-  const {
-    value: marks,
-    failure,
-    retry,
-  } = useDiaryRead(useCallback(diary => diary.marks(from, to), [from, to]));
+  const {value: marks, failure, retry} = usePageMarks(shown, unit);
+  const hasNextPage = turnPage(shown, unit, 1, lastDay) !== null;
   const isMonth = unit === 'month';
 
   const turn = (by: 1 | -1): void =>
@@ -79,7 +76,7 @@ export function DaysScreen(): React.JSX.Element {
             }}
             next={{
               label: t(isMonth ? 'calendar.nextMonth' : 'calendar.nextWeek'),
-              onPress: to < lastDay ? () => turn(1) : undefined,
+              onPress: hasNextPage ? () => turn(1) : undefined,
             }}>
             <Inline
               testID="month-title"

@@ -17,6 +17,8 @@ import type {LiveIndex} from './liveIndex';
 export interface NoteReads {
   overview(today: string): Promise<Overview>;
   marks(firstDay: string, lastDay: string): Promise<DayMarks>;
+  /** Loads these days' index for later. A failure is left for the real read to report. */
+  readAhead(firstDay: string, lastDay: string): void;
   /** In time order. */
   day(dayKey: string): Promise<IndexEntry[]>;
   allEntries(): Promise<IndexEntry[]>;
@@ -69,6 +71,12 @@ export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
       withIndex(async index =>
         marksOf(await entriesBetween(index, firstDay, lastDay)),
       ),
+
+    readAhead(firstDay, lastDay) {
+      withIndex(index =>
+        index.readPages(pagesBetween(index.catalogue, firstDay, lastDay)),
+      ).catch(() => undefined);
+    },
 
     day: dayKey =>
       withIndex(async index =>

@@ -1,0 +1,28 @@
+import {useCallback} from 'react';
+import {pageAround, turnPage} from '../../rules/calendarPages';
+import type {PageUnit} from '../../rules/calendarPages';
+import type {NoteReads} from '../../services/storage/noteReads';
+import {useDiaryRead} from '../../store/hooks';
+import type {DiaryRead} from '../../store/hooks';
+import type {DayMarks} from '../../types/diary';
+
+/** The dots of the week or month around a day. */
+export function usePageMarks(
+  shown: string,
+  unit: PageUnit,
+): DiaryRead<DayMarks> {
+  const [from, to] = pageAround(shown, unit);
+  return useDiaryRead(
+    useCallback(
+      (diary: NoteReads) => {
+        const marks = diary.marks(from, to);
+        // People page backwards, so that page is made ready and its dots come with its days.
+        diary.readAhead(
+          ...pageAround(turnPage(from, unit, -1, to) ?? from, unit),
+        );
+        return marks;
+      },
+      [from, to, unit],
+    ),
+  );
+}
