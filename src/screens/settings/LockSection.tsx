@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Switch} from '@rneui/themed';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {settingsChanged} from '../../store/slices/settings';
 import {useIsEnrolled} from '../lock/useIsEnrolled';
@@ -65,6 +66,7 @@ export function LockSection(): React.JSX.Element {
             aria-label={t('lock.biometric')}
             value={biometricEnabled}
             disabled={obstacle !== undefined}
+            style={obstacle !== undefined && styles.unavailable}
             onValueChange={value => {
               dispatch(settingsChanged({biometricEnabled: value}));
             }}
@@ -74,3 +76,7 @@ export function LockSection(): React.JSX.Element {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  unavailable: {opacity: 0.5},
+});
