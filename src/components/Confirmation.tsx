@@ -26,8 +26,8 @@ export function Confirmation({
     <Prompt
       title={title}
       onDismiss={onCancel}
+      dismissTitle={cancel ?? t('cancel')}
       actions={[
-        {title: cancel ?? t('cancel'), testID: 'dismiss', onPress: onCancel},
         {title: action, testID: 'confirm', kind: 'danger', onPress: onConfirm},
       ]}>
       <Label $tone="secondText">{body}</Label>

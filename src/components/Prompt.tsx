@@ -9,10 +9,11 @@ import type {TextButtonProps} from './TextButton';
 
 export interface PromptProps extends React.PropsWithChildren {
   title: string;
-  /** Cancel comes first. */
-  actions: TextButtonProps[];
+  actions?: TextButtonProps[];
   /** Back, Escape or a tap outside. */
   onDismiss?(): void;
+  /** Names a button that dismisses too. It comes before the actions. */
+  dismissTitle?: string;
   testID?: string;
 }
 
@@ -21,8 +22,9 @@ const UNFOCUSABLE = {accessible: false, tabIndex: -1} as const;
 /** The app's one dialog. It is open for as long as it is mounted. */
 export function Prompt({
   title,
-  actions,
+  actions = [],
   onDismiss,
+  dismissTitle,
   testID,
   children,
 }: PromptProps): React.JSX.Element {
@@ -45,6 +47,13 @@ export function Prompt({
           {children}
         </ScrollView>
         <Actions $gap={4}>
+          {onDismiss && dismissTitle && (
+            <TextButton
+              testID="dismiss"
+              title={dismissTitle}
+              onPress={onDismiss}
+            />
+          )}
           {actions.map(action => (
             <TextButton key={action.title} {...action} />
           ))}

@@ -12,6 +12,12 @@ export function pageAround(
   return [dayKeyOf(day.startOf(unit)), dayKeyOf(day.endOf(unit))];
 }
 
+export const pageBefore = (
+  dayKey: string,
+  unit: PageUnit,
+): ReturnType<typeof pageAround> =>
+  pageAround(dayKeyOf(dayjs(dayKey).subtract(1, unit)), unit);
+
 /** A day on the page before or after; null when that page starts after `lastDay`. */
 export function turnPage(
   dayKey: string,

@@ -3,14 +3,17 @@ export const SHORTEST_CODE = 4;
 export const LONGEST_PASSCODE = 6;
 export const PATTERN_SIDE = 3;
 
+export const rowOf = (dot: number): number => Math.floor(dot / PATTERN_SIDE);
+export const columnOf = (dot: number): number => dot % PATTERN_SIDE;
+
 /** Adds a dot to a pattern, after any unused dot that the line crosses on its way. */
 export function extendPattern(pattern: number[], dot: number): number[] {
   if (pattern.includes(dot)) {
     return pattern;
   }
   const last = pattern[pattern.length - 1] ?? dot;
-  const rows = Math.floor(last / PATTERN_SIDE) + Math.floor(dot / PATTERN_SIDE);
-  const columns = (last % PATTERN_SIDE) + (dot % PATTERN_SIDE);
+  const rows = rowOf(last) + rowOf(dot);
+  const columns = columnOf(last) + columnOf(dot);
   const middle = (last + dot) / 2;
   const crosses = last !== dot && rows % 2 === 0 && columns % 2 === 0;
   return crosses && !pattern.includes(middle)

@@ -1,18 +1,19 @@
-import type {Draft, Note, SheetContent} from '../types/note';
+import type {Draft, Note, SheetContent, Stroke} from '../types/note';
 import {dayKeyOf, localTimestamp} from './dates';
 
 export const SCHEMA_VERSION = 1;
 export const PAPER_COUNT = 8;
 export const FONT_COUNT = 5;
 
+export const hasInk = (drawing: Stroke[]): boolean =>
+  drawing.some(stroke => !stroke.eraser && stroke.points.length > 0);
+
 export const isEmptySheet = ({
   text,
   drawing,
   stickers,
 }: Pick<SheetContent, 'text' | 'drawing' | 'stickers'>): boolean =>
-  text.trim() === '' &&
-  stickers.length === 0 &&
-  !drawing.some(stroke => !stroke.eraser && stroke.points.length > 0);
+  text.trim() === '' && stickers.length === 0 && !hasInk(drawing);
 
 export const noteFromDraft = (draft: Draft, id: string, now: number): Note => ({
   id,

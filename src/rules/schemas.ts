@@ -7,7 +7,7 @@ import {INK_COUNT, PEN_WIDTHS} from './stroke';
 
 const MAX_ID_LENGTH = 128;
 
-const indexBelow = (count: number) =>
+export const indexBelow = (count: number) =>
   v.picklist(Array.from({length: count}, (_, index) => index));
 const between = (low: number, high: number) =>
   v.custom<number>(

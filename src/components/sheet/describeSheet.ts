@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import {isEmptySheet} from '../../rules/note';
+import {hasInk} from '../../rules/note';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 import {isKnownSticker} from './stickerArt';
@@ -9,11 +9,10 @@ export function describeSheet(
   {paperColor, text, drawing, stickers}: SheetContent,
   t: TFunction,
 ): string {
-  const hasInk = !isEmptySheet({text: '', stickers: [], drawing});
   return [
     t('sheet.paper', {paper: t(`paper.${PAPERS[paperColor].name}`)}),
     text.trim(),
-    hasInk && t('sheet.drawing'),
+    hasInk(drawing) && t('sheet.drawing'),
     ...stickers
       .map(({stickerId}) => stickerId)
       .filter(isKnownSticker)

@@ -15,7 +15,7 @@ let surface: SkSurface | undefined;
 let onSurface: {drawing: Stroke[]; paper?: Paper} = {drawing: []};
 
 /** All sheets share one surface. When a drawing has only grown, just its new strokes are drawn. */
-export function inkImage(drawing: Stroke[], paper: Paper): SkImage {
+function inkImage(drawing: Stroke[], paper: Paper): SkImage {
   surface ??= Skia.Surface.Make(INK_PIXELS, INK_PIXELS)!;
   const canvas = surface.getCanvas();
   const hasGrown =

@@ -35,7 +35,7 @@ export function MonthJump({
     <Prompt
       title={t('calendar.jump')}
       onDismiss={onClose}
-      actions={[{title: t('cancel'), testID: 'dismiss', onPress: onClose}]}>
+      dismissTitle={t('cancel')}>
       <Pager
         name="year"
         previous={{

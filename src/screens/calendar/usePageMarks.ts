@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {pageAround, turnPage} from '../../rules/calendarPages';
+import {pageAround, pageBefore} from '../../rules/calendarPages';
 import type {PageUnit} from '../../rules/calendarPages';
 import type {NoteReads} from '../../services/storage/noteReads';
 import {useDiaryRead} from '../../store/hooks';
@@ -17,9 +17,7 @@ export function usePageMarks(
       (diary: NoteReads) => {
         const marks = diary.marks(from, to);
         // People page backwards, so that page is made ready and its dots come with its days.
-        diary.readAhead(
-          ...pageAround(turnPage(from, unit, -1, to) ?? from, unit),
-        );
+        diary.readAhead(...pageBefore(from, unit));
         return marks;
       },
       [from, to, unit],

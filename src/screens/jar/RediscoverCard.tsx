@@ -35,22 +35,18 @@ export function RediscoverCard({
     Math.floor(Math.min(width * PROMPT_WIDTH_SHARE, WIDEST_PROMPT)) -
     2 * PROMPT_PADDING;
   const note = 'note' in find ? find.note : null;
-  const actions: TextButtonProps[] = [
-    {title: t('close'), testID: 'dismiss', onPress: onClose},
-  ];
-  if (note) {
-    actions.push({
-      title: t('rediscover.another'),
-      testID: 'another',
-      kind: 'primary',
-      onPress: onAnother,
-    });
-  }
+  const another: TextButtonProps = {
+    title: t('rediscover.another'),
+    testID: 'another',
+    kind: 'primary',
+    onPress: onAnother,
+  };
   return (
     <Prompt
       testID="rediscover"
       title={note ? dates.age(note.dayKey, today) : t('rediscover.title')}
-      actions={actions}
+      actions={note ? [another] : []}
+      dismissTitle={t('close')}
       onDismiss={onClose}>
       {'failure' in find ? (
         <ReadFailure failure={find.failure} onRetry={onAnother} />

@@ -35,7 +35,7 @@ export function useJarContents(
   const folding = reduceMotion ? null : arrival;
   // It rests at 1, where the folding sheet is hidden: the canvas drops it a frame after React does.
   const foldProgress = useSharedValue(1);
-  const {pile, run} = usePileMotion(() => settledPile([], 0));
+  const {pile, run} = usePileMotion();
   const inPile = useRef({ids: new Set<string>(), fill: 0});
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import {useEffect, useMemo} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
-import {isResting, stepPile} from '../../rules/pile';
+import {isResting, settledPile, stepPile} from '../../rules/pile';
 import type {Pile} from '../../rules/pile';
 import {STEP_SECONDS} from '../../rules/pileSolver';
 
@@ -15,8 +15,8 @@ export interface PileMotion {
   run(): void;
 }
 
-export function usePileMotion(firstPile: () => Pile): PileMotion {
-  const pile = useSharedValue(firstPile);
+export function usePileMotion(): PileMotion {
+  const pile = useSharedValue(() => settledPile([], 0));
   const isRunning = useSharedValue(false);
   const isMounted = useSharedValue(true);
 

@@ -6,15 +6,18 @@ import styled from 'styled-components/native';
 import {Row} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {TextButton} from '../../components/TextButton';
-import {PATTERN_SIDE, dotAt, extendPattern} from '../../rules/lockCode';
+import {
+  PATTERN_SIDE,
+  columnOf,
+  dotAt,
+  extendPattern,
+  rowOf,
+} from '../../rules/lockCode';
 import type {PadProps} from './PasscodePad';
 
 const CELL = 92;
 const GRID = CELL * PATTERN_SIDE;
 const LINE_WIDTH = 4;
-
-const rowOf = (dot: number): number => Math.floor(dot / PATTERN_SIDE);
-const columnOf = (dot: number): number => dot % PATTERN_SIDE;
 
 function lineBetween(from: number, to: number): ViewStyle {
   const across = (columnOf(to) - columnOf(from)) * CELL;

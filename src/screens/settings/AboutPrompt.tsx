@@ -13,7 +13,7 @@ export function AboutPrompt({onClose}: {onClose(): void}): React.JSX.Element {
       testID="about-card"
       title={t('appName')}
       onDismiss={onClose}
-      actions={[{title: t('close'), testID: 'dismiss', onPress: onClose}]}>
+      dismissTitle={t('close')}>
       <Label $tone="secondText">{t('about.version', {version})}</Label>
       <Label>{t('about.privacy')}</Label>
       <Label role="heading" $bold>

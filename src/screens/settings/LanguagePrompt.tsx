@@ -21,7 +21,7 @@ export function LanguagePrompt({
     <Prompt
       title={t('language.title')}
       onDismiss={onClose}
-      actions={[{title: t('cancel'), testID: 'dismiss', onPress: onClose}]}>
+      dismissTitle={t('cancel')}>
       <Options role="radiogroup" aria-label={t('language.title')}>
         {(Object.keys(names) as Settings['language'][]).map(language => (
           <SettingRow

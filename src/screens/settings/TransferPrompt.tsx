@@ -48,7 +48,7 @@ function promptFor(
           animation={false}
         />
       );
-      return {title, children, actions: []};
+      return {title, children};
     }
     case 'exported':
       return message(
@@ -88,8 +88,8 @@ function promptFor(
         title: t('import.title'),
         children: <ImportDetails summary={summary} />,
         onDismiss: end,
+        dismissTitle: t('cancel'),
         actions: [
-          {title: t('cancel'), testID: 'dismiss', onPress: end},
           {
             title: t('import.replace'),
             testID: 'replace',
@@ -124,8 +124,8 @@ function promptFor(
           />
         ),
         onDismiss: back,
+        dismissTitle: t('cancel'),
         actions: [
-          {title: t('cancel'), testID: 'dismiss', onPress: back},
           {
             title: t('import.replace'),
             testID: 'confirm',

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {summaryOf} from '../../rules/dayIndex';
 import {parseJson} from '../../rules/json';
 import {FONT_COUNT, PAPER_COUNT} from '../../rules/note';
+import {indexBelow} from '../../rules/schemas';
 import type {IndexEntry, PageSummary} from '../../types/diary';
 
 export class DamagedIndexError extends Error {}
@@ -17,7 +18,7 @@ const catalogueSchema = v.array(
     v.pipe(v.array(number), v.length(PAPER_COUNT)),
   ]),
 );
-const fontId = v.picklist([...Array(FONT_COUNT).keys()]);
+const fontId = indexBelow(FONT_COUNT);
 const pageSchema = v.array(
   v.tuple([text, text, number, number, fontId, number]),
 );

@@ -70,7 +70,7 @@ export const tryBiometric =
 
 /** Null turns the lock off. A change that can't be stored is undone, so the screen never promises more than a restart keeps. */
 export const changeLock =
-  (lock: {kind: CodeKind; code: string} | null): Thunk<Promise<boolean>> =>
+  (lock: {kind: CodeKind; code: string} | null): Thunk<Promise<void>> =>
   async (dispatch, getState, {device, persistence}) => {
     const {lockType, lockHash, lockSalt, biometricEnabled} =
       getState().settings;
@@ -88,7 +88,6 @@ export const changeLock =
           };
       dispatch(settingsChanged(change));
       await persistence.flush('settings');
-      return true;
     } catch (error) {
       dispatch(
         settingsChanged({lockType, lockHash, lockSalt, biometricEnabled}),
@@ -97,6 +96,5 @@ export const changeLock =
       dispatch(
         noticeShown({text: 'lock.changeFailed', failure: failureOf(error)}),
       );
-      return false;
     }
   };

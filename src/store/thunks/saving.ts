@@ -14,11 +14,8 @@ export const reportUnsaved =
     }
   };
 
-/** Saves now and tells whether it worked. A first failure reaches the screen by `reportUnsaved`. */
+/** Saves now, and resolves either way. A first failure reaches the screen by `reportUnsaved`. */
 export const trySaving =
-  (slice: PersistedSlice): Thunk<Promise<boolean>> =>
+  (slice: PersistedSlice): Thunk<Promise<void>> =>
   (_dispatch, _getState, {persistence}) =>
-    persistence.flush(slice).then(
-      () => true,
-      () => false,
-    );
+    persistence.flush(slice).catch(() => undefined);
