@@ -5,7 +5,7 @@ import 'dayjs/locale/zh-tw';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {clockOf} from '../rules/dates';
+import {clockOf} from '../rules/calendar/dates';
 
 dayjs.extend(relativeTime);
 

@@ -1,8 +1,8 @@
 import * as sprites from '../screens/jar/noteSprites';
-import * as foldMotion from './foldMotion';
-import * as foldShapes from './foldShapes';
-import * as pile from './pile';
-import * as stroke from './stroke';
+import * as foldMotion from './jar/foldMotion';
+import * as foldShapes from './jar/foldShapes';
+import * as pile from './jar/pile';
+import * as stroke from './note/stroke';
 
 const plainFunctionsIn = worklet =>
   worklet.__workletHash

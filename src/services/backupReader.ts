@@ -3,8 +3,8 @@ import {
   backupText,
   createNoteSorter,
   openBackup,
-} from '../rules/backupFile';
-import {tallyOf} from '../rules/dayIndex';
+} from '../rules/backup/backupFile';
+import {tallyOf} from '../rules/calendar/dayIndex';
 import type {BackupContents, ImportSummary, Refusal} from '../types/backup';
 import type {PickedFile} from '../types/device';
 import type {OnProgress} from '../types/diary';

@@ -1,6 +1,6 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
-import {MAX_EXPORT_BYTES, backupFrame} from '../rules/backupFile';
-import {dayKeyOf} from '../rules/dates';
+import {MAX_EXPORT_BYTES, backupFrame} from '../rules/backup/backupFile';
+import {dayKeyOf} from '../rules/calendar/dates';
 import type {Files} from '../types/device';
 import type {OnProgress} from '../types/diary';
 import type {NoteStorage} from './storage';

@@ -3,7 +3,7 @@ import {persistReducer, persistStore} from 'redux-persist';
 import type {PersistedState, Persistor} from 'redux-persist';
 import * as v from 'valibot';
 import {isRecord, parseJson} from '../rules/json';
-import {draftSchema, settingsSchema} from '../rules/schemas';
+import {draftSchema, settingsSchema} from '../rules/note/schemas';
 import type {Queue} from '../services/queue';
 import type {KeyValueStore} from '../types/device';
 import {DamagedSettingsError} from './failure';

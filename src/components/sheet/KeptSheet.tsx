@@ -1,5 +1,5 @@
 import React, {memo, useMemo} from 'react';
-import {contentOf} from '../../rules/note';
+import {contentOf} from '../../rules/note/note';
 import type {Note} from '../../types/note';
 import {NoteSheet} from './NoteSheet';
 

@@ -8,8 +8,8 @@ import {
 import type {SkImage} from '@shopify/react-native-skia';
 import React from 'react';
 import type {DerivedValue} from 'react-native-reanimated';
-import {STICKER_SIZE} from '../../rules/sticker';
-import {lineWidthOf} from '../../rules/stroke';
+import {STICKER_SIZE} from '../../rules/note/sticker';
+import {lineWidthOf} from '../../rules/note/stroke';
 import type {Paper} from '../../theme/papers';
 import type {PlacedSticker, Stroke} from '../../types/note';
 import {Sticker} from './Sticker';

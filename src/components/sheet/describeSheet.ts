@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import {hasInk} from '../../rules/note';
+import {hasInk} from '../../rules/note/note';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 import {isKnownSticker} from './stickerArt';

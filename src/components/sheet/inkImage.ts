@@ -1,7 +1,7 @@
 import {BlendMode, Skia} from '@shopify/react-native-skia';
 import type {SkImage, SkSurface} from '@shopify/react-native-skia';
 import {useEffect, useMemo} from 'react';
-import {lineWidthOf, smoothPath} from '../../rules/stroke';
+import {lineWidthOf, smoothPath} from '../../rules/note/stroke';
 import type {Paper} from '../../theme/papers';
 import type {Stroke} from '../../types/note';
 import {paintPath} from '../paintPath';

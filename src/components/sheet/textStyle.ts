@@ -1,5 +1,9 @@
 import type {TextStyle} from 'react-native';
-import {LINE_HEIGHT, TEXT_MARGIN, fittedTextSize} from '../../rules/textFit';
+import {
+  LINE_HEIGHT,
+  TEXT_MARGIN,
+  fittedTextSize,
+} from '../../rules/note/textFit';
 import {FONTS} from '../../theme/fonts';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';

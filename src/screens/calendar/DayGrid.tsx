@@ -8,9 +8,9 @@ import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {pageAround} from '../../rules/calendarPages';
-import type {PageUnit} from '../../rules/calendarPages';
-import {dayKeyOf} from '../../rules/dates';
+import {pageAround} from '../../rules/calendar/calendarPages';
+import type {PageUnit} from '../../rules/calendar/calendarPages';
+import {dayKeyOf} from '../../rules/calendar/dates';
 import {DayCell, DayGridContext} from './DayCell';
 import type {DayGridState} from './DayCell';
 

@@ -6,7 +6,7 @@ import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {Prompt} from '../../components/Prompt';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {monthOf} from '../../rules/dates';
+import {monthOf} from '../../rules/calendar/dates';
 import {Pager} from './Pager';
 
 interface MonthJumpProps {

@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
-import {pageAround, pageBefore} from '../../rules/calendarPages';
-import type {PageUnit} from '../../rules/calendarPages';
+import {pageAround, pageBefore} from '../../rules/calendar/calendarPages';
+import type {PageUnit} from '../../rules/calendar/calendarPages';
 import type {NoteReads} from '../../services/storage/noteReads';
 import {useDiaryRead} from '../../store/hooks';
 import type {DiaryRead} from '../../store/hooks';

@@ -6,7 +6,7 @@ import styled from 'styled-components/native';
 import {Confirmation} from '../../components/Confirmation';
 import {Page} from '../../components/layout';
 import type {RootScreenProps} from '../../navigation/types';
-import {isEmptySheet} from '../../rules/note';
+import {isEmptySheet} from '../../rules/note/note';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {discardDraft, keepDraft} from '../../store/thunks/draft';
 import {EditorBar} from './EditorBar';

@@ -7,7 +7,7 @@ import {Label} from '../../components/Label';
 import {Column, Row} from '../../components/layout';
 import {PaperChip} from '../../components/PaperChip';
 import type {Pen} from '../../components/sheet/SheetMarks';
-import {PEN_WIDTHS} from '../../rules/stroke';
+import {PEN_WIDTHS} from '../../rules/note/stroke';
 import {useDiaryDispatch} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
 import type {Paper} from '../../theme/papers';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
-import {MAX_CHARACTERS, countCharacters} from '../../rules/text';
+import {MAX_CHARACTERS, countCharacters} from '../../rules/note/text';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 

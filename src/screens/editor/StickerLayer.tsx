@@ -10,7 +10,7 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import {isKnownSticker} from '../../components/sheet/stickerArt';
-import {reachOf, stickerAt} from '../../rules/sticker';
+import {reachOf, stickerAt} from '../../rules/note/sticker';
 import type {Paper} from '../../theme/papers';
 import type {StickerEditing} from './useStickers';
 

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import type {GlyphName} from '../../components/Glyph';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/layout';
-import type {StickerChange} from '../../rules/sticker';
+import type {StickerChange} from '../../rules/note/sticker';
 import type {StickerEditing} from './useStickers';
 
 const STEP = 0.05;

@@ -5,8 +5,8 @@ import {
   SHEET_TEXT_PROPS,
   sheetTextStyle,
 } from '../../components/sheet/textStyle';
-import {isEmptySheet} from '../../rules/note';
-import {limitEdit} from '../../rules/text';
+import {isEmptySheet} from '../../rules/note/note';
+import {limitEdit} from '../../rules/note/text';
 import {useDevice, useDiaryDispatch} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
 import {PAPERS, placeholderOn, selectionOn} from '../../theme/papers';

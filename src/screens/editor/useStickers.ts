@@ -1,6 +1,6 @@
 import {useMemo, useRef, useState} from 'react';
-import {changeSticker, newSticker} from '../../rules/sticker';
-import type {StickerChange} from '../../rules/sticker';
+import {changeSticker, newSticker} from '../../rules/note/sticker';
+import type {StickerChange} from '../../rules/note/sticker';
 import {useDiaryDispatch} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
 import type {PlacedSticker} from '../../types/note';

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
 import {KeptSheet} from '../../components/sheet/KeptSheet';
-import {FOLD_START, WRITING_FADES_BY} from '../../rules/foldMotion';
+import {FOLD_START, WRITING_FADES_BY} from '../../rules/jar/foldMotion';
 import type {Note} from '../../types/note';
 import {placeOnScreen} from './jarView';
 import type {JarView} from './jarView';

@@ -2,13 +2,13 @@ import {Group, Path} from '@shopify/react-native-skia';
 import React from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
-import {foldFrame} from '../../rules/foldMotion';
+import {foldFrame} from '../../rules/jar/foldMotion';
 import {
   FOLD_EDGE_WIDTH,
   FOLD_SHAPES,
   polygonPath,
   shapeIndexOf,
-} from '../../rules/foldShapes';
+} from '../../rules/jar/foldShapes';
 import {PAPERS} from '../../theme/papers';
 import type {Note} from '../../types/note';
 

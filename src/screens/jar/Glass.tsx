@@ -12,7 +12,7 @@ import {
   JAR_CORNER,
   JAR_HEIGHT,
   JAR_WIDTH,
-} from '../../rules/jar';
+} from '../../rules/jar/jar';
 import type {Tokens} from '../../theme/tokens';
 
 export const INSIDE = {

@@ -7,7 +7,7 @@ import {
 } from 'react-native-reanimated';
 import {useTheme} from 'styled-components/native';
 import {Film} from '../../components/layout';
-import {lidOpening} from '../../rules/foldMotion';
+import {lidOpening} from '../../rules/jar/foldMotion';
 import {FoldingNote} from './FoldingNote';
 import {GlassBody, GlassRim} from './Glass';
 import type {JarView} from './jarView';

@@ -7,7 +7,7 @@ import {Fill, TabPage} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {useBox} from '../../components/useBox';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {JAR_HEIGHT, JAR_WIDTH} from '../../rules/jar';
+import {JAR_HEIGHT, JAR_WIDTH} from '../../rules/jar/jar';
 import {useDiarySelector} from '../../store/hooks';
 import {FadingSheet} from './FadingSheet';
 import {JarCanvas} from './JarCanvas';

@@ -6,9 +6,9 @@ import {
 import React, {memo} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import {SMOOTH} from '../../components/sheet/SheetMarks';
-import {JAR_NOTES} from '../../rules/jar';
-import {poseOf} from '../../rules/pile';
-import type {Pile} from '../../rules/pile';
+import {JAR_NOTES} from '../../rules/jar/jar';
+import {poseOf} from '../../rules/jar/pile';
+import type {Pile} from '../../rules/jar/pile';
 import {noteSprites, spriteBox, spritePlacement} from './noteSprites';
 
 /** The newest notes, drawn straight from the pile on the UI thread. */

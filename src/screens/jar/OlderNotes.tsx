@@ -1,7 +1,7 @@
 import {Atlas, Group, RoundedRect, Skia} from '@shopify/react-native-skia';
 import React, {memo} from 'react';
 import {SMOOTH} from '../../components/sheet/SheetMarks';
-import {fillPieces} from '../../rules/jarFill';
+import {fillPieces} from '../../rules/jar/jarFill';
 import {INSIDE} from './Glass';
 import {lookOf, noteSprites, spriteBox, spritePlacement} from './noteSprites';
 

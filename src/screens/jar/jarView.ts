@@ -1,5 +1,5 @@
 import type {LayoutRectangle} from 'react-native';
-import {JAR_WIDTH} from '../../rules/jar';
+import {JAR_WIDTH} from '../../rules/jar/jar';
 import {BASE_Y} from './Glass';
 import {LID} from './Lid';
 

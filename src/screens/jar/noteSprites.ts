@@ -6,8 +6,8 @@ import {
   FOLD_SHAPES,
   polygonPath,
   shapeIndexOf,
-} from '../../rules/foldShapes';
-import type {Pose} from '../../rules/pile';
+} from '../../rules/jar/foldShapes';
+import type {Pose} from '../../rules/jar/pile';
 import {PAPERS} from '../../theme/papers';
 import type {IndexEntry} from '../../types/diary';
 

@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
 import {scheduleOnUI} from 'react-native-worklets';
-import {rattlePile, tiltPile} from '../../rules/pile';
-import {createShakeDetector} from '../../rules/shake';
-import {DOWN, createTiltReader} from '../../rules/tilt';
-import type {TiltReading} from '../../rules/tilt';
+import {rattlePile, tiltPile} from '../../rules/jar/pile';
+import {createShakeDetector} from '../../rules/jar/shake';
+import {DOWN, createTiltReader} from '../../rules/jar/tilt';
+import type {TiltReading} from '../../rules/jar/tilt';
 import {useDevice} from '../../store/hooks';
 import type {PileMotion} from './usePileMotion';
 

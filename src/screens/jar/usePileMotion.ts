@@ -1,9 +1,9 @@
 import {useEffect, useMemo} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
-import {isResting, settledPile, stepPile} from '../../rules/pile';
-import type {Pile} from '../../rules/pile';
-import {STEP_SECONDS} from '../../rules/pileSolver';
+import {isResting, settledPile, stepPile} from '../../rules/jar/pile';
+import type {Pile} from '../../rules/jar/pile';
+import {STEP_SECONDS} from '../../rules/jar/pileSolver';
 
 const STEP = STEP_SECONDS * 1000;
 /** After a stall the pile slows down rather than make the next frame later still. */

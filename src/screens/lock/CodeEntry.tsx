@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {Centred} from '../../components/layout';
-import {SHORTEST_CODE} from '../../rules/lockCode';
+import {SHORTEST_CODE} from '../../rules/lock/lockCode';
 import type {CodeKind} from '../../types/settings';
 import {PasscodePad} from './PasscodePad';
 import type {PadProps} from './PasscodePad';

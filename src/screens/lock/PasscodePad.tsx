@@ -5,7 +5,7 @@ import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
-import {LONGEST_PASSCODE, SHORTEST_CODE} from '../../rules/lockCode';
+import {LONGEST_PASSCODE, SHORTEST_CODE} from '../../rules/lock/lockCode';
 
 export interface PadProps {
   disabled: boolean;

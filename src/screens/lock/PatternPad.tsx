@@ -12,7 +12,7 @@ import {
   dotAt,
   extendPattern,
   rowOf,
-} from '../../rules/lockCode';
+} from '../../rules/lock/lockCode';
 import type {PadProps} from './PasscodePad';
 
 const CELL = 92;

@@ -6,7 +6,7 @@ import {
   ignore,
   notesIn,
 } from '../../../__tests__/support/storage';
-import {entryOf} from '../../rules/dayIndex';
+import {entryOf} from '../../rules/calendar/dayIndex';
 
 const all = makeDiary(750, {
   lastDay: '2024-07-01',

@@ -6,7 +6,7 @@ import {
   ignore,
   notesIn,
 } from '../../../__tests__/support/storage';
-import {entryOf} from '../../rules/dayIndex';
+import {entryOf} from '../../rules/calendar/dayIndex';
 import {NewerDiaryError} from './generations';
 
 const [deleted, ...notes] = makeDiary(40, {lastDay: '2024-07-01', days: 90});

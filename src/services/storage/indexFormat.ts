@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import {summaryOf} from '../../rules/dayIndex';
+import {summaryOf} from '../../rules/calendar/dayIndex';
 import {parseJson} from '../../rules/json';
-import {FONT_COUNT, PAPER_COUNT} from '../../rules/note';
-import {indexBelow} from '../../rules/schemas';
+import {FONT_COUNT, PAPER_COUNT} from '../../rules/note/note';
+import {indexBelow} from '../../rules/note/schemas';
 import type {IndexEntry, PageSummary} from '../../types/diary';
 
 export class DamagedIndexError extends Error {}

@@ -1,6 +1,6 @@
-import {catalogueWith} from '../../rules/dayIndex';
-import type {Pages} from '../../rules/dayIndex';
-import {storedNote} from '../../rules/noteCheck';
+import {catalogueWith} from '../../rules/calendar/dayIndex';
+import type {Pages} from '../../rules/calendar/dayIndex';
+import {storedNote} from '../../rules/note/noteCheck';
 import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, PageSummary} from '../../types/diary';
 import type {Note} from '../../types/note';

@@ -7,7 +7,7 @@ import {
   ignore,
   notesIn,
 } from '../../../__tests__/support/storage';
-import {entryOf} from '../../rules/dayIndex';
+import {entryOf} from '../../rules/calendar/dayIndex';
 
 const TODAY = '2024-07-02';
 // Dense enough to fill pages; every seventh note was written on another day than it is filed under.

@@ -5,7 +5,7 @@ import {
   seededRandom,
 } from '../../../__tests__/support/diaries';
 import {diaryOn, ignore} from '../../../__tests__/support/storage';
-import {withRecent} from '../../rules/rediscover';
+import {withRecent} from '../../rules/jar/rediscover';
 
 const TODAY = '2024-07-17';
 

@@ -4,10 +4,10 @@ import {
   marksOf,
   pagesBetween,
   tallyOfCatalogue,
-} from '../../rules/dayIndex';
-import {JAR_NOTES} from '../../rules/jar';
+} from '../../rules/calendar/dayIndex';
+import {JAR_NOTES} from '../../rules/jar/jar';
 import {sum} from '../../rules/numbers';
-import {drawFromPool} from '../../rules/rediscover';
+import {drawFromPool} from '../../rules/jar/rediscover';
 import type {DayMarks, IndexEntry, Overview} from '../../types/diary';
 import type {Note} from '../../types/note';
 import type {IndexAccess} from './indexAccess';

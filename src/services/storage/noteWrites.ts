@@ -4,8 +4,8 @@ import {
   pagesBetween,
   pagesWithRoom,
   placeEntries,
-} from '../../rules/dayIndex';
-import type {Pages} from '../../rules/dayIndex';
+} from '../../rules/calendar/dayIndex';
+import type {Pages} from '../../rules/calendar/dayIndex';
 import type {IndexEntry, OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {NOTES_PER_CALL, inBatches} from './batches';

@@ -1,5 +1,9 @@
-import {catalogueWith, entryOf, placeEntries} from '../../rules/dayIndex';
-import {storedNote} from '../../rules/noteCheck';
+import {
+  catalogueWith,
+  entryOf,
+  placeEntries,
+} from '../../rules/calendar/dayIndex';
+import {storedNote} from '../../rules/note/noteCheck';
 import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry} from '../../types/diary';
 import {NOTES_PER_CALL, inBatches, readValues} from './batches';

@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import {tallyOf} from '../../rules/dayIndex';
+import {tallyOf} from '../../rules/calendar/dayIndex';
 import type {Overview} from '../../types/diary';
 import type {Note} from '../../types/note';
 

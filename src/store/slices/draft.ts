@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import {SCHEMA_VERSION} from '../../rules/note';
+import {SCHEMA_VERSION} from '../../rules/note/note';
 import type {Draft} from '../../types/note';
 
 const initialState: Draft = {

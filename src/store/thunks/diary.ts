@@ -1,5 +1,5 @@
-import {dayKeyOf} from '../../rules/dates';
-import {withRecent} from '../../rules/rediscover';
+import {dayKeyOf} from '../../rules/calendar/dates';
+import {withRecent} from '../../rules/jar/rediscover';
 import type {IndexEntry} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {failureOf} from '../failure';

@@ -1,6 +1,6 @@
-import {instantOf} from '../../rules/dates';
-import {isEmptySheet, looksTheSame, noteFromDraft} from '../../rules/note';
-import {limitPassedBySheet} from '../../rules/noteLimits';
+import {instantOf} from '../../rules/calendar/dates';
+import {isEmptySheet, looksTheSame, noteFromDraft} from '../../rules/note/note';
+import {limitPassedBySheet} from '../../rules/note/noteLimits';
 import type {Note, SheetContent} from '../../types/note';
 import {failureOf} from '../failure';
 import {draftChanged, draftClosed} from '../slices/draft';

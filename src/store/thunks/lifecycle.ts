@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import {AppState} from 'react-native';
-import {dayKeyOf} from '../../rules/dates';
-import {wasAwayTooLong} from '../../rules/lockout';
-import type {Clocks} from '../../rules/lockout';
+import {dayKeyOf} from '../../rules/calendar/dates';
+import {wasAwayTooLong} from '../../rules/lock/lockout';
+import type {Clocks} from '../../rules/lock/lockout';
 import {sessionChanged} from '../slices/session';
 import type {Thunk} from '../types';
 import {refreshDiary} from './diary';

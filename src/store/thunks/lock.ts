@@ -1,4 +1,4 @@
-import {pauseAfter, pauseLeft} from '../../rules/lockout';
+import {pauseAfter, pauseLeft} from '../../rules/lock/lockout';
 import {codeMatches, sealCode} from '../../services/lockSecret';
 import type {Biometric} from '../../types/device';
 import type {CodeKind, Settings} from '../../types/settings';

@@ -1,4 +1,4 @@
-import {makeNote} from '../../__tests__/support/diaries';
+import {makeNote} from '../../../__tests__/support/diaries';
 import {noteFromDraft} from './note';
 import {checkNote} from './noteCheck';
 import {limitPassedBySheet} from './noteLimits';

@@ -1,4 +1,4 @@
-import type {Point} from '../types/note';
+import type {Point} from '../../types/note';
 
 /**
  * In jar units around the note's centre. An outline has eight corners and a

@@ -1,7 +1,7 @@
-import type {Point} from '../types/note';
+import type {Point} from '../../types/note';
 import type {FoldShape} from './foldShapes';
 import {JAR_WIDTH} from './jar';
-import {clamp, mix} from './numbers';
+import {clamp, mix} from '../numbers';
 
 export const FOLD_DURATION = 560;
 

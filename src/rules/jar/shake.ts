@@ -1,4 +1,4 @@
-import type {Acceleration} from '../types/device';
+import type {Acceleration} from '../../types/device';
 
 const THRESHOLD_G = 1.8;
 const WINDOW = 300;

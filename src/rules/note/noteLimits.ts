@@ -1,7 +1,7 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import type {Note, SheetContent, Stroke} from '../types/note';
-import {sum} from './numbers';
+import type {Note, SheetContent, Stroke} from '../../types/note';
+import {sum} from '../numbers';
 
 export const MAX_POINTS = 20_000;
 const MAX_STICKERS = 50;

@@ -1,8 +1,8 @@
-import type {DayMarks, IndexEntry, PageSummary, Tally} from '../types/diary';
-import type {Note} from '../types/note';
+import type {DayMarks, IndexEntry, PageSummary, Tally} from '../../types/diary';
+import type {Note} from '../../types/note';
 import {instantOf, monthOf} from './dates';
-import {PAPER_COUNT} from './note';
-import {sum} from './numbers';
+import {PAPER_COUNT} from '../note/note';
+import {sum} from '../numbers';
 
 /** Bounds what one keep rewrites, however many notes a month has. */
 const PAGE_SIZE = 250;

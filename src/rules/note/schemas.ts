@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type {Point} from '../types/note';
-import {instantOf, isRealDay} from './dates';
+import type {Point} from '../../types/note';
+import {instantOf, isRealDay} from '../calendar/dates';
 import {FONT_COUNT, PAPER_COUNT, SCHEMA_VERSION} from './note';
 import {MAX_STICKER_SCALE, MIN_STICKER_SCALE} from './sticker';
 import {INK_COUNT, PEN_WIDTHS} from './stroke';

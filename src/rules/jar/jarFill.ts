@@ -1,6 +1,6 @@
 import {FOLD_SHAPES} from './foldShapes';
 import {JAR_HEIGHT, JAR_WIDTH, fillHeight} from './jar';
-import {scatter, sum} from './numbers';
+import {scatter, sum} from '../numbers';
 
 const PER_ROW = 11;
 const ROW_HEIGHT = 4.4;

@@ -1,4 +1,4 @@
-import {seededRandom} from '../../__tests__/support/diaries';
+import {seededRandom} from '../../../__tests__/support/diaries';
 import {createTiltReader} from './tilt';
 
 test.each([

@@ -1,6 +1,6 @@
 import {DROP_POINT} from './foldMotion';
 import {JAR_HEIGHT, JAR_NOTES, JAR_WIDTH} from './jar';
-import {clamp, scatter} from './numbers';
+import {clamp, scatter} from '../numbers';
 import {LINK_LENGTH, SUBSTEP_SECONDS, solveStep} from './pileSolver';
 import type {Circles} from './pileSolver';
 import type {Vector} from './tilt';

@@ -1,5 +1,5 @@
-import type {Point, Stroke} from '../types/note';
-import {clamp, toThreeDecimals} from './numbers';
+import type {Point, Stroke} from '../../types/note';
+import {clamp, toThreeDecimals} from '../numbers';
 
 export const INK_COUNT = 4;
 export const PEN_WIDTHS: readonly number[] = [1, 2];

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {fillHeight} from './jar';
 import {fillPieces} from './jarFill';
-import {sum} from './numbers';
+import {sum} from '../numbers';
 
 test('the fill starts at nothing, grows with every older note and levels off', () => {
   expect(fillHeight(0)).toBe(0);

@@ -1,5 +1,5 @@
-import type {PlacedSticker} from '../types/note';
-import {clamp, toThreeDecimals} from './numbers';
+import type {PlacedSticker} from '../../types/note';
+import {clamp, toThreeDecimals} from '../numbers';
 
 export const MIN_STICKER_SCALE = 0.5;
 export const MAX_STICKER_SCALE = 2;

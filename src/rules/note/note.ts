@@ -1,5 +1,5 @@
-import type {Draft, Note, SheetContent, Stroke} from '../types/note';
-import {dayKeyOf, localTimestamp} from './dates';
+import type {Draft, Note, SheetContent, Stroke} from '../../types/note';
+import {dayKeyOf, localTimestamp} from '../calendar/dates';
 
 export const SCHEMA_VERSION = 1;
 export const PAPER_COUNT = 8;

@@ -1,7 +1,7 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
-import type {BackupContents, BackupFile, Refusal} from '../types/backup';
-import {isRecord, parseJson} from './json';
-import {checkNote} from './noteCheck';
+import type {BackupContents, BackupFile, Refusal} from '../../types/backup';
+import {isRecord, parseJson} from '../json';
+import {checkNote} from '../note/noteCheck';
 
 const FORMAT = 'jar-diary-backup';
 const VERSION = 1;

@@ -1,5 +1,5 @@
-import type {Acceleration} from '../types/device';
-import {mix} from './numbers';
+import type {Acceleration} from '../../types/device';
+import {mix} from '../numbers';
 
 /** In the jar's terms: x to the right, y down the screen. */
 export interface Vector {

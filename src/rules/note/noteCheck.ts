@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import type {NoteFault} from '../types/backup';
-import type {Note} from '../types/note';
-import {isRecord, parseJson} from './json';
+import type {NoteFault} from '../../types/backup';
+import type {Note} from '../../types/note';
+import {isRecord, parseJson} from '../json';
 import {isEmptySheet} from './note';
 import {isPlainlyTooBig, limitPassedByNote} from './noteLimits';
 import {drawingSchema, noteSchema, stickersSchema} from './schemas';
