@@ -4,6 +4,7 @@ import type {Device, Motion} from '../types/device';
 import {accelerometer} from './accelerometer';
 import {biometric} from './biometric';
 import {claimStorage} from './claimStorage';
+import {readClock} from './clock';
 import {watchComposition} from './composition';
 import {cryptography} from './cryptography';
 import {files} from './files';
@@ -28,6 +29,7 @@ const motion: Motion = {
 export const createDevice = (): Device => ({
   storage: createAsyncStorage(DATABASE),
   claimStorage,
+  readClock,
   motion,
   haptics,
   biometric,

@@ -23,7 +23,7 @@ async function exported(notes, maxBytes) {
   const {names} = await writeBackup(
     diary,
     files,
-    Date.UTC(2024, 6, 1, 20),
+    {at: Date.UTC(2024, 6, 1, 20), offset: 0},
     ignore,
     maxBytes,
   );

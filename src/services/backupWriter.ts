@@ -1,7 +1,7 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {MAX_EXPORT_BYTES, backupFrame} from '../rules/backup/backupFile';
 import {dayKeyOf} from '../rules/calendar/dates';
-import type {Files} from '../types/device';
+import type {Files, Moment} from '../types/device';
 import type {OnProgress} from '../types/diary';
 import type {NoteStorage} from './storage';
 import {NOTES_PER_CALL, inBatches} from './storage/batches';
@@ -15,11 +15,11 @@ export interface WrittenBackup {
 export async function writeBackup(
   diary: NoteStorage,
   files: Files,
-  now: number,
+  now: Moment,
   onProgress: OnProgress,
   maxBytes = MAX_EXPORT_BYTES,
 ): Promise<WrittenBackup> {
-  const {head, tail} = backupFrame(now);
+  const {head, tail} = backupFrame(now.at);
   const stem = `sticky-note-diary-${dayKeyOf(now)}`;
   const numbered = (part: number): string => `${stem}-${part}.json`;
   const ids = (await diary.allEntries()).map(entry => entry.id);

@@ -16,6 +16,14 @@ export interface Acceleration {
   z: number;
 }
 
+/** An instant, and how the phone's clock reads then. */
+export interface Moment {
+  /** Milliseconds since 1970. */
+  at: number;
+  /** Minutes ahead of UTC. */
+  offset: number;
+}
+
 export interface Motion {
   /** Samples at 30 Hz until stopped. Silent where there is no sensor. */
   watch(onSample: (sample: Acceleration) => void): () => void;
@@ -60,6 +68,7 @@ export interface Device {
   storage: KeyValueStore;
   /** Resolves once no other window has the diary open; `onWait` tells that one has. */
   claimStorage(onWait: () => void): Promise<void>;
+  readClock(): Moment;
   motion: Motion;
   haptics: Haptics;
   biometric: Biometric;

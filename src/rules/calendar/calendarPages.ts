@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import {dayKeyOf} from './dates';
+
+const dayKeyOf = (day: dayjs.Dayjs): string => day.format('YYYY-MM-DD');
 
 export type PageUnit = 'week' | 'month';
 

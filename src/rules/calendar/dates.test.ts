@@ -1,14 +1,30 @@
 import fc from 'fast-check';
-import {clockOf, dayKeyOf, instantOf, isRealDay, localTimestamp} from './dates';
+import {
+  clockOf,
+  dayKeyOf,
+  instantOf,
+  isRealDay,
+  localTimestamp,
+  untilMidnight,
+} from './dates';
 
-test('a timestamp keeps the instant, the local day and the local clock', () => {
+test('a timestamp keeps the instant, and the day and clock of its offset', () => {
   fc.assert(
-    fc.property(fc.integer({min: 0, max: 4e12}), now => {
-      const timestamp = localTimestamp(now);
-      expect(instantOf(timestamp)).toBe(now);
-      expect(timestamp.slice(0, 10)).toBe(dayKeyOf(now));
-      expect(clockOf(timestamp)).toBe(new Date(now).toTimeString().slice(0, 5));
-    }),
+    fc.property(
+      fc.integer({min: 0, max: 4e12}),
+      fc.integer({min: -720, max: 840}),
+      (at, offset) => {
+        const timestamp = localTimestamp({at, offset});
+        const face = new Date(at + offset * 60_000).toISOString();
+        expect(instantOf(timestamp)).toBe(at);
+        expect(dayKeyOf({at, offset})).toBe(face.slice(0, 10));
+        expect(timestamp.slice(0, 10)).toBe(face.slice(0, 10));
+        expect(clockOf(timestamp)).toBe(face.slice(11, 16));
+        const midnight = at + untilMidnight({at, offset});
+        expect(dayKeyOf({at: midnight - 1, offset})).toBe(face.slice(0, 10));
+        expect(dayKeyOf({at: midnight, offset})).not.toBe(face.slice(0, 10));
+      },
+    ),
   );
 });
 

@@ -1,17 +1,31 @@
 import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import type {Moment} from '../../types/device';
+
+dayjs.extend(utc);
 
 const DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
 const TIMESTAMP =
   /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/;
 
-export const dayKeyOf = (date: dayjs.ConfigType): string =>
-  dayjs(date).format('YYYY-MM-DD');
+/** The phone's clock face, held as UTC so that the engine's own time zone plays no part. */
+const clockFace = ({at, offset}: Moment): dayjs.Dayjs =>
+  dayjs.utc(at).add(offset, 'minute');
+
+export const dayKeyOf = (moment: Moment): string =>
+  clockFace(moment).format('YYYY-MM-DD');
 
 export const monthOf = (dayKey: string): string => dayKey.slice(0, 7);
 
 /** ISO 8601 with the local UTC offset, so the clock time travels with the note. */
-export const localTimestamp = (now: number): string =>
-  dayjs(now).format('YYYY-MM-DDTHH:mm:ss.SSSZ');
+export const localTimestamp = (moment: Moment): string =>
+  clockFace(moment).format('YYYY-MM-DDTHH:mm:ss.SSS') +
+  (moment.offset < 0 ? '-' : '+') +
+  clockFace({at: 0, offset: Math.abs(moment.offset)}).format('HH:mm');
+
+/** In milliseconds. */
+export const untilMidnight = (moment: Moment): number =>
+  clockFace(moment).endOf('day').diff(clockFace(moment)) + 1;
 
 /** Midnight UTC of the day, or NaN when the calendar has no such day. */
 function startOfDay(dayKey: string): number {

@@ -1,3 +1,4 @@
+import type {Moment} from '../../types/device';
 import type {Draft, Note, SheetContent, Stroke} from '../../types/note';
 import {dayKeyOf, localTimestamp} from '../calendar/dates';
 
@@ -15,7 +16,7 @@ export const isEmptySheet = ({
 }: Pick<SheetContent, 'text' | 'drawing' | 'stickers'>): boolean =>
   text.trim() === '' && stickers.length === 0 && !hasInk(drawing);
 
-export const noteFromDraft = (draft: Draft, id: string, now: number): Note => ({
+export const noteFromDraft = (draft: Draft, id: string, now: Moment): Note => ({
   id,
   createdAt: localTimestamp(now),
   dayKey: dayKeyOf(now),

@@ -70,7 +70,7 @@ test('the editor and the import stop at the same size, under 1 MB', () => {
       : [middle, tooMany];
   }
   const [largest, beyond] = [fits, tooMany].map(dots =>
-    noteFromDraft(draftOf(dots), 'id', 0),
+    noteFromDraft(draftOf(dots), 'id', {at: 0, offset: 0}),
   );
   expect(checkNote(largest)).toHaveProperty('note');
   expect(JSON.stringify(largest).length).toBeLessThan(1_000_000);

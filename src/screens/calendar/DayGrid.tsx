@@ -10,7 +10,6 @@ import {Row} from '../../components/layout';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {pageAround} from '../../rules/calendar/calendarPages';
 import type {PageUnit} from '../../rules/calendar/calendarPages';
-import {dayKeyOf} from '../../rules/calendar/dates';
 import {DayCell, DayGridContext} from './DayCell';
 import type {DayGridState} from './DayCell';
 
@@ -36,7 +35,7 @@ export function DayGrid({
   const weekdays = useMemo(
     () =>
       Array.from({length: 7}, (_, day) =>
-        dates.day(dayKeyOf(dayjs().day(day)), 'weekday'),
+        dates.day(dayjs().day(day).format('YYYY-MM-DD'), 'weekday'),
       ),
     [dates],
   );

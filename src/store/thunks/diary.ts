@@ -11,8 +11,8 @@ import type {Thunk} from '../types';
 
 export const readDiary =
   (arrival: Note | null = null): Thunk<Promise<void>> =>
-  async (dispatch, _getState, {diary}) => {
-    const today = dayKeyOf(Date.now());
+  async (dispatch, _getState, {device, diary}) => {
+    const today = dayKeyOf(device.readClock());
     dispatch(diaryRead({...(await diary.overview(today)), today, arrival}));
   };
 
@@ -40,10 +40,10 @@ export const deleteNote =
 /** Null when no earlier day has a note. */
 export const rediscover =
   (): Thunk<Promise<Note | null>> =>
-  async (dispatch, getState, {diary}) => {
+  async (dispatch, getState, {device, diary}) => {
     const recentIds = getState().settings.lastRediscoveredIds;
     const note = await diary.randomOlder(
-      dayKeyOf(Date.now()),
+      dayKeyOf(device.readClock()),
       recentIds,
       Math.random,
     );

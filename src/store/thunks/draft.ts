@@ -60,7 +60,7 @@ export const discardDraft = (): Thunk => (dispatch, getState) => {
 const storeDraftAsNote =
   (noteId: string): Thunk<Promise<Note>> =>
   async (dispatch, getState, {device, diary}) => {
-    const note = noteFromDraft(getState().draft, noteId, Date.now());
+    const note = noteFromDraft(getState().draft, noteId, device.readClock());
     const [twin] = await diary.notes([noteId]);
     if (twin && looksTheSame(twin, note)) {
       return twin;
@@ -100,14 +100,14 @@ export const keepDraft =
 /** After a kill between storing a note and closing its draft, only the note may stay. */
 export const dropKeptDraft =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, {diary}) => {
+  async (dispatch, getState, {device, diary}) => {
     const {draft} = getState();
     if (draft.noteId === null) {
       return;
     }
     const [note] = await diary.notes([draft.noteId]);
     const wasKept = note
-      ? looksTheSame(note, noteFromDraft(draft, note.id, 0)) ||
+      ? looksTheSame(note, noteFromDraft(draft, note.id, device.readClock())) ||
         instantOf(draft.updatedAt) <= instantOf(note.createdAt)
       : await diary.wasDeleted(draft.noteId);
     if (wasKept) {

@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
 import {AppState} from 'react-native';
-import {dayKeyOf} from '../../rules/calendar/dates';
+import {dayKeyOf, untilMidnight} from '../../rules/calendar/dates';
 import {wasAwayTooLong} from '../../rules/lock/lockout';
 import type {Clocks} from '../../rules/lock/lockout';
 import {sessionChanged} from '../slices/session';
@@ -16,24 +15,33 @@ const readClocks = (): Clocks => ({
   monotonic: performance.now(),
 });
 
-const followToday = (): Thunk => (dispatch, getState) => {
-  const {session, diary} = getState();
-  if (session.phase === 'ready' && diary.today !== dayKeyOf(Date.now())) {
-    dispatch(refreshDiary());
-  }
-};
+const followToday =
+  (): Thunk =>
+  (dispatch, getState, {device}) => {
+    const {session, diary} = getState();
+    if (
+      session.phase === 'ready' &&
+      diary.today !== dayKeyOf(device.readClock())
+    ) {
+      dispatch(refreshDiary());
+    }
+  };
 
 /** Moves "today" on, until the returned function is called. */
-export const watchDate = (): Thunk<() => void> => dispatch => {
-  let timer: ReturnType<typeof setTimeout>;
-  function look(): void {
-    dispatch(followToday());
-    const untilMidnight = dayjs().endOf('day').diff() + 1;
-    timer = setTimeout(look, Math.min(untilMidnight, LONGEST_WAIT));
-  }
-  look();
-  return () => clearTimeout(timer);
-};
+export const watchDate =
+  (): Thunk<() => void> =>
+  (dispatch, _getState, {device}) => {
+    let timer: ReturnType<typeof setTimeout>;
+    function look(): void {
+      dispatch(followToday());
+      timer = setTimeout(
+        look,
+        Math.min(untilMidnight(device.readClock()), LONGEST_WAIT),
+      );
+    }
+    look();
+    return () => clearTimeout(timer);
+  };
 
 /** Saves on leaving and locks on a late return, until the returned function is called. */
 export const watchPresence = (): Thunk<() => void> => (dispatch, getState) => {

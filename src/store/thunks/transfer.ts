@@ -40,7 +40,7 @@ export const exportDiary =
       const {names, unreadable} = await writeBackup(
         diary,
         device.files,
-        Date.now(),
+        device.readClock(),
         onProgress,
       );
       const {session, settings} = getState();
