@@ -2,10 +2,8 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import type {Language} from '../types/settings';
-import {en} from './en';
-import {ja} from './ja';
-import {ko} from './ko';
-import {zhHant} from './zh-Hant';
+import {textsIn} from './texts';
+import type {English} from './texts';
 
 /** Each in its own words, so that anyone can find their way back. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -25,16 +23,16 @@ i18n.init({
   keySeparator: false,
   interpolation: {escapeValue: false},
   resources: {
-    en: {translation: en},
-    ko: {translation: ko},
-    ja: {translation: ja},
-    'zh-Hant': {translation: zhHant},
+    en: {translation: textsIn('en')},
+    ko: {translation: textsIn('ko')},
+    ja: {translation: textsIn('ja')},
+    'zh-Hant': {translation: textsIn('zh-Hant')},
   },
 });
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     keySeparator: false;
-    resources: {translation: typeof en};
+    resources: {translation: English};
   }
 }

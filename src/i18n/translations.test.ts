@@ -1,12 +1,12 @@
-import {en} from './en';
-import {ja} from './ja';
-import {ko} from './ko';
-import {zhHant} from './zh-Hant';
+import {textsIn} from './texts';
 
+const en = textsIn('en');
 const slotsOf = text => (text.match(/{{.+?}}/g) ?? []).sort();
 const keys = Object.keys(en).filter(key => !key.endsWith('_one'));
 
-describe.each(Object.entries({ko, ja, zhHant}))('%s', (_name, texts) => {
+describe.each(['ko', 'ja', 'zh-Hant'])('%s', name => {
+  const texts = textsIn(name);
+
   test('has every text, with the same slots as English', () => {
     const slotsIn = language =>
       Object.keys(language)

@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextKey} from '../../i18n/en';
+import type {TextKey} from '../../i18n/texts';
 import {useDiaryDispatch} from '../../store/hooks';
 import {tryCode} from '../../store/thunks/lock';
 import type {CodeKind} from '../../types/settings';

@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import type {TextKey} from '../../i18n/en';
+import type {TextKey} from '../../i18n/texts';
 import type {Failure} from '../failure';
 
 export interface Notice {
