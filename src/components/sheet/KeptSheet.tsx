@@ -1,6 +1,7 @@
 import React, {memo, useMemo} from 'react';
 import {contentOf} from '../../rules/note/note';
 import type {Note} from '../../types/note';
+import {KeptMarks} from './KeptMarks';
 import {NoteSheet} from './NoteSheet';
 
 interface KeptSheetProps {
@@ -10,5 +11,9 @@ interface KeptSheetProps {
 
 export const KeptSheet = memo(({note, side}: KeptSheetProps) => {
   const content = useMemo(() => contentOf(note), [note]);
-  return <NoteSheet content={content} side={side} />;
+  return (
+    <NoteSheet content={content} side={side}>
+      <KeptMarks content={content} side={side} />
+    </NoteSheet>
+  );
 });

@@ -1,16 +1,12 @@
-import {Canvas} from '@shopify/react-native-skia';
-import React, {memo} from 'react';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, Text, View} from 'react-native';
 import type {ViewStyle} from 'react-native';
 import {PAPERS} from '../../theme/papers';
 import type {Paper} from '../../theme/papers';
-import type {SheetContent, Stroke} from '../../types/note';
+import type {SheetContent} from '../../types/note';
 import {Film} from '../layout';
 import {describeSheet} from './describeSheet';
-import {useInkImage} from './inkImage';
-import {SheetMarks} from './SheetMarks';
-import type {LiveLine} from './SheetMarks';
 import {SHEET_TEXT_PROPS, sheetTextStyle} from './textStyle';
 
 interface NoteSheetProps extends React.PropsWithChildren {
@@ -18,25 +14,9 @@ interface NoteSheetProps extends React.PropsWithChildren {
   side: number;
   /** The editor's text field, in place of the kept text. */
   field?: React.ReactNode;
-  liveLine?: LiveLine;
 }
 
 const CORNER = 0.085;
-
-type MarksProps = Omit<React.ComponentProps<typeof SheetMarks>, 'ink'> & {
-  drawing: Stroke[];
-};
-
-const Marks = memo(({drawing, ...rest}: MarksProps) => {
-  const ink = useInkImage(drawing, rest.paper);
-  return (
-    <Film>
-      <Canvas style={{width: rest.side, height: rest.side}}>
-        <SheetMarks {...rest} ink={ink} />
-      </Canvas>
-    </Film>
-  );
-});
 
 function paperStyles(
   paper: Paper,
@@ -65,16 +45,14 @@ function paperStyles(
   };
 }
 
-/** A note as it was written, at any size: in the editor, the Day viewer and the Rediscover card. */
+/** A note's paper and words, at any size. Its ink and stickers come as children. */
 export function NoteSheet({
   content,
   side,
   field,
-  liveLine,
   children,
 }: NoteSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {drawing, stickers} = content;
   const paper = PAPERS[content.paperColor];
   const look = paperStyles(paper, side);
   const isKept = !field;
@@ -94,9 +72,6 @@ export function NoteSheet({
       )}
       <Film style={look.edge} />
       <View style={[styles.corner, look.corner]} />
-      {(liveLine || drawing.length + stickers.length > 0) && (
-        <Marks {...{side, paper, drawing, stickers, liveLine}} />
-      )}
       {children}
     </View>
   );

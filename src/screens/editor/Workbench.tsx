@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Fill} from '../../components/layout';
+import {Marks} from '../../components/sheet/Marks';
 import {NoteSheet} from '../../components/sheet/NoteSheet';
 import type {Pen} from '../../components/sheet/SheetMarks';
 import {useBox} from '../../components/useBox';
@@ -59,8 +60,16 @@ export function Workbench({
               side={side}
               isActive={mode === 'text'}
             />
-          }
-          liveLine={mode === 'draw' ? liveLine : undefined}>
+          }>
+          {(mode === 'draw' ||
+            content.drawing.length + stickers.shown.length > 0) && (
+            <Marks
+              {...{side, paper}}
+              drawing={content.drawing}
+              stickers={stickers.shown}
+              liveLine={mode === 'draw' ? liveLine : undefined}
+            />
+          )}
           {mode === 'draw' && (
             <GestureDetector gesture={gesture}>
               <View collapsable={false} style={StyleSheet.absoluteFill} />
