@@ -36,6 +36,8 @@ export interface Overview {
 export interface DayMark {
   count: number;
   latest: IndexEntry;
+  /** The note before the latest, on a day that has one. */
+  previous?: IndexEntry;
 }
 
 export type DayMarks = Partial<Record<string, DayMark>>;
