@@ -1,11 +1,9 @@
 import {NewerDiaryError} from '../services/storage/generations';
+import type {Failure} from '../types/failure';
 
 export class DamagedSettingsError extends Error {}
 
-/** A cause that the app can put in its own words, or else the system's. */
-export type Failure =
-  | {known: 'newerDiary' | 'damagedSettings' | 'storageFull' | 'unexplained'}
-  | {detail: string};
+export type {Failure};
 
 const STORAGE_FULL =
   /ENOSPC|SQLITE_FULL|quota|disk is full|no space left|out of space/i;
