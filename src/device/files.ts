@@ -8,7 +8,7 @@ import {
 } from 'react-native-fs';
 import {bufferToString, stringToBuffer} from 'react-native-quick-crypto';
 import Share from 'react-native-share';
-import type {Files} from '../types/device';
+import type {Files} from '../types/files';
 import {deletePickedCopies, pickFile} from './pickedFile';
 
 // On Android, react-native-share can offer files from the cache folder only.

@@ -1,4 +1,4 @@
-import type {Files, PickedFile} from '../types/device';
+import type {Files, PickedFile} from '../types/files';
 
 const outgoing = new Map<string, Blob[]>();
 let downloadUrls: string[] = [];

@@ -14,7 +14,7 @@ import {
   unlink,
 } from 'react-native-fs';
 import {stringToBuffer} from 'react-native-quick-crypto';
-import type {PickedFile} from '../types/device';
+import type {PickedFile} from '../types/files';
 
 const PIECE_BYTES = 1024 * 1024;
 const COPY_NAME = 'picked';

@@ -6,8 +6,8 @@ import {
 } from '../rules/backup/backupFile';
 import {tallyOf} from '../rules/calendar/dayIndex';
 import type {BackupContents, ImportSummary, Refusal} from '../types/backup';
-import type {PickedFile} from '../types/device';
 import type {OnProgress} from '../types/diary';
+import type {PickedFile} from '../types/files';
 import type {NoteStorage} from './storage';
 
 const READING_SHARE = 0.3;

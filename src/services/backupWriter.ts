@@ -1,8 +1,9 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {MAX_EXPORT_BYTES, backupFrame} from '../rules/backup/backupFile';
 import {dayKeyOf} from '../rules/calendar/dates';
-import type {Files, Moment} from '../types/device';
+import type {Moment} from '../types/device';
 import type {OnProgress} from '../types/diary';
+import type {Files} from '../types/files';
 import type {NoteStorage} from './storage';
 import {NOTES_PER_CALL, inBatches} from './storage/batches';
 

@@ -1,4 +1,5 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import type {Files} from './files';
 
 /** One `setMany` is one transaction. */
 export type KeyValueStore = Pick<
@@ -43,25 +44,6 @@ export interface Cryptography {
   randomUuid(): string;
   /** PBKDF2-HMAC-SHA256 of UTF-8 texts: 32 bytes, as lower-case hex. */
   pbkdf2(secret: string, salt: string, rounds: number): Promise<string>;
-}
-
-export interface PickedFile {
-  size: number;
-  read(onProgress: (fraction: number) => void): Promise<Uint8Array>;
-  /** Deletes any copy that was made. Never rejects. */
-  release(): Promise<void>;
-}
-
-export interface Files {
-  /** Null when the picker is closed. Nothing is read until `read`. */
-  pick(): Promise<PickedFile | null>;
-  /** Adds UTF-8 text to an outgoing file, creating it on first use. */
-  append(name: string, text: string): Promise<void>;
-  rename(name: string, newName: string): Promise<void>;
-  /** Offers outgoing files to the user. Closing the share sheet is no error. */
-  share(names: string[]): Promise<void>;
-  /** Deletes the outgoing files. */
-  clear(): Promise<void>;
 }
 
 export interface Device {
