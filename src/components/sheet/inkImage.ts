@@ -1,10 +1,9 @@
-import {BlendMode, Skia} from '@shopify/react-native-skia';
+import {Skia} from '@shopify/react-native-skia';
 import type {SkImage, SkSurface} from '@shopify/react-native-skia';
 import {useEffect, useMemo} from 'react';
-import {lineWidthOf, smoothPath} from '../../rules/note/stroke';
 import type {Paper} from '../../theme/papers';
 import type {Stroke} from '../../types/note';
-import {paintPath} from '../paintPath';
+import {paintInk} from './paintMarks';
 
 /** A full-width sheet on a 3× screen. */
 const INK_PIXELS = 1080;
@@ -26,13 +25,11 @@ function inkImage(drawing: Stroke[], paper: Paper): SkImage {
   }
   canvas.save();
   canvas.scale(INK_PIXELS, INK_PIXELS);
-  for (const stroke of drawing.slice(hasGrown ? onSurface.drawing.length : 0)) {
-    paintPath(canvas, smoothPath(stroke.points), {
-      color: paper.inks[stroke.color],
-      lineWidth: lineWidthOf(stroke),
-      blend: stroke.eraser ? BlendMode.Clear : BlendMode.SrcOver,
-    });
-  }
+  paintInk(
+    canvas,
+    drawing.slice(hasGrown ? onSurface.drawing.length : 0),
+    paper,
+  );
   canvas.restore();
   onSurface = {drawing, paper};
   return surface.makeImageSnapshot();

@@ -1,0 +1,41 @@
+import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
+import {Buffer} from 'node:buffer';
+import {PAPERS} from '../../theme/papers';
+import {paintMarks} from './paintMarks';
+
+const across = (y, more) => ({
+  points: [
+    [0.1, y],
+    [0.9, y],
+  ],
+  color: 1,
+  width: 2,
+  eraser: false,
+  ...more,
+});
+
+test('marks are painted at the size asked for, and the eraser takes ink only', () => {
+  const canvas = Skia.Surface.Make(200, 200).getCanvas();
+  canvas.clear(Skia.Color('#123456'));
+  paintMarks(
+    canvas,
+    {
+      paperColor: 3,
+      drawing: [across(0.2), across(0.5), across(0.5, {eraser: true})],
+      stickers: [{stickerId: 'heart', x: 0.8, y: 0.5, scale: 1, rotation: 0}],
+    },
+    200,
+  );
+  const colourAt = (x, y) =>
+    `#${Buffer.from(
+      canvas.readPixels(x, y, {
+        width: 1,
+        height: 1,
+        colorType: ColorType.RGBA_8888,
+        alphaType: AlphaType.Unpremul,
+      }),
+    ).toString('hex', 0, 3)}`;
+  expect(colourAt(60, 40)).toBe(PAPERS[3].inks[1]);
+  expect(colourAt(60, 100)).toBe('#123456');
+  expect(colourAt(160, 100)).not.toBe('#123456');
+});
