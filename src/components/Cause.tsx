@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Failure} from '../store/failure';
+import type {Failure} from '../types/failure';
 import {Label} from './Label';
 import type {Tone} from './Label';
 

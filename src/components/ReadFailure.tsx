@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Failure} from '../store/failure';
+import type {Failure} from '../types/failure';
 import {Cause} from './Cause';
 import {Glyph} from './Glyph';
 import {Label} from './Label';

@@ -1,49 +1,67 @@
 import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, KeyboardAvoidingView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import type {Notice} from '../store/slices/notice';
+import type {Notice} from '../types/notice';
 import {Cause} from './Cause';
 import {Label} from './Label';
+import {Film} from './layout';
 
 interface ToastProps {
-  notice: Notice;
+  notice: Notice | null;
   onDone(): void;
 }
 
 const SHOWN_FOR = 6000;
-/** Under the title bar, where neither the keyboard nor the toast hides Keep. */
-const TOP = 60;
+const TAB_BAR = 64;
 
+/**
+ * At the foot of the screen or on top of the keyboard, far from Keep and a
+ * note's first line. It stays mounted, or it would miss the keyboard's rise.
+ */
 export function Toast({notice, onDone}: ToastProps): React.JSX.Element {
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
-  const text = t(notice.text);
+  const clearance = useSafeAreaInsets().bottom + TAB_BAR;
+  const text = notice && t(notice.text);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(onDone, SHOWN_FOR);
-    return () => clearTimeout(timer);
+    if (text) {
+      AccessibilityInfo.announceForAccessibility(text);
+      const timer = setTimeout(onDone, SHOWN_FOR);
+      return () => clearTimeout(timer);
+    }
   }, [notice, text, onDone]);
 
   return (
-    <Bubble testID="toast" role="alert" style={{top: insets.top + TOP}}>
-      <Label $tone="onToast" $bold>
-        {text}
-      </Label>
-      {notice.failure && <Cause failure={notice.failure} tone="onToast" />}
-    </Bubble>
+    <Film>
+      <Foot behavior="padding" style={{marginBottom: clearance}}>
+        {notice && (
+          <Bubble testID="toast" role="alert">
+            <Label $tone="onToast" $bold>
+              {text}
+            </Label>
+            {notice.failure && (
+              <Cause failure={notice.failure} tone="onToast" />
+            )}
+          </Bubble>
+        )}
+      </Foot>
+    </Film>
   );
 }
 
+const Foot = styled(KeyboardAvoidingView)`
+  flex: 1;
+  align-items: center;
+  justify-content: flex-end;
+`;
+
 const Bubble = styled.View`
-  position: absolute;
-  align-self: center;
   max-width: 92%;
   gap: 2px;
+  margin-bottom: 4px;
   padding: 12px 16px;
   border-radius: 8px;
   background-color: ${({theme}) => theme.toast};
-  pointer-events: none;
 `;

@@ -1,11 +1,20 @@
-import React, {useCallback} from 'react';
+import React, {useCallback, useLayoutEffect} from 'react';
 import {Toast} from '../components/Toast';
 import {useDiaryDispatch, useDiarySelector} from '../store/hooks';
-import {noticeHidden} from '../store/slices/notice';
+import {noticeHidden, noticeTaken} from '../store/slices/notice';
 
-export function NoticeToast(): React.JSX.Element | null {
+/** Shows each notice in turn, and only while someone can read it. */
+export function NoticeToast(): React.JSX.Element {
   const dispatch = useDiaryDispatch();
-  const notice = useDiarySelector(state => state.notice);
+  const {onScreen, waiting} = useDiarySelector(state => state.notice);
+  const isHidden = useDiarySelector(state => state.session.inBackground);
   const hide = useCallback(() => dispatch(noticeHidden()), [dispatch]);
-  return notice && <Toast notice={notice} onDone={hide} />;
+
+  useLayoutEffect(() => {
+    if (!isHidden && !onScreen && waiting.length > 0) {
+      dispatch(noticeTaken());
+    }
+  }, [isHidden, onScreen, waiting, dispatch]);
+
+  return <Toast notice={isHidden ? null : onScreen} onDone={hide} />;
 }

@@ -1,20 +1,43 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import type {TextKey} from '../../i18n/texts';
-import type {Failure} from '../failure';
+import type {Notice} from '../../types/notice';
 
-export interface Notice {
-  text: TextKey;
-  failure?: Failure;
+interface NoticeState {
+  onScreen: Notice | null;
+  /** Oldest first. They gather while the app is hidden or locked. */
+  waiting: Notice[];
 }
+
+const initialState: NoticeState = {onScreen: null, waiting: []};
+
+const without = (notices: Notice[], text: Notice['text']): Notice[] =>
+  notices.filter(notice => notice.text !== text);
 
 export const noticeSlice = createSlice({
   name: 'notice',
-  initialState: null as Notice | null,
+  initialState,
   reducers: {
-    noticeShown: (_, {payload}: PayloadAction<Notice>) => payload,
-    noticeHidden: () => null,
+    /** Takes the place of the notice on screen, but never of an unseen one. */
+    noticeShown: ({waiting}, {payload}: PayloadAction<Notice>) => ({
+      onScreen: null,
+      waiting: [...without(waiting, payload.text), payload],
+    }),
+    noticeTaken: ({waiting: [onScreen = null, ...waiting]}) => ({
+      onScreen,
+      waiting,
+    }),
+    /** For a message that has stopped being true, whether seen or waiting. */
+    noticeWithdrawn(state, {payload: text}: PayloadAction<Notice['text']>) {
+      if (state.onScreen?.text === text) {
+        state.onScreen = null;
+      }
+      state.waiting = without(state.waiting, text);
+    },
+    noticeHidden(state) {
+      state.onScreen = null;
+    },
   },
 });
 
-export const {noticeShown, noticeHidden} = noticeSlice.actions;
+export const {noticeShown, noticeTaken, noticeWithdrawn, noticeHidden} =
+  noticeSlice.actions;

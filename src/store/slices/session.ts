@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import type {Failure} from '../failure';
+import type {Failure} from '../../types/failure';
 
 interface SessionState {
   phase: 'loading' | 'openElsewhere' | 'ready';

@@ -1,0 +1,8 @@
+import type {ParseKeys} from 'i18next';
+import type {Failure} from './failure';
+
+/** What a toast says. */
+export interface Notice {
+  text: ParseKeys;
+  failure?: Failure;
+}
