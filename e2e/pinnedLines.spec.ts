@@ -1,0 +1,34 @@
+import pinned from '../__tests__/fixtures/release-1.0.0/lines.json';
+import {makeNote} from '../__tests__/support/diaries';
+import {importNotes, openApp, tap} from './support/actions';
+import {PHONE} from './support/chromium';
+import {layoutOf, readThrough} from './support/lines';
+import {expect, test} from './support/test';
+
+// Ink lies on words, so what release 1.0.0 showed at side 358 is part of the stored format.
+const notes = pinned.map(({fontId, lines}, place) =>
+  makeNote({
+    id: `${place}`,
+    dayKey: '2024-06-10',
+    createdAt: new Date(Date.UTC(2024, 5, 10, 1, place)).toISOString(),
+    fontId,
+    text: lines.join(''),
+  }),
+);
+
+for (const viewport of [PHONE]) {
+  test(`notes keep the text size and line breaks of release 1.0.0, ${viewport.width} wide`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await page.clock.setSystemTime(new Date('2024-06-10T20:00:00'));
+    await openApp(page);
+    await importNotes(page, notes);
+    await tap(page, 'tab-calendar', 'day-2024-06-10');
+    await readThrough(page, notes, async (sheet, note) => {
+      const {size, lines} = await layoutOf(sheet);
+      expect.soft(lines.map(line => line.text)).toEqual(pinned[note.id].lines);
+      expect.soft(size).toBeCloseTo(pinned[note.id].size, 4);
+    });
+  });
+}

@@ -1,0 +1,52 @@
+/** How the browser has laid out a kept sheet's words. Lengths are in sheet sides. */
+export const layoutOf = sheet =>
+  sheet.evaluate(face => {
+    const paper = face.getBoundingClientRect();
+    const words = document
+      .createTreeWalker(face, NodeFilter.SHOW_TEXT)
+      .nextNode();
+    let size = parseFloat(getComputedStyle(words.parentElement).fontSize);
+    for (let at = words.parentElement; at !== face; at = at.parentElement) {
+      size *= new DOMMatrix(getComputedStyle(at).transform).a;
+    }
+    size /= face.offsetWidth;
+
+    const lines = [];
+    const range = document.createRange();
+    for (const {segment, index} of new Intl.Segmenter().segment(words.data)) {
+      range.setStart(words, index);
+      range.setEnd(words, index + segment.length);
+      const rect = [...range.getClientRects()].at(-1);
+      const middle = ((rect.top + rect.bottom) / 2 - paper.top) / paper.width;
+      if (!lines.length || middle > lines.at(-1).middle + size / 2) {
+        lines.push({text: '', middle, left: Infinity, right: -Infinity});
+      }
+      const line = lines.at(-1);
+      line.text += segment;
+      if (segment.trim()) {
+        line.left = Math.min(line.left, (rect.left - paper.left) / paper.width);
+        line.right = Math.max(
+          line.right,
+          (rect.right - paper.left) / paper.width,
+        );
+      }
+    }
+    return {size, lines};
+  });
+
+/** Calls `look` with each of a day's notes in turn, in the open Day viewer. */
+export async function readThrough(page, notes, look) {
+  const viewer = page.getByTestId('day-viewer');
+  for (const [place, note] of notes.entries()) {
+    if (place > 0) {
+      await page.getByTestId('next-note').click();
+    }
+    await viewer.getByText(`${place + 1} / ${notes.length}`).waitFor();
+    await look(sheetWith(viewer, note.text), note);
+  }
+}
+
+export const sheetWith = (within, text) =>
+  within.getByTestId('sheet').filter({
+    hasText: new RegExp(`^${text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}$`),
+  });
