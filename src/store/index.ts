@@ -1,18 +1,16 @@
 import {configureStore} from '@reduxjs/toolkit';
-import type {Store} from '@reduxjs/toolkit';
 import {createQueue} from '../services/queue';
 import {createNoteStorage} from '../services/storage';
 import type {Device} from '../types/device';
 import {createPersistence} from './persistence';
+import {calendarSlice} from './slices/calendar';
 import {diarySlice} from './slices/diary';
 import {draftSlice} from './slices/draft';
 import {noticeSlice} from './slices/notice';
 import {sessionSlice} from './slices/session';
 import {settingsSlice} from './slices/settings';
 import {transferSlice} from './slices/transfer';
-import type {DiaryAppState, DiaryDispatch, Services} from './types';
-
-export type DiaryStore = Store<DiaryAppState> & {dispatch: DiaryDispatch};
+import type {DiaryStore, Services} from './types';
 
 export function createDiaryStore(device: Device): DiaryStore {
   const queue = createQueue();
@@ -27,11 +25,12 @@ export function createDiaryStore(device: Device): DiaryStore {
     settings: persistence.wrap('settings', settingsSlice.reducer),
     draft: persistence.wrap('draft', draftSlice.reducer),
     diary: diarySlice.reducer,
+    calendar: calendarSlice.reducer,
     session: sessionSlice.reducer,
     transfer: transferSlice.reducer,
     notice: noticeSlice.reducer,
   };
-  return configureStore({
+  const store = configureStore({
     reducer,
     devTools: false,
     middleware: defaults =>
@@ -42,4 +41,5 @@ export function createDiaryStore(device: Device): DiaryStore {
         serializableCheck: false,
       }),
   });
+  return Object.assign(store, {services});
 }

@@ -1,8 +1,14 @@
-import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {
+  Store,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 import type {NoteStorage} from '../services/storage';
 import type {BackupContents} from '../types/backup';
 import type {Device} from '../types/device';
 import type {Persistence} from './persistence';
+import type {calendarSlice} from './slices/calendar';
 import type {diarySlice} from './slices/diary';
 import type {draftSlice} from './slices/draft';
 import type {noticeSlice} from './slices/notice';
@@ -14,6 +20,7 @@ export interface DiaryAppState {
   settings: ReturnType<typeof settingsSlice.reducer>;
   draft: ReturnType<typeof draftSlice.reducer>;
   diary: ReturnType<typeof diarySlice.reducer>;
+  calendar: ReturnType<typeof calendarSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
   transfer: ReturnType<typeof transferSlice.reducer>;
   notice: ReturnType<typeof noticeSlice.reducer>;
@@ -39,3 +46,8 @@ export type DiaryDispatch = ThunkDispatch<
   Services,
   UnknownAction
 >;
+
+export type DiaryStore = Store<DiaryAppState> & {
+  dispatch: DiaryDispatch;
+  services: Services;
+};
