@@ -9,6 +9,7 @@ import {watchComposition} from './composition';
 import {cryptography} from './cryptography';
 import {files} from './files';
 import {haptics} from './haptics';
+import {holdFocus} from './holdFocus';
 import {setSwitcherCover} from './switcherCover';
 import {systemLanguages} from './systemLanguages';
 
@@ -35,6 +36,7 @@ export const createDevice = (): Device => ({
   biometric,
   cryptography,
   files,
+  holdFocus,
   setSwitcherCover,
   systemLanguages,
   watchComposition,

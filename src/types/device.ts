@@ -1,5 +1,6 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Files} from './files';
+import type {HoldFocus} from './focus';
 
 /** One `setMany` is one transaction. */
 export type KeyValueStore = Pick<
@@ -56,6 +57,7 @@ export interface Device {
   biometric: Biometric;
   cryptography: Cryptography;
   files: Files;
+  holdFocus: HoldFocus;
   /** Whether the app switcher shows a cover in place of the diary. */
   setSwitcherCover(enabled: boolean): void;
   /** The system's preferred languages as BCP 47 tags, best first. */
