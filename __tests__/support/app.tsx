@@ -58,14 +58,23 @@ export async function launch(notes = []) {
 
 export const storedNotes = () => notesIn(diaryOn(phoneStore));
 
+/** As a person takes in a new screen or dialog before touching it. */
+export async function outwaitGuard() {
+  while (isShown('tap-guard')) {
+    await act(() => jest.advanceTimersByTimeAsync(120));
+  }
+}
+
 export async function tap(...testIds) {
   for (const testId of testIds) {
+    await outwaitGuard();
     fireEvent.press(screen.getByTestId(testId));
     await wait();
   }
 }
 
 export async function type(text) {
+  await outwaitGuard();
   fireEvent.changeText(screen.getByTestId('note-text'), text);
   await wait();
 }

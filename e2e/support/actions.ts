@@ -3,8 +3,15 @@ import {Buffer} from 'node:buffer';
 import {readFileSync} from 'node:fs';
 import {backupOf} from '../../__tests__/support/diaries';
 
+/** As a person takes in a new screen or dialog before touching it. */
+export const outwaitGuard = page =>
+  page.waitForFunction(
+    () => !document.querySelector('[data-testid="tap-guard"]'),
+  );
+
 export async function tap(page, ...testIds) {
   for (const testId of testIds) {
+    await outwaitGuard(page);
     await page.getByTestId(testId).click();
   }
 }
@@ -68,6 +75,7 @@ export const exportNotes = async page =>
 
 /** Drags through points given as shares of an element's width and height. */
 export async function dragOver(page, locator, points, steps = 6) {
+  await outwaitGuard(page);
   const box = await locator.boundingBox();
   const [first, ...rest] = points.map(([x, y]) => [
     box.x + x * box.width,

@@ -12,6 +12,7 @@ import {useDevice, useDiaryDispatch, useDiarySelector} from '../store/hooks';
 import {openDiary} from '../store/thunks/launch';
 import {watchDate, watchPresence} from '../store/thunks/lifecycle';
 import {RootRoutes} from '.';
+import {Overlays} from './Overlays';
 
 /** Nothing of the diary is mounted until it has been read and unlocked. */
 export function Gate(): React.JSX.Element {
@@ -69,7 +70,13 @@ export function Gate(): React.JSX.Element {
         </Centred>
       );
     }
-    return locked && hasLock ? <LockScreen kind={lockType} /> : <RootRoutes />;
+    return locked && hasLock ? (
+      <LockScreen kind={lockType} />
+    ) : (
+      <Overlays>
+        <RootRoutes />
+      </Overlays>
+    );
   }
 
   return (

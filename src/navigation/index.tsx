@@ -3,12 +3,11 @@ import type {Theme} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React, {memo, useMemo} from 'react';
 import {useTheme} from 'styled-components/native';
+import {useTapGuard} from '../components/TapGuard';
 import {DayViewerScreen} from '../screens/calendar/DayViewerScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
 import {LockSetupScreen} from '../screens/lock/LockSetupScreen';
-import {TransferPrompt} from '../screens/settings/TransferPrompt';
 import {HomeTabs} from './HomeTabs';
-import {NoticeToast} from './NoticeToast';
 import type {RootRouteParams} from './types';
 
 const Stack = createNativeStackNavigator<RootRouteParams>();
@@ -23,6 +22,7 @@ const EDITOR = {
 
 export const RootRoutes = memo(() => {
   const {dark, page, card, text, line, accentText} = useTheme();
+  const raiseGuard = useTapGuard();
   const theme = useMemo<Theme>(
     () => ({
       ...DefaultTheme,
@@ -40,7 +40,9 @@ export const RootRoutes = memo(() => {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false}}
+        screenListeners={{blur: raiseGuard, beforeRemove: raiseGuard}}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Editor" component={EditorScreen} options={EDITOR} />
         <Stack.Screen
@@ -54,8 +56,6 @@ export const RootRoutes = memo(() => {
           options={{gestureEnabled: false}}
         />
       </Stack.Navigator>
-      <TransferPrompt />
-      <NoticeToast />
     </NavigationContainer>
   );
 });

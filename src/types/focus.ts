@@ -1,5 +1,6 @@
 export interface DialogViews {
   dialog: unknown;
+  heading: unknown;
   /** Everything that the dialog covers. */
   behind: unknown;
 }

@@ -4,6 +4,7 @@ import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {Page} from '../../components/layout';
+import {useTapGuard} from '../../components/TapGuard';
 import {TextButton} from '../../components/TextButton';
 import {TitleBar} from '../../components/TitleBar';
 import type {RootScreenProps} from '../../navigation/types';
@@ -22,6 +23,7 @@ export function LockSetupScreen({
   const {lockType} = route.params;
   const {t} = useTranslation();
   const dispatch = useDiaryDispatch();
+  const raiseGuard = useTapGuard();
   const [current] = useState(
     useDiarySelector(state => state.settings.lockType),
   );
@@ -60,7 +62,10 @@ export function LockSetupScreen({
               testID="confirm"
               kind="primary"
               title={t('lock.continue')}
-              onPress={() => setIsAdmitted(true)}
+              onPress={() => {
+                raiseGuard();
+                setIsAdmitted(true);
+              }}
             />
           </Footer>
         </ScrollView>

@@ -1,0 +1,125 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler, Keyboard, Modal} from 'react-native';
+import {fakeShare} from './fakes/native';
+import {
+  TODAY,
+  chooseFile,
+  isShown,
+  launch,
+  outwaitGuard,
+  storedNotes,
+  tap,
+  type,
+  wait,
+} from './support/app';
+import {backupOf, makeNote} from './support/diaries';
+
+const notes = [
+  makeNote({id: 'old'}),
+  makeNote({id: 'older'}),
+  ...['a', 'b', 'c'].map(id => makeNote({id, dayKey: TODAY})),
+];
+const offerFile = () => chooseFile(backupOf([makeNote({id: 'new'})]));
+const press = testId =>
+  fireEvent.press(screen.getByTestId(testId, {includeHiddenElements: true}));
+
+/** The second tap comes late for a double tap, on whatever has come under the finger. */
+async function doubleTap(first, second) {
+  await outwaitGuard();
+  press(first);
+  await wait(400);
+  press(second);
+  await wait();
+}
+
+beforeEach(() => launch(notes));
+
+describe('a dialog', () => {
+  test('is drawn in the app, and hides the screen and its tabs from a screen reader', async () => {
+    await tap('lid');
+    expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+    expect(['rediscover', 'lid', 'tab-jar'].filter(isShown)).toEqual([
+      'rediscover',
+    ]);
+    fireEvent(screen.getByTestId('rediscover'), 'accessibilityEscape');
+    expect(['rediscover', 'lid', 'tab-jar'].filter(isShown)).toEqual([
+      'lid',
+      'tab-jar',
+    ]);
+  });
+
+  test("takes Android's Back before its screen does, and puts the keyboard away", async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await tap('new-note');
+    await type('maybe');
+    await tap('cancel');
+    expect(dismissKeyboard).toHaveBeenCalled();
+    await act(async () => expect(listen.mock.calls.at(-1)[1]()).toBe(true));
+    expect(['confirm', 'note-text'].filter(isShown)).toEqual(['note-text']);
+  });
+});
+
+describe('the second half of a double tap', () => {
+  test('does not confirm Replace', async () => {
+    await offerFile();
+    await doubleTap('replace', 'confirm');
+    expect(await storedNotes()).toHaveLength(notes.length);
+    expect(isShown('confirm')).toBe(true);
+  });
+
+  test('does not shut the card that the lid opened', async () => {
+    await doubleTap('lid', 'backdrop');
+    expect(isShown('rediscover')).toBe(true);
+  });
+
+  test("does not answer Cancel's question", async () => {
+    await tap('new-note');
+    await type('maybe');
+    await doubleTap('cancel', 'backdrop');
+    expect(isShown('confirm')).toBe(true);
+  });
+
+  test("does not close Merge's result", async () => {
+    await offerFile();
+    await doubleTap('merge', 'confirm');
+    expect(isShown('import-done')).toBe(true);
+  });
+
+  test('types no digit after the warning', async () => {
+    await tap('tab-settings', 'lock-passcode');
+    await doubleTap('confirm', 'key-5');
+    expect(screen.getByLabelText('Digits entered: 0')).toBeVisible();
+  });
+
+  test('does not export again', async () => {
+    await tap('tab-settings');
+    await doubleTap('export', 'export');
+    expect(fakeShare.timesOpened()).toBe(1);
+  });
+
+  test('does nothing on the screen that the first half opened, or went back to', async () => {
+    await tap('tab-calendar');
+    await doubleTap(`day-${TODAY}`, 'delete-note');
+    expect(isShown('confirm')).toBe(false);
+    await doubleTap('back', 'tab-jar');
+    expect(screen.getByTestId('tab-calendar')).toBeSelected();
+  });
+});
+
+test('half a second is enough to wait', async () => {
+  press('lid');
+  await wait(0);
+  await wait(500);
+  press('dismiss');
+  expect(isShown('rediscover')).toBe(false);
+});
+
+test.each([
+  ['the PIN pad', ['tab-settings', 'lock-passcode', 'confirm'], 'key-1'],
+  ["the Day viewer's arrows", ['tab-calendar', `day-${TODAY}`], 'next-note'],
+  ['Another', ['lid'], 'another'],
+])('the guard stays down for %s', async (_what, way, control) => {
+  await tap(...way, control);
+  expect(isShown('tap-guard')).toBe(false);
+});

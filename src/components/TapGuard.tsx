@@ -1,0 +1,50 @@
+import React, {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import styled from 'styled-components/native';
+import {Fill, Film} from './layout';
+
+const GUARD_TIME = 450;
+
+const RaiseGuard = createContext<() => void>(() => undefined);
+
+/** Call the result when a tap puts something new under the finger. */
+export const useTapGuard = (): (() => void) => useContext(RaiseGuard);
+
+/** Once raised, takes every touch for long enough to swallow a double tap's second half. */
+export function TapGuard({
+  children,
+}: React.PropsWithChildren): React.JSX.Element {
+  const [raises, setRaises] = useState(0);
+  const raise = useCallback(() => setRaises(count => count + 1), []);
+  const isUp = raises > 0;
+
+  useEffect(() => {
+    if (raises > 0) {
+      const timer = setTimeout(() => setRaises(0), GUARD_TIME);
+      return () => clearTimeout(timer);
+    }
+  }, [raises]);
+
+  // Android's gestures pass through a clear shield, and a browser lets a descendant undo `none`.
+  return (
+    <RaiseGuard value={raise}>
+      <Guarded collapsable={false} $isUp={isUp}>
+        {children}
+      </Guarded>
+      {isUp && <Shield testID="tap-guard" />}
+    </RaiseGuard>
+  );
+}
+
+const Guarded = styled(Fill)<{$isUp: boolean}>`
+  pointer-events: ${({$isUp}) => ($isUp ? 'none' : 'auto')};
+`;
+
+const Shield = styled(Film)`
+  pointer-events: auto;
+`;

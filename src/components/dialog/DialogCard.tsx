@@ -1,0 +1,106 @@
+import React from 'react';
+import {Pressable, ScrollView, StyleSheet} from 'react-native';
+import type {Text, View} from 'react-native';
+import styled from 'styled-components/native';
+import {Label} from '../Label';
+import {Film, Row} from '../layout';
+import {TextButton} from '../TextButton';
+import type {TextButtonProps} from '../TextButton';
+
+export interface DialogProps extends React.PropsWithChildren {
+  title: string;
+  actions?: TextButtonProps[];
+  /** Back, Escape or a tap outside. */
+  onDismiss?(): void;
+  /** Names a button that dismisses too. It comes before the actions. */
+  dismissTitle?: string;
+  testID?: string;
+}
+
+interface DialogCardProps extends DialogProps {
+  ref: React.Ref<View>;
+  headingRef: React.Ref<Text>;
+}
+
+export function DialogCard({
+  ref,
+  headingRef,
+  title,
+  actions = [],
+  onDismiss,
+  dismissTitle,
+  testID,
+  children,
+}: DialogCardProps): React.JSX.Element {
+  return (
+    <Shade>
+      <Pressable
+        testID="backdrop"
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={onDismiss}
+      />
+      <Card
+        ref={ref}
+        testID={testID}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        tabIndex={-1}
+        onAccessibilityEscape={onDismiss}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.body}>
+          <Label ref={headingRef} role="heading" $size={18} $bold>
+            {title}
+          </Label>
+          {children}
+        </ScrollView>
+        <Actions $gap={4}>
+          {onDismiss && dismissTitle && (
+            <TextButton
+              testID="dismiss"
+              title={dismissTitle}
+              onPress={onDismiss}
+            />
+          )}
+          {actions.map(action => (
+            <TextButton key={action.title} {...action} />
+          ))}
+        </Actions>
+      </Card>
+    </Shade>
+  );
+}
+
+export const PROMPT_WIDTH_SHARE = 0.9;
+export const WIDEST_PROMPT = 400;
+export const PROMPT_PADDING = 20;
+
+const Shade = styled(Film)`
+  align-items: center;
+  justify-content: center;
+  background-color: #00000088;
+  pointer-events: auto;
+`;
+
+const Card = styled.View`
+  width: ${PROMPT_WIDTH_SHARE * 100}%;
+  max-width: ${WIDEST_PROMPT}px;
+  max-height: 86%;
+  border-radius: 10px;
+  background-color: ${({theme}) => theme.dialog};
+  outline-width: 0;
+  outline-style: solid;
+`;
+
+const Actions = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  padding: 0 12px 12px;
+`;
+
+const styles = StyleSheet.create({
+  body: {gap: 12, padding: PROMPT_PADDING, paddingBottom: 14},
+});

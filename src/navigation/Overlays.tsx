@@ -1,0 +1,22 @@
+import React from 'react';
+import {DialogHost} from '../components/dialog/DialogHost';
+import {TapGuard} from '../components/TapGuard';
+import {TransferPrompt} from '../screens/settings/TransferPrompt';
+import {useDevice} from '../store/hooks';
+import {NoticeToast} from './NoticeToast';
+
+/** What lies over the unlocked diary's screens, and goes with them when the lock closes. */
+export function Overlays({
+  children,
+}: React.PropsWithChildren): React.JSX.Element {
+  const {holdFocus} = useDevice();
+  return (
+    <TapGuard>
+      <DialogHost holdFocus={holdFocus}>
+        {children}
+        <TransferPrompt />
+      </DialogHost>
+      <NoticeToast />
+    </TapGuard>
+  );
+}
