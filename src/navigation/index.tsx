@@ -6,7 +6,7 @@ import {useTheme} from 'styled-components/native';
 import {useTapGuard} from '../components/TapGuard';
 import {DayViewerScreen} from '../screens/calendar/DayViewerScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
-import {LockSetupScreen} from '../screens/lock/LockSetupScreen';
+import {LockSetupScreen} from '../screens/settings/LockSetupScreen';
 import {HomeTabs} from './HomeTabs';
 import type {RootRouteParams} from './types';
 

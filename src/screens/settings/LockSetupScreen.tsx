@@ -10,10 +10,10 @@ import {TitleBar} from '../../components/TitleBar';
 import type {RootScreenProps} from '../../navigation/types';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {changeLock} from '../../store/thunks/lock';
-import {ExportRow} from '../settings/ExportRow';
-import {Section} from '../settings/Section';
-import {CodeCheck} from './CodeCheck';
-import {NewCode} from './NewCode';
+import {ExportRow} from './ExportRow';
+import {Section} from './Section';
+import {CodeCheck} from '../lock/CodeCheck';
+import {NewCode} from '../lock/NewCode';
 
 /** A first lock starts with the warning; any other change starts with the current code. */
 export function LockSetupScreen({
