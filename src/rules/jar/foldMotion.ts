@@ -18,6 +18,13 @@ const HALVED_BY = 0.34;
 const QUARTERED_BY = 0.56;
 const SHAPED_BY = 0.82;
 
+/** A sheet's top left corner and its side. */
+export interface SheetPlace {
+  x: number;
+  y: number;
+  side: number;
+}
+
 export interface FoldFrame extends FoldShape {
   /** How much of the fold shade lies on the flap. */
   shade: number;

@@ -1,6 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {tallyOf} from '../../rules/calendar/dayIndex';
+import type {SheetPlace} from '../../rules/jar/foldMotion';
 import type {Overview} from '../../types/diary';
 import type {Note} from '../../types/note';
 
@@ -10,6 +11,8 @@ interface DiaryState extends Overview {
   revision: number;
   /** A note that was just kept and has yet to fold into the jar. */
   arrival: Note | null;
+  /** Where the editor's sheet was at the last Keep. */
+  sheetPlace: SheetPlace;
 }
 
 const initialState: DiaryState = {
@@ -19,6 +22,7 @@ const initialState: DiaryState = {
   todayCount: 0,
   revision: 0,
   arrival: null,
+  sheetPlace: {x: 0, y: 0, side: 1},
 };
 
 export const diarySlice = createSlice({
@@ -27,15 +31,19 @@ export const diarySlice = createSlice({
   reducers: {
     diaryRead: (
       state,
-      {payload}: PayloadAction<Omit<DiaryState, 'revision'>>,
+      {payload}: PayloadAction<Omit<DiaryState, 'revision' | 'sheetPlace'>>,
     ) => ({
       ...payload,
+      sheetPlace: state.sheetPlace,
       revision: state.revision + 1,
     }),
+    sheetPlaced(state, {payload}: PayloadAction<SheetPlace>) {
+      state.sheetPlace = payload;
+    },
     noteLanded(state) {
       state.arrival = null;
     },
   },
 });
 
-export const {diaryRead, noteLanded} = diarySlice.actions;
+export const {diaryRead, sheetPlaced, noteLanded} = diarySlice.actions;
