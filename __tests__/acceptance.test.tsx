@@ -59,7 +59,7 @@ test('3. a decorated note folds into the jar and marks today', async () => {
   expect(screen.getByTestId('jar')).toHaveAccessibleName('Jar with 1 note');
   await tap('tab-calendar');
   expect(screen.getByTestId(`dot-${TODAY}`)).toHaveStyle({
-    backgroundColor: PAPERS[5].dot,
+    backgroundColor: PAPERS[5].sheet,
   });
   expect(await storedNotes()).toMatchObject([
     {

@@ -1,7 +1,15 @@
+import {VISIONS, nearestPaper} from '../__tests__/support/colours';
+import {makeNote} from '../__tests__/support/diaries';
 import {fixturePath} from '../__tests__/support/fixtures';
 import {PAPERS} from '../src/theme/papers';
-import {chooseFile, dragOver, openApp, tap} from './support/actions';
-import {colourAt, pictureOf, pixelsNear} from './support/pixels';
+import {
+  chooseFile,
+  dragOver,
+  importNotes,
+  openApp,
+  tap,
+} from './support/actions';
+import {colourAt, meanColour, pictureOf, pixelsNear} from './support/pixels';
 import {expect, test} from './support/test';
 
 const centreOf = async locator => colourAt(await pictureOf(locator), 0.5, 0.5);
@@ -44,9 +52,7 @@ for (const colorScheme of ['light', 'dark']) {
       }
     });
 
-    test('each paper shows in the summary, the jar and the dots', async ({
-      page,
-    }) => {
+    test('each paper shows in the summary and the jar', async ({page}) => {
       await page.clock.setSystemTime(new Date('2024-06-08T22:00:00'));
       await openApp(page);
       await chooseFile(page, fixturePath('backups/eight-papers.json'));
@@ -64,17 +70,47 @@ for (const colorScheme of ['light', 'dark']) {
           ),
         ).toEqual([]);
       }).toPass({timeout: 30_000});
+    });
 
-      // The eighth is today and selected; the first is in the month only.
-      await tap(page, 'tab-calendar');
-      for (const first of [1, 0]) {
-        for (let index = first; index < PAPERS.length; index++) {
-          expect(
-            await centreOf(page.getByTestId(`dot-2024-06-0${index + 1}`)),
-          ).toBe(PAPERS[index].dot);
-        }
-        await tap(page, 'calendar-toggle');
+    test('each dot is nearest to its own sheet in all four visions, and the note before peeks out', async ({
+      page,
+    }) => {
+      await page.clock.setSystemTime(new Date('2024-06-28T22:00:00'));
+      await openApp(page);
+      const noteOn = (day, hour, paperColor) =>
+        makeNote({
+          id: `${day}-${hour}`,
+          dayKey: `2024-06-${day}`,
+          createdAt: `2024-06-${day}T${hour}:00:00+09:00`,
+          paperColor,
+        });
+      await importNotes(page, [
+        ...PAPERS.map((_, paper) => noteOn(10 + paper, 12, paper)),
+        ...[6, 4, 2].map((paper, i) => noteOn(20, 12 + i, paper)),
+      ]);
+      await tap(page, 'tab-calendar', 'calendar-toggle');
+      for (const [index, paper] of PAPERS.entries()) {
+        const dot = await pictureOf(
+          page.getByTestId(`dot-2024-06-${10 + index}`),
+        );
+        expect([colourAt(dot, 0.4, 0.4), colourAt(dot, 0.7, 0.7)]).toEqual([
+          paper.sheet,
+          paper.fold,
+        ]);
+        const withinRim = meanColour(
+          dot,
+          (x, y) => Math.hypot(x - 0.5, y - 0.5) < 0.42,
+        );
+        expect(
+          Object.keys(VISIONS).map(vision => nearestPaper(withinRim, vision)),
+        ).toEqual([index, index, index, index]);
       }
+      await expect(page.getByTestId(/^dot-behind-/)).toHaveCount(1);
+      const pair = await pictureOf(page.getByTestId('dot-behind-2024-06-20'));
+      expect([colourAt(pair, 0.15, 0.3), colourAt(pair, 0.65, 0.25)]).toEqual([
+        PAPERS[2].sheet,
+        PAPERS[4].sheet,
+      ]);
     });
   });
 }

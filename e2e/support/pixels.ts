@@ -1,4 +1,4 @@
-import {formatHex} from 'culori';
+import {average, formatHex} from 'culori';
 import {PNG} from 'pngjs';
 import {difference} from '../../__tests__/support/colours';
 
@@ -29,6 +29,19 @@ export function pixelsNear(picture, colour, distance = 3) {
       total + (difference(hex, colour) <= distance ? count : 0),
     0,
   );
+}
+
+/** The mean light of the pixels for which `isWanted(x, y)` holds, in shares of the width and height. */
+export function meanColour(picture, isWanted) {
+  const {width, height} = picture;
+  const colours = [];
+  for (let pixel = 0; pixel < width * height; pixel++) {
+    const [x, y] = [pixel % width, Math.floor(pixel / width)];
+    if (isWanted((x + 0.5) / width, (y + 0.5) / height)) {
+      colours.push(hexAt(picture, 4 * pixel));
+    }
+  }
+  return formatHex(average(colours, 'lrgb'));
 }
 
 /** The mean colours of a square grid, to compare pictures of different sizes. */

@@ -1,14 +1,40 @@
-import styled from 'styled-components/native';
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {Paper} from '../theme/papers';
 
-export const DOT_SIZE = 11;
+export const DOT_SIZE = 16;
 
-/** For cards only: the saturated colours are tuned against them. */
-export const PaperDot = styled.View<{$paper: Paper}>`
-  width: ${DOT_SIZE}px;
-  height: ${DOT_SIZE}px;
-  border-radius: ${DOT_SIZE / 2}px;
-  border-width: ${({theme}) => (theme.dark ? 0 : 1)}px;
-  border-color: ${({$paper}) => $paper.edge};
-  background-color: ${({$paper}) => $paper.dot};
-`;
+interface PaperDotProps {
+  paper: Paper;
+  testID?: string;
+}
+
+/** A round scrap of the paper itself: its sheet, its fold at the lower right, its edge as a rim. */
+export const PaperDot = ({paper, testID}: PaperDotProps): React.JSX.Element => (
+  <View
+    testID={testID}
+    style={[
+      styles.face,
+      {backgroundColor: paper.sheet, borderColor: paper.edge},
+    ]}>
+    <View style={[styles.fold, {backgroundColor: paper.fold}]} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  face: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  fold: {
+    position: 'absolute',
+    left: 6,
+    top: 6,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    transform: [{rotate: '45deg'}],
+  },
+});

@@ -126,10 +126,17 @@ export function placeEntries(
 export function marksOf(entries: IndexEntry[]): DayMarks {
   const marks: DayMarks = {};
   for (const entry of entries) {
-    const mark = (marks[entry.dayKey] ??= {count: 0, latest: entry});
+    const mark = marks[entry.dayKey];
+    if (!mark) {
+      marks[entry.dayKey] = {count: 1, latest: entry};
+      continue;
+    }
     mark.count++;
     if (byTime(entry, mark.latest) > 0) {
+      mark.previous = mark.latest;
       mark.latest = entry;
+    } else if (!mark.previous || byTime(entry, mark.previous) > 0) {
+      mark.previous = entry;
     }
   }
   return marks;

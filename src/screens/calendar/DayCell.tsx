@@ -9,6 +9,9 @@ import {useDateLabels} from '../../i18n/useDateLabels';
 import {PAPERS} from '../../theme/papers';
 import type {DayMarks} from '../../types/diary';
 
+/** How much of the second dot shows. */
+const PEEK = 7;
+
 export interface DayGridState {
   /** Undefined while they are being read. */
   marks?: DayMarks;
@@ -24,7 +27,7 @@ export function DayCell({date}: {date?: DateData}): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
   const {marks, today, selected, onChoose} = useContext(DayGridContext)!;
-  const {dateString: dayKey, day} = date!;
+  const dayKey = date!.dateString;
   const mark = marks?.[dayKey];
   const paper = mark && PAPERS[mark.latest.paperColor];
   const isToday = dayKey === today;
@@ -46,11 +49,19 @@ export function DayCell({date}: {date?: DateData}): React.JSX.Element {
         $bold={isToday}
         $tone={isToday ? 'accentText' : 'text'}
         maxFontSizeMultiplier={1.6}>
-        {day}
+        {Number(dayKey.slice(-2))}
       </Label>
-      <DotPlace>
-        {paper && <PaperDot testID={`dot-${dayKey}`} $paper={paper} />}
-      </DotPlace>
+      <Dots>
+        {mark?.previous && (
+          <Behind>
+            <PaperDot
+              testID={`dot-behind-${dayKey}`}
+              paper={PAPERS[mark.previous.paperColor]}
+            />
+          </Behind>
+        )}
+        {paper && <PaperDot testID={`dot-${dayKey}`} paper={paper} />}
+      </Dots>
     </Cell>
   );
 }
@@ -59,9 +70,15 @@ const Cell = styled(Choice)`
   width: 100%;
   min-width: 0;
   min-height: 48px;
-  gap: 3px;
+  gap: 1px;
 `;
 
-const DotPlace = styled.View`
+/** Reversed, so that the dot drawn last lies on the left and in front. */
+const Dots = styled.View`
+  flex-direction: row-reverse;
   height: ${DOT_SIZE}px;
+`;
+
+const Behind = styled.View`
+  margin-left: ${PEEK - DOT_SIZE}px;
 `;
