@@ -1,6 +1,7 @@
 import type {Moment} from '../../types/device';
 import type {Draft, Note, SheetContent, Stroke} from '../../types/note';
 import {dayKeyOf, localTimestamp} from '../calendar/dates';
+import {remembered} from '../remember';
 
 export const SCHEMA_VERSION = 1;
 export const PAPER_COUNT = 8;
@@ -16,26 +17,38 @@ export const isEmptySheet = ({
 }: Pick<SheetContent, 'text' | 'drawing' | 'stickers'>): boolean =>
   text.trim() === '' && stickers.length === 0 && !hasInk(drawing);
 
+/** Remembered, so that typing a letter doesn't write the drawing out again. */
+const drawingText = remembered((drawing: Stroke[]) => JSON.stringify(drawing));
+
+export const storedContent = (
+  sheet: SheetContent,
+): Pick<Note, keyof SheetContent> => ({
+  paperColor: sheet.paperColor,
+  fontId: sheet.fontId,
+  text: sheet.text,
+  drawing: drawingText(sheet.drawing),
+  stickers: JSON.stringify(sheet.stickers),
+});
+
 export const noteFromDraft = (draft: Draft, id: string, now: Moment): Note => ({
   id,
   createdAt: localTimestamp(now),
   dayKey: dayKeyOf(now),
-  paperColor: draft.paperColor,
-  fontId: draft.fontId,
-  text: draft.text,
-  drawing: JSON.stringify(draft.drawing),
-  stickers: JSON.stringify(draft.stickers),
+  ...storedContent(draft),
   foldSeed: draft.foldSeed,
   schemaVersion: SCHEMA_VERSION,
 });
 
-export const contentOf = (note: Note): SheetContent => ({
-  paperColor: note.paperColor,
-  fontId: note.fontId,
-  text: note.text,
-  drawing: JSON.parse(note.drawing),
-  stickers: JSON.parse(note.stickers),
-});
+/** Remembered, so that the parse which checks a stored note also serves to draw it. */
+export const contentOf = remembered(
+  (note: Note): SheetContent => ({
+    paperColor: note.paperColor,
+    fontId: note.fontId,
+    text: note.text,
+    drawing: JSON.parse(note.drawing),
+    stickers: JSON.parse(note.stickers),
+  }),
+);
 
 export const looksTheSame = (a: Note, b: Note): boolean =>
   (['paperColor', 'fontId', 'text', 'drawing', 'stickers'] as const).every(

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import type {NoteFault} from '../../types/backup';
 import type {Note} from '../../types/note';
 import {isRecord, parseJson} from '../json';
-import {isEmptySheet} from './note';
-import {isPlainlyTooBig, limitPassedByNote} from './noteLimits';
+import {contentOf, isEmptySheet} from './note';
+import {countPassedBy, isTooHeavy} from './noteLimits';
 import {drawingSchema, noteSchema, stickersSchema} from './schemas';
 import {capText} from './text';
 
@@ -21,7 +21,8 @@ export function checkNote(value: unknown): NoteCheck {
     return {fault: fields.issues[0].path?.[0].key as keyof Note};
   }
   const note = fields.output;
-  if (isPlainlyTooBig(note)) {
+  note.text = capText(note.text);
+  if (isTooHeavy(note)) {
     return {fault: 'overLimit'};
   }
   const drawing = parseJson(note.drawing);
@@ -32,19 +33,31 @@ export function checkNote(value: unknown): NoteCheck {
   if (!v.is(stickersSchema, stickers)) {
     return {fault: 'stickers'};
   }
-  note.text = capText(note.text);
   const parsed = {text: note.text, drawing, stickers};
   if (isEmptySheet(parsed)) {
     return {fault: 'empty'};
   }
-  if (limitPassedByNote(note, parsed)) {
+  if (countPassedBy(parsed)) {
     return {fault: 'overLimit'};
   }
   return {note, shortened: note.text !== value.text};
 }
 
-/** Null for a value that is missing, blanked by a delete, or damaged. */
+/**
+ * Null for a value that is missing, blanked by a delete, or damaged. The limits
+ * are for new notes: one that was kept stays whole, whatever they become.
+ */
 export function storedNote(value: string | null): Note | null {
-  const check = value ? checkNote(parseJson(value)) : null;
-  return check && 'note' in check ? check.note : null;
+  if (!value) {
+    return null;
+  }
+  try {
+    const note = v.parse(noteSchema, JSON.parse(value), FIRST_FAULT_ONLY);
+    const {drawing, stickers} = contentOf(note);
+    return v.is(drawingSchema, drawing) && v.is(stickersSchema, stickers)
+      ? note
+      : null;
+  } catch {
+    return null;
+  }
 }
