@@ -1,50 +1,22 @@
+import type {InferOutput} from 'valibot';
+import type {
+  draftSchema,
+  drawingSchema,
+  noteSchema,
+  stickersSchema,
+} from '../rules/note/schemas';
+
+export type Stroke = InferOutput<typeof drawingSchema>[number];
 /** Both coordinates run from 0 to 1 across the sheet. */
-export type Point = [x: number, y: number];
-
-export interface Stroke {
-  points: Point[];
-  color: number;
-  width: number;
-  eraser: boolean;
-}
-
-export interface PlacedSticker {
-  stickerId: string;
-  x: number;
-  y: number;
-  scale: number;
-  rotation: number;
-}
+export type Point = Stroke['points'][number];
+export type PlacedSticker = InferOutput<typeof stickersSchema>[number];
 
 /** A kept note, exactly as it is stored and exported. */
-export interface Note {
-  id: string;
-  createdAt: string;
-  dayKey: string;
-  paperColor: number;
-  fontId: number;
-  text: string;
-  /** JSON of `Stroke[]`. */
-  drawing: string;
-  /** JSON of `PlacedSticker[]`. */
-  stickers: string;
-  foldSeed: number;
-  schemaVersion: number;
-}
+export type Note = InferOutput<typeof noteSchema>;
+export type Draft = InferOutput<typeof draftSchema>;
 
 /** What is on a sheet, ready to draw. */
-export interface SheetContent {
-  paperColor: number;
-  fontId: number;
-  text: string;
-  drawing: Stroke[];
-  stickers: PlacedSticker[];
-}
-
-export interface Draft extends SheetContent {
-  /** The id that the note will get; null while there is no draft. */
-  noteId: string | null;
-  foldSeed: number;
-  schemaVersion: number;
-  updatedAt: string;
-}
+export type SheetContent = Pick<
+  Draft,
+  'paperColor' | 'fontId' | 'text' | 'drawing' | 'stickers'
+>;

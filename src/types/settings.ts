@@ -1,14 +1,7 @@
-export type Language = 'ko' | 'en' | 'ja' | 'zh-Hant';
-export type CodeKind = 'passcode' | 'pattern';
-export type LockType = 'off' | CodeKind;
+import type {InferOutput} from 'valibot';
+import type {settingsSchema} from '../rules/settings';
 
-export interface Settings {
-  lockType: LockType;
-  lockHash: string;
-  lockSalt: string;
-  biometricEnabled: boolean;
-  failedAttempts: number;
-  lockoutUntil: string | null;
-  language: 'system' | Language;
-  lastRediscoveredIds: string[];
-}
+export type Settings = InferOutput<typeof settingsSchema>;
+export type Language = Exclude<Settings['language'], 'system'>;
+export type LockType = Settings['lockType'];
+export type CodeKind = Exclude<LockType, 'off'>;

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type {Point} from '../../types/note';
 import {instantOf, isRealDay} from '../calendar/dates';
 import {FONT_COUNT, PAPER_COUNT, SCHEMA_VERSION} from './note';
 import {MAX_STICKER_SCALE, MIN_STICKER_SCALE} from './sticker';
@@ -10,9 +9,7 @@ const MAX_ID_LENGTH = 128;
 export const indexBelow = (count: number) =>
   v.picklist(Array.from({length: count}, (_, index) => index));
 const between = (low: number, high: number) =>
-  v.custom<number>(
-    value => typeof value === 'number' && value >= low && value <= high,
-  );
+  v.pipe(v.number(), v.minValue(low), v.maxValue(high));
 const textThat = (holds: (text: string) => boolean) =>
   v.custom<string>(value => typeof value === 'string' && holds(value));
 
@@ -48,11 +45,11 @@ const isId = (id: string): boolean =>
   (id.length <= MAX_ID_LENGTH ||
     (id.length <= 2 * MAX_ID_LENGTH && [...id].length <= MAX_ID_LENGTH));
 
-const timestampSchema = textThat(text => !Number.isNaN(instantOf(text)));
+export const timestampSchema = textThat(text => !Number.isNaN(instantOf(text)));
 
 export const drawingSchema = v.array(
   v.object({
-    points: v.custom<Point[]>(arePoints),
+    points: v.custom<[x: number, y: number][]>(arePoints),
     color: indexBelow(INK_COUNT),
     width: v.picklist(PEN_WIDTHS),
     eraser: v.boolean(),
@@ -65,10 +62,11 @@ export const stickersSchema = v.array(
     x: between(0, 1),
     y: between(0, 1),
     scale: between(MIN_STICKER_SCALE, MAX_STICKER_SCALE),
-    rotation: v.custom<number>(Number.isFinite),
+    rotation: v.pipe(v.number(), v.finite()),
   }),
 );
 
+/** Stored notes are read by this too, so a range never narrows and a new field needs a default. */
 export const noteSchema = v.object({
   id: textThat(isId),
   createdAt: timestampSchema,
@@ -76,27 +74,24 @@ export const noteSchema = v.object({
   paperColor: indexBelow(PAPER_COUNT),
   fontId: indexBelow(FONT_COUNT),
   text: v.string(),
+  /** JSON of `Stroke[]`. */
   drawing: v.string(),
+  /** JSON of `PlacedSticker[]`. */
   stickers: v.string(),
-  foldSeed: v.custom<number>(Number.isInteger),
+  foldSeed: v.pipe(v.number(), v.integer()),
   schemaVersion: v.literal(SCHEMA_VERSION),
 });
 
+/** Only damage to what she wrote or drew loses a draft. */
 export const draftSchema = v.object({
-  ...v.omit(noteSchema, ['id', 'createdAt', 'dayKey']).entries,
-  noteId: v.nullable(v.string()),
+  /** The id that the note will get; null while there is no draft. */
+  noteId: v.fallback(v.nullable(noteSchema.entries.id), null),
+  paperColor: v.fallback(noteSchema.entries.paperColor, 0),
+  fontId: v.fallback(noteSchema.entries.fontId, 0),
+  text: v.string(),
   drawing: drawingSchema,
   stickers: stickersSchema,
-  updatedAt: v.string(),
-});
-
-export const settingsSchema = v.object({
-  lockType: v.picklist(['off', 'passcode', 'pattern']),
-  lockHash: v.string(),
-  lockSalt: v.string(),
-  biometricEnabled: v.boolean(),
-  failedAttempts: v.number(),
-  lockoutUntil: v.nullable(timestampSchema),
-  language: v.picklist(['system', 'ko', 'en', 'ja', 'zh-Hant']),
-  lastRediscoveredIds: v.array(v.string()),
+  foldSeed: v.fallback(noteSchema.entries.foldSeed, 0),
+  schemaVersion: v.fallback(noteSchema.entries.schemaVersion, SCHEMA_VERSION),
+  updatedAt: v.fallback(v.string(), ''),
 });

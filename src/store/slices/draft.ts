@@ -1,19 +1,14 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import {SCHEMA_VERSION} from '../../rules/note/note';
+import * as v from 'valibot';
+import {draftSchema} from '../../rules/note/schemas';
 import type {Draft} from '../../types/note';
 
-const initialState: Draft = {
-  noteId: null,
-  paperColor: 0,
-  fontId: 0,
+const initialState = v.parse(draftSchema, {
   text: '',
   drawing: [],
   stickers: [],
-  foldSeed: 0,
-  schemaVersion: SCHEMA_VERSION,
-  updatedAt: '',
-};
+});
 
 export const draftSlice = createSlice({
   name: 'draft',
