@@ -1,3 +1,4 @@
+import {UnconfirmedWriteError} from '../services/storage/confirmedWrite';
 import {NewerDiaryError} from '../services/storage/generations';
 import type {Failure} from '../types/failure';
 
@@ -9,6 +10,9 @@ const STORAGE_FULL =
   /ENOSPC|SQLITE_FULL|quota|disk is full|no space left|out of space/i;
 
 export function failureOf(error: unknown): Failure {
+  if (error instanceof UnconfirmedWriteError) {
+    return failureOf(error.reason);
+  }
   if (error instanceof NewerDiaryError) {
     return {known: 'newerDiary'};
   }

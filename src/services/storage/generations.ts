@@ -15,22 +15,31 @@ const generationsIn = (keys: string[]): number[] =>
     .filter(generation => generation !== null)
     .sort((a, b) => a - b);
 
-/** Null for a diary that has never been written. */
-export async function liveGeneration(
+/** The generation that the root names. Null where it is missing or damaged. */
+export async function namedGeneration(
   storage: KeyValueStore,
 ): Promise<number | null> {
   const root = parseJson(await storage.getItem(ROOT_KEY));
-  if (isRecord(root) && typeof root.format === 'number') {
-    if (root.format > STORAGE_FORMAT) {
-      throw new NewerDiaryError();
-    }
-    if (Number.isInteger(root.generation)) {
-      return root.generation as number;
-    }
+  if (!isRecord(root) || typeof root.format !== 'number') {
+    return null;
   }
-  // The root is damaged. A catalogue is written last, so it marks a whole generation.
+  if (root.format > STORAGE_FORMAT) {
+    throw new NewerDiaryError();
+  }
+  return Number.isInteger(root.generation) ? (root.generation as number) : null;
+}
+
+/** The named generation if it has keys. Null for a diary that has never been written. */
+export async function liveGeneration(
+  storage: KeyValueStore,
+): Promise<number | null> {
+  const named = await namedGeneration(storage);
   const keys = await storage.getAllKeys();
   const present = generationsIn(keys);
+  if (named !== null && present.includes(named)) {
+    return named;
+  }
+  // A catalogue is written last, so it marks a whole generation.
   const whole = present.filter(each => keys.includes(catalogueKey(each)));
   return whole.pop() ?? present[0] ?? null;
 }

@@ -1,9 +1,8 @@
 import type {KeyValueStore} from '../../types/device';
 import type {Queue} from '../queue';
 import {DamagedIndexError} from './indexFormat';
-import {openIndex} from './liveIndex';
 import type {LiveIndex} from './liveIndex';
-import {rebuildIndex} from './wholeIndex';
+import {openIndex, rebuildIndex} from './openIndex';
 
 export interface IndexAccess {
   storage: KeyValueStore;
@@ -26,25 +25,27 @@ export function createIndexAccess(
 
   async function attempt<Result>(
     job: (index: LiveIndex) => Promise<Result>,
+    open: typeof openIndex,
   ): Promise<Result> {
     try {
-      index ??= await openIndex(storage);
+      index ??= await open(storage);
       return await job(index);
     } catch (error) {
       // After a failure only the store knows what was written.
-      forgetIndex();
+      if (error instanceof DamagedIndexError || !index?.isAheadOfStorage()) {
+        forgetIndex();
+      }
       throw error;
     }
   }
 
   const withIndex: IndexAccess['withIndex'] = job =>
     queue(() =>
-      attempt(job).catch(async error => {
+      attempt(job, openIndex).catch(error => {
         if (!(error instanceof DamagedIndexError)) {
           throw error;
         }
-        await rebuildIndex(storage);
-        return attempt(job);
+        return attempt(job, rebuildIndex);
       }),
     );
 

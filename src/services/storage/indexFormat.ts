@@ -9,9 +9,17 @@ export class DamagedIndexError extends Error {}
 
 const text = v.string();
 const number = v.number();
+/** Far past any diary's, but few enough to look through. */
+const MAX_PAGE = 100_000;
+const pageNumber = v.pipe(
+  number,
+  v.integer(),
+  v.minValue(1),
+  v.maxValue(MAX_PAGE),
+);
 const catalogueSchema = v.array(
   v.tuple([
-    number,
+    pageNumber,
     text,
     text,
     number,
@@ -28,10 +36,11 @@ export const encodeCatalogue = (catalogue: PageSummary[]): string =>
     catalogue.map(s => [s.page, s.firstDay, s.lastDay, s.newestAt, s.papers]),
   );
 
-export function decodeCatalogue(value: string | null): PageSummary[] {
+/** Null for one that is missing or damaged. */
+export function decodeCatalogue(value: string | null): PageSummary[] | null {
   const rows = parseJson(value);
   if (!v.is(catalogueSchema, rows)) {
-    throw new DamagedIndexError();
+    return null;
   }
   return rows.map(([page, firstDay, lastDay, newestAt, papers]) => ({
     page,

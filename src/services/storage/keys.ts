@@ -5,8 +5,11 @@ export const SWEEP_KEY = 'sweep';
 export const catalogueKey = (generation: number): string =>
   `g${generation}/catalogue`;
 
+export const pagePrefix = (generation: number): string =>
+  `g${generation}/page/`;
+
 export const pageKey = (generation: number, page: number): string =>
-  `g${generation}/page/${page}`;
+  pagePrefix(generation) + page;
 
 export const notePrefix = (generation: number): string =>
   `g${generation}/note/`;

@@ -5,14 +5,9 @@ import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, PageSummary} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {readValues} from './batches';
-import {liveGeneration, rootValue} from './generations';
-import {
-  decodeCatalogue,
-  decodePage,
-  encodeCatalogue,
-  encodePage,
-} from './indexFormat';
-import {ROOT_KEY, catalogueKey, noteKey, pageKey} from './keys';
+import {decodePage} from './indexFormat';
+import {headValues, pageValues, writePages} from './indexWrites';
+import {catalogueKey, noteKey, pageKey} from './keys';
 
 /** The live generation's index. Pages are read when first needed. */
 export interface LiveIndex {
@@ -24,38 +19,36 @@ export interface LiveIndex {
   readNotes(ids: string[]): Promise<(Note | null)[]>;
   /** Writes the values and then the index, in one transaction. */
   commit(values: Record<string, string>, changed: Pages): Promise<void>;
+  /** Takes effect even on a full disk, and is then stored before the next commit. */
+  mend(changed: Pages): Promise<void>;
+  /** True while a mend awaits room, and so no commit has been tried since. */
+  isAheadOfStorage(): boolean;
 }
 
-export const pageValues = (
-  generation: number,
-  pages: Iterable<[number, IndexEntry[]]>,
-): Record<string, string> =>
-  Object.fromEntries(
-    [...pages].map(([page, all]) => [
-      pageKey(generation, page),
-      encodePage(all),
-    ]),
-  );
-
-export const headValues = (
+export function createLiveIndex(
+  storage: KeyValueStore,
   generation: number,
   catalogue: PageSummary[],
-): Record<string, string> => ({
-  [catalogueKey(generation)]: encodeCatalogue(catalogue),
-  [ROOT_KEY]: rootValue(generation),
-});
-
-export async function openIndex(storage: KeyValueStore): Promise<LiveIndex> {
-  const stored = await liveGeneration(storage);
-  const generation = stored ?? 1;
+): LiveIndex {
   const loaded: Pages = new Map();
+  let unstored: Pages | null = null;
+
+  function apply(changed: Pages, next: PageSummary[]): void {
+    index.catalogue = next;
+    changed.forEach((entries, page) => loaded.set(page, entries));
+  }
+
+  async function storeMended(pages: Pages): Promise<void> {
+    // Blanked first, so that a mend cut short starts again at the next launch.
+    await storage.setItem(catalogueKey(generation), '');
+    await writePages(storage, generation, pages);
+    await storage.setMany(headValues(generation, index.catalogue));
+    unstored = null;
+  }
 
   const index: LiveIndex = {
     generation,
-    catalogue:
-      stored === null
-        ? []
-        : decodeCatalogue(await storage.getItem(catalogueKey(generation))),
+    catalogue,
 
     async readPages(summaries) {
       const missing = summaries.filter(({page}) => !loaded.has(page));
@@ -76,15 +69,25 @@ export async function openIndex(storage: KeyValueStore): Promise<LiveIndex> {
     },
 
     async commit(values, changed) {
-      const catalogue = catalogueWith(index.catalogue, changed);
+      if (unstored) {
+        await storeMended(unstored);
+      }
+      const next = catalogueWith(index.catalogue, changed);
       await storage.setMany({
         ...values,
         ...pageValues(generation, changed),
-        ...headValues(generation, catalogue),
+        ...headValues(generation, next),
       });
-      index.catalogue = catalogue;
-      changed.forEach((entries, page) => loaded.set(page, entries));
+      apply(changed, next);
     },
+
+    async mend(changed) {
+      apply(changed, catalogueWith(index.catalogue, changed));
+      unstored = new Map([...(unstored ?? []), ...changed]);
+      await storeMended(unstored).catch(() => undefined);
+    },
+
+    isAheadOfStorage: () => unstored !== null,
   };
   return index;
 }

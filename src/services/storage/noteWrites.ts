@@ -1,24 +1,26 @@
 import {
   byDayThenTime,
+  catalogueWith,
   entryOf,
-  pagesBetween,
-  pagesWithRoom,
   placeEntries,
 } from '../../rules/calendar/dayIndex';
-import type {Pages} from '../../rules/calendar/dayIndex';
+import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {NOTES_PER_CALL, inBatches} from './batches';
-import {sweep, unusedGeneration} from './generations';
+import {confirmed} from './confirmedWrite';
+import {namedGeneration, sweep, unusedGeneration} from './generations';
 import type {IndexAccess} from './indexAccess';
+import {headValues, writePages} from './indexWrites';
 import {SWEEP_KEY, noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
-import {writeWholeIndex} from './wholeIndex';
+import {mayHaveLostNotes, relistLostNotes} from './lostNotes';
+import {BLANK, changeNotes, noteValues} from './noteChanges';
 
 /** A kept note never changes, so there is no update. */
 export interface NoteWrites {
-  /** Does nothing when the diary has a note with this id. */
-  add(note: Note): Promise<void>;
+  /** Does nothing when the diary has a note with this id. Takes the place of `failedKeeps` that landed. */
+  add(note: Note, failedKeeps?: IndexEntry[]): Promise<void>;
   remove(entry: IndexEntry): Promise<void>;
   /** Adds the notes that aren't here, and gives their number. */
   merge(notes: Note[], onProgress: OnProgress): Promise<number>;
@@ -28,50 +30,15 @@ export interface NoteWrites {
     sparedIds: Set<string>,
     onProgress: OnProgress,
   ): Promise<void>;
+  /** A quick look, which says whether `recover` is worth its time. */
+  mayHaveLostNotes(): Promise<boolean>;
+  /** Lists the stored notes that the index has lost. True if it changed the index. */
+  recover(): Promise<boolean>;
   /** Finishes the clean-up of a Replace that was cut short. Never rejects. */
   tidy(): Promise<void>;
 }
 
 const WRITING_SHARE = 0.8;
-
-const noteValues = (
-  generation: number,
-  notes: Note[],
-): Record<string, string> =>
-  Object.fromEntries(
-    notes.map(note => [noteKey(generation, note.id), JSON.stringify(note)]),
-  );
-
-async function insert(index: LiveIndex, notes: Note[]): Promise<void> {
-  const entries = notes.map(entryOf);
-  const withRoom = await index.readPages(
-    pagesWithRoom(index.catalogue, entries),
-  );
-  await index.commit(
-    noteValues(index.generation, notes),
-    placeEntries(index.catalogue, withRoom, entries),
-  );
-}
-
-async function erase(
-  index: LiveIndex,
-  {id, dayKey}: IndexEntry,
-): Promise<void> {
-  const pages = await index.readPages(
-    pagesBetween(index.catalogue, dayKey, dayKey),
-  );
-  const changed: Pages = new Map();
-  pages.forEach((entries, page) => {
-    const rest = entries.filter(entry => entry.id !== id);
-    if (rest.length < entries.length) {
-      changed.set(page, rest);
-    }
-  });
-  if (changed.size > 0) {
-    // Blanked with the index, so that a rebuild can't bring the note back.
-    await index.commit({[noteKey(index.generation, id)]: ''}, changed);
-  }
-}
 
 /** A listed note that storage has damaged counts as missing, so a backup mends it. */
 async function addMissing(
@@ -79,17 +46,38 @@ async function addMissing(
   listed: Map<string, IndexEntry>,
   notes: Note[],
 ): Promise<number> {
-  const missing = notes.filter(note => !listed.has(note.id));
   const known = notes.filter(note => listed.has(note.id));
   const stored = await index.readNotes(known.map(note => note.id));
-  for (const damaged of known.filter((_, i) => !stored[i])) {
-    await erase(index, listed.get(damaged.id)!);
-    missing.push(damaged);
-  }
+  const damaged = known.filter((_, i) => !stored[i]);
+  const missing = notes.filter(note => !listed.has(note.id)).concat(damaged);
   if (missing.length > 0) {
-    await insert(index, missing);
+    await changeNotes(
+      index,
+      missing,
+      damaged.map(({id}) => listed.get(id)!),
+    );
   }
   return missing.length;
+}
+
+/** Its last write makes the generation live. */
+async function writeGeneration(
+  storage: KeyValueStore,
+  notes: Note[],
+  onProgress: OnProgress,
+): Promise<void> {
+  const generation = await unusedGeneration(storage);
+  const batches = inBatches(notes, NOTES_PER_CALL);
+  for (const [done, batch] of batches.entries()) {
+    await storage.setMany(noteValues(generation, batch));
+    onProgress((done + 1) / batches.length);
+  }
+  const pages = placeEntries([], new Map(), notes.map(entryOf));
+  await writePages(storage, generation, pages);
+  await confirmed(
+    storage.setMany(headValues(generation, catalogueWith([], pages))),
+    async () => (await namedGeneration(storage)) === generation,
+  );
 }
 
 export function createNoteWrites({
@@ -102,15 +90,25 @@ export function createNoteWrites({
     sweep(storage, onProgress).catch(() => undefined);
 
   return {
-    add: note =>
+    add: (note, failedKeeps = []) =>
       withIndex(async index => {
         const [present] = await index.readNotes([note.id]);
         if (!present) {
-          await insert(index, [note]);
+          await changeNotes(index, [note], failedKeeps);
         }
       }),
 
-    remove: entry => withIndex(index => erase(index, entry)),
+    remove: entry =>
+      withIndex(index =>
+        confirmed(changeNotes(index, [], [entry]), async () => {
+          const key = noteKey(index.generation, entry.id);
+          const isGone = (await storage.getItem(key)) === BLANK;
+          if (isGone) {
+            forgetIndex();
+          }
+          return isGone;
+        }),
+      ),
 
     merge: (notes, onProgress) =>
       withIndex(async index => {
@@ -142,13 +140,9 @@ export function createNoteWrites({
         const all = notes.concat(spared.filter(note => note !== null));
         await index.commit({[SWEEP_KEY]: '1'}, new Map());
         try {
-          const generation = await unusedGeneration(storage);
-          const batches = inBatches(all, NOTES_PER_CALL);
-          for (const [done, batch] of batches.entries()) {
-            await storage.setMany(noteValues(generation, batch));
-            onProgress((WRITING_SHARE * (done + 1)) / batches.length);
-          }
-          await writeWholeIndex(storage, generation, all.map(entryOf));
+          await writeGeneration(storage, all, written =>
+            onProgress(WRITING_SHARE * written),
+          );
         } finally {
           forgetIndex();
           await trySweep(swept =>
@@ -156,6 +150,11 @@ export function createNoteWrites({
           );
         }
       }),
+
+    mayHaveLostNotes: () =>
+      withIndex(index => mayHaveLostNotes(storage, index)),
+
+    recover: () => withIndex(index => relistLostNotes(storage, index)),
 
     tidy: () => withIndex(() => trySweep()).catch(() => undefined),
   };

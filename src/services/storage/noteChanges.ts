@@ -1,0 +1,69 @@
+import {
+  catalogueWith,
+  entryOf,
+  pagesBetween,
+  pagesWithRoom,
+  placeEntries,
+} from '../../rules/calendar/dayIndex';
+import type {Pages} from '../../rules/calendar/dayIndex';
+import type {IndexEntry} from '../../types/diary';
+import type {Note} from '../../types/note';
+import {noteKey} from './keys';
+import type {LiveIndex} from './liveIndex';
+
+/** Takes a deleted note's place, in one transaction with the index, so that a rebuild can't bring it back. */
+export const BLANK = '';
+
+export const noteValues = (
+  generation: number,
+  notes: Note[],
+): Record<string, string> =>
+  Object.fromEntries(
+    notes.map(note => [noteKey(generation, note.id), JSON.stringify(note)]),
+  );
+
+async function pagesWithout(
+  index: LiveIndex,
+  removed: IndexEntry[],
+): Promise<Pages> {
+  const ids = new Set(removed.map(({id}) => id));
+  const summaries = removed.flatMap(({dayKey}) =>
+    pagesBetween(index.catalogue, dayKey, dayKey),
+  );
+  const changed: Pages = new Map();
+  (await index.readPages([...new Set(summaries)])).forEach((entries, page) => {
+    const rest = entries.filter(({id}) => !ids.has(id));
+    if (rest.length < entries.length) {
+      changed.set(page, rest);
+    }
+  });
+  return changed;
+}
+
+/** Removes and then adds, in one transaction. */
+export async function changeNotes(
+  index: LiveIndex,
+  added: Note[],
+  removed: IndexEntry[],
+): Promise<void> {
+  const {generation} = index;
+  const thinned = await pagesWithout(index, removed);
+  const catalogue =
+    thinned.size > 0
+      ? catalogueWith(index.catalogue, thinned)
+      : index.catalogue;
+  const entries = added.map(entryOf);
+  const withRoom = await index.readPages(pagesWithRoom(catalogue, entries));
+  withRoom.forEach((present, page) =>
+    withRoom.set(page, thinned.get(page) ?? present),
+  );
+  await index.commit(
+    {
+      ...Object.fromEntries(
+        removed.map(({id}) => [noteKey(generation, id), BLANK]),
+      ),
+      ...noteValues(generation, added),
+    },
+    new Map([...thinned, ...placeEntries(catalogue, withRoom, entries)]),
+  );
+}
