@@ -6,6 +6,7 @@ import {createPersistence} from './persistence';
 import {calendarSlice} from './slices/calendar';
 import {diarySlice} from './slices/diary';
 import {draftSlice} from './slices/draft';
+import {failedKeepsSlice} from './slices/failedKeeps';
 import {noticeSlice} from './slices/notice';
 import {sessionSlice} from './slices/session';
 import {settingsSlice} from './slices/settings';
@@ -13,17 +14,17 @@ import {transferSlice} from './slices/transfer';
 import type {DiaryStore, Services} from './types';
 
 export function createDiaryStore(device: Device): DiaryStore {
-  const queue = createQueue();
-  const persistence = createPersistence(device.storage, queue);
+  const persistence = createPersistence(device.storage);
   const services: Services = {
     device,
     persistence,
-    diary: createNoteStorage(device.storage, queue),
+    diary: createNoteStorage(device.storage, createQueue()),
     offered: {backup: null},
   };
   const reducer = {
     settings: persistence.wrap('settings', settingsSlice.reducer),
     draft: persistence.wrap('draft', draftSlice.reducer),
+    failedKeeps: failedKeepsSlice.reducer,
     diary: diarySlice.reducer,
     calendar: calendarSlice.reducer,
     session: sessionSlice.reducer,

@@ -1,64 +1,58 @@
 import type {Reducer, Store} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import type {PersistedState, Persistor} from 'redux-persist';
-import * as v from 'valibot';
-import {isRecord, parseJson} from '../rules/json';
-import {draftSchema} from '../rules/note/schemas';
-import {settingsSchema} from '../rules/settings';
-import type {Queue} from '../services/queue';
+import {createQueue} from '../services/queue';
 import type {KeyValueStore} from '../types/device';
-import {DamagedSettingsError} from './failure';
+import type {Settings} from '../types/settings';
+import {storedDraft, storedLanguage, storedSettings} from './storedSlices';
 
 export type PersistedSlice = 'settings' | 'draft';
+
+export interface SaveListener {
+  onSaved(slice: PersistedSlice): void;
+  onFailed(slice: PersistedSlice, error: unknown): void;
+}
 
 export interface Persistence {
   wrap<State>(slice: PersistedSlice, reducer: Reducer<State>): Reducer<State>;
   /** Rejects rather than give defaults, which redux-persist would then save over the data. */
   load(): Promise<{draftWasDamaged: boolean}>;
+  /** The chosen language, for what shows before `start`. Null after it, or if it can't be read. */
+  peekLanguage(): Promise<Settings['language'] | null>;
   /** Puts what was loaded into the store and saves every change from then on. */
-  start(
-    store: Store,
-    onFailure: (slice: PersistedSlice, error: unknown) => void,
-  ): Promise<void>;
+  start(store: Store, listener: SaveListener): Promise<void>;
   /** Resolves once the slice is in storage as it is now; rejects if it can't be. */
   flush(slice: PersistedSlice): Promise<void>;
 }
 
-/** redux-persist stores an object whose fields are each JSON again. */
-function decodeSlice(value: string): unknown {
-  const fields = parseJson(value);
-  return (
-    isRecord(fields) &&
-    Object.fromEntries(
-      Object.entries(fields).map(([name, json]) => [
-        name,
-        parseJson(String(json)),
-      ]),
-    )
-  );
-}
-
-export function createPersistence(
-  storage: KeyValueStore,
-  queue: Queue,
-): Persistence {
+export function createPersistence(storage: KeyValueStore): Persistence {
+  // Not the notes' queue: they share no key, and unlocking must not wait for an import.
+  const queue = createQueue();
   const loaded: Partial<Record<PersistedSlice, object>> = {};
-  const unsaved = new Map<PersistedSlice, string>();
-  const failing = new Set<PersistedSlice>();
+  const latest = new Map<PersistedSlice, string>();
+  /** Null where that isn't known, as after a failed write. */
+  let inStorage: Record<string, string | null> = {};
   let persistor: Persistor | undefined;
-  let reportFailure: (slice: PersistedSlice, error: unknown) => void;
+  let listener: SaveListener;
+
+  async function write(slice: PersistedSlice, value: string): Promise<void> {
+    inStorage[slice] = null;
+    try {
+      await storage.setItem(slice, value);
+    } catch (error) {
+      listener.onFailed(slice, error);
+      throw error;
+    }
+    inStorage[slice] = value;
+    listener.onSaved(slice);
+  }
 
   /** Writes the latest value only, so that a slow disk builds no backlog. */
   const save = (slice: PersistedSlice): Promise<void> =>
     queue(async () => {
-      const value = unsaved.get(slice);
-      if (value === undefined) {
-        return;
-      }
-      await storage.setItem(slice, value);
-      failing.delete(slice);
-      if (unsaved.get(slice) === value) {
-        unsaved.delete(slice);
+      const value = latest.get(slice);
+      if (value !== undefined && value !== inStorage[slice]) {
+        await write(slice, value);
       }
     });
 
@@ -66,13 +60,9 @@ export function createPersistence(
     slice: PersistedSlice,
     value: string,
   ): Promise<void> {
-    unsaved.set(slice, value);
-    return save(slice).catch(error => {
-      if (!failing.has(slice)) {
-        failing.add(slice);
-        reportFailure(slice, error);
-      }
-    });
+    latest.set(slice, value);
+    // The listener has been told.
+    return save(slice).catch(() => undefined);
   }
 
   return {
@@ -94,22 +84,26 @@ export function createPersistence(
       ) as unknown as Reducer<State>,
 
     async load() {
-      const {settings, draft} = await storage.getMany(['settings', 'draft']);
-      if (typeof settings === 'string') {
-        const check = v.safeParse(settingsSchema, decodeSlice(settings));
-        if (!check.success) {
-          throw new DamagedSettingsError();
-        }
-        loaded.settings = check.output;
+      if (persistor) {
+        return {draftWasDamaged: false};
       }
-      const check = v.safeParse(draftSchema, decodeSlice(draft ?? ''));
-      loaded.draft = check.success ? check.output : undefined;
-      return {draftWasDamaged: typeof draft === 'string' && !check.success};
+      inStorage = await storage.getMany(['settings', 'draft']);
+      const {settings, draft} = inStorage;
+      loaded.settings =
+        typeof settings === 'string' ? storedSettings(settings) : undefined;
+      loaded.draft = typeof draft === 'string' ? storedDraft(draft) : undefined;
+      return {draftWasDamaged: typeof draft === 'string' && !loaded.draft};
     },
 
-    start: (store, onFailure) =>
+    peekLanguage: () =>
+      storage.getItem('settings').then(
+        value => (persistor ? null : storedLanguage(value)),
+        () => null,
+      ),
+
+    start: (store, saveListener) =>
       new Promise(resolve => {
-        reportFailure = onFailure;
+        listener = saveListener;
         if (persistor) {
           resolve();
         } else {

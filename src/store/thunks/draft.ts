@@ -1,14 +1,16 @@
 import {instantOf} from '../../rules/calendar/dates';
+import {entryOf} from '../../rules/calendar/dayIndex';
 import {isEmptySheet, looksTheSame, noteFromDraft} from '../../rules/note/note';
 import {limitPassedBySheet} from '../../rules/note/noteLimits';
 import type {Note, SheetContent} from '../../types/note';
 import {failureOf} from '../failure';
 import {draftChanged, draftClosed} from '../slices/draft';
-import {noticeHidden, noticeShown} from '../slices/notice';
+import {keepFailed} from '../slices/failedKeeps';
+import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import type {Thunk} from '../types';
-import {refreshDiary} from './diary';
-import {trySaving} from './saving';
+import {readDiary, refreshDiary} from './diary';
+import {saveOrTell, trySaving} from './saving';
 
 const FOLD_SEEDS = 1_000_000;
 
@@ -35,17 +37,25 @@ export const openDraft =
 /** False when the edit is refused. */
 export const editDraft =
   (edit: (sheet: SheetContent) => Partial<SheetContent>): Thunk<boolean> =>
-  (dispatch, getState) => {
-    const {draft, session} = getState();
+  (dispatch, getState, {device}) => {
+    const {draft, session, failedKeeps} = getState();
     if (draft.noteId === null || session.keeping) {
       return false;
     }
     const change = edit(draft);
     const limit = limitPassedBySheet({...draft, ...change});
+    // A failed keep may have landed, and its id then belongs to that note.
+    const noteId = failedKeeps.some(({id}) => id === draft.noteId)
+      ? device.cryptography.randomUuid()
+      : draft.noteId;
     dispatch(
       limit
         ? noticeShown({text: `limit.${limit}`})
-        : draftChanged({...change, updatedAt: new Date().toISOString()}),
+        : draftChanged({
+            ...change,
+            noteId,
+            updatedAt: new Date().toISOString(),
+          }),
     );
     return !limit;
   };
@@ -53,7 +63,7 @@ export const editDraft =
 export const discardDraft = (): Thunk => (dispatch, getState) => {
   if (!getState().session.keeping) {
     dispatch(draftClosed());
-    dispatch(trySaving('draft'));
+    dispatch(saveOrTell('draft', 'unsaved.discard'));
   }
 };
 
@@ -71,7 +81,14 @@ const storeDraftAsNote =
     }
     // With the id stored first, a launch after a kill can tell whether the note made it.
     await dispatch(trySaving('draft'));
-    await diary.add(note);
+    try {
+      await diary.add(note, getState().failedKeeps);
+    } catch (error) {
+      dispatch(keepFailed(entryOf(note)));
+      // The jar shows it if it landed, but a failed read must not take the editor away.
+      await dispatch(readDiary()).catch(() => undefined);
+      throw error;
+    }
     return note;
   };
 
@@ -86,7 +103,7 @@ export const keepDraft =
       await dispatch(
         refreshDiary(await dispatch(storeDraftAsNote(draft.noteId))),
       );
-      dispatch(noticeHidden());
+      dispatch(noticeWithdrawn('editor.keepFailed'));
       dispatch(draftClosed());
       dispatch(trySaving('draft'));
     } catch (error) {
@@ -112,5 +129,8 @@ export const dropKeptDraft =
       : await diary.wasDeleted(draft.noteId);
     if (wasKept) {
       dispatch(draftClosed());
+    } else if (note) {
+      // Under the note's id, the draft would go when the note is deleted.
+      dispatch(draftChanged({noteId: device.cryptography.randomUuid()}));
     }
   };

@@ -2,35 +2,47 @@ import type {Store} from '@reduxjs/toolkit';
 import {failureOf} from '../failure';
 import {noticeShown} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
+import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
 import {readDiary} from './diary';
 import {dropKeptDraft} from './draft';
-import {reportUnsaved} from './saving';
+import {tidyDiary} from './recovery';
+import {createSaveListener} from './saving';
+
+/** For the screens that show in place of a diary that hasn't opened. */
+const speakChosenLanguage =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, {persistence}) => {
+    const language = await persistence.peekLanguage();
+    if (language) {
+      dispatch(settingsChanged({language}));
+    }
+  };
 
 /** Also the Retry of the error screen. Nothing is saved until everything has been read. */
 export const openDiary =
   (store: Store): Thunk<Promise<void>> =>
-  async (dispatch, getState, {device, diary, persistence}) => {
+  async (dispatch, getState, {device, persistence}) => {
     dispatch(sessionChanged({phase: 'loading', failure: null}));
     try {
-      await device.claimStorage(() =>
-        dispatch(sessionChanged({phase: 'openElsewhere'})),
-      );
+      await device.claimStorage(() => {
+        dispatch(sessionChanged({phase: 'openElsewhere'}));
+        dispatch(speakChosenLanguage());
+      });
       const {draftWasDamaged} = await persistence.load();
       await dispatch(readDiary());
-      await persistence.start(store, (slice, error) =>
-        dispatch(reportUnsaved(slice, error)),
-      );
-      await dispatch(dropKeptDraft());
+      await persistence.start(store, createSaveListener(dispatch, getState));
       if (draftWasDamaged) {
         dispatch(noticeShown({text: 'editor.draftDamaged'}));
       }
+      await dispatch(dropKeptDraft());
       const locked = getState().settings.lockType !== 'off';
       dispatch(sessionChanged({phase: 'ready', locked}));
-      diary.tidy();
+      requestAnimationFrame(() => dispatch(tidyDiary()));
       // The last export's receiver has had time to read it. A failure leaves it to the next launch.
       device.files.clear().catch(() => undefined);
     } catch (error) {
+      await dispatch(speakChosenLanguage());
       dispatch(sessionChanged({failure: failureOf(error)}));
     }
   };
