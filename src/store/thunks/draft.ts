@@ -2,6 +2,7 @@ import {instantOf} from '../../rules/calendar/dates';
 import {entryOf} from '../../rules/calendar/dayIndex';
 import {isEmptySheet, looksTheSame, noteFromDraft} from '../../rules/note/note';
 import {limitPassedBySheet} from '../../rules/note/noteLimits';
+import {openingLook} from '../../rules/note/openingLook';
 import type {Note, SheetContent} from '../../types/note';
 import {failureOf} from '../failure';
 import {draftChanged, draftClosed} from '../slices/draft';
@@ -14,14 +15,13 @@ import {saveOrTell, trySaving} from './saving';
 
 const FOLD_SEEDS = 1_000_000;
 
-/** Starts a draft on the newest note's paper and font, unless one is waiting. */
+/** Starts a draft, unless one is waiting. */
 export const openDraft =
   (): Thunk =>
   (dispatch, getState, {device}) => {
     const {draft, diary} = getState();
     if (draft.noteId === null) {
-      const {paperColor, fontId} =
-        diary.newest[diary.newest.length - 1] ?? draft;
+      const {paperColor, fontId} = openingLook(diary) ?? draft;
       dispatch(
         draftChanged({
           noteId: device.cryptography.randomUuid(),
