@@ -8,6 +8,7 @@ import {readClock} from './clock';
 import {watchComposition} from './composition';
 import {cryptography} from './cryptography';
 import {files} from './files';
+import {readHabits} from './habits';
 import {haptics} from './haptics';
 import {holdFocus} from './holdFocus';
 import {setSwitcherCover} from './switcherCover';
@@ -31,6 +32,7 @@ export const createDevice = (): Device => ({
   storage: createAsyncStorage(DATABASE),
   claimStorage,
   readClock,
+  readHabits,
   motion,
   haptics,
   biometric,

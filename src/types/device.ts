@@ -26,6 +26,13 @@ export interface Moment {
   offset: number;
 }
 
+/** What the phone's region and clock setting decide, whatever the language. */
+export interface Habits {
+  /** 0 is Sunday. */
+  weekStart: number;
+  has24HourClock: boolean;
+}
+
 export interface Motion {
   /** Samples at 30 Hz until stopped. Silent where there is no sensor. */
   watch(onSample: (sample: Acceleration) => void): () => void;
@@ -52,6 +59,7 @@ export interface Device {
   /** Resolves once no other window has the diary open; `onWait` tells that one has. */
   claimStorage(onWait: () => void): Promise<void>;
   readClock(): Moment;
+  readHabits(): Habits;
   motion: Motion;
   haptics: Haptics;
   biometric: Biometric;
