@@ -42,4 +42,14 @@ export interface DayMark {
 
 export type DayMarks = Partial<Record<string, DayMark>>;
 
+/** A note's place in the reading order: by day, then by time. All count from 0. */
+export interface PlacedEntry {
+  entry: IndexEntry;
+  /** In the whole diary. */
+  rank: number;
+  /** Within its day. */
+  place: number;
+  dayCount: number;
+}
+
 export type OnProgress = (fraction: number) => void;

@@ -1,0 +1,59 @@
+import {byDayThenTime, pagesBetween} from '../../rules/calendar/dayIndex';
+import {sum} from '../../rules/numbers';
+import type {IndexEntry, PageSummary, PlacedEntry} from '../../types/diary';
+import type {LiveIndex} from './liveIndex';
+
+export const sizeOf = (page: PageSummary): number => sum(page.papers);
+
+export async function entriesBetween(
+  index: LiveIndex,
+  firstDay: string,
+  lastDay: string,
+): Promise<IndexEntry[]> {
+  const pages = pagesBetween(index.catalogue, firstDay, lastDay);
+  return (await index.readEntries(pages)).filter(
+    ({dayKey}) => dayKey >= firstDay && dayKey <= lastDay,
+  );
+}
+
+/** The notes before a day: whole pages, left unread, and the entries of pages that reach into it. */
+export async function notesBefore(
+  index: LiveIndex,
+  dayKey: string,
+): Promise<{pages: PageSummary[]; entries: IndexEntry[]; count: number}> {
+  const started = index.catalogue.filter(page => page.firstDay < dayKey);
+  const pages = started.filter(page => page.lastDay < dayKey);
+  const entries = (
+    await index.readEntries(started.filter(page => page.lastDay >= dayKey))
+  ).filter(entry => entry.dayKey < dayKey);
+  return {pages, entries, count: sum(pages.map(sizeOf)) + entries.length};
+}
+
+/** The notes of these ranks, from the few pages that can hold them. */
+export async function entriesRanked(
+  index: LiveIndex,
+  firstRank: number,
+  lastRank: number,
+): Promise<PlacedEntry[]> {
+  // The catalogue is in order of first day, so counting along it brackets the ranks' days.
+  let [firstDay, lastDay, passed] = ['', '', 0];
+  for (const page of index.catalogue) {
+    if (passed <= firstRank) {
+      firstDay = page.firstDay;
+    }
+    if (passed <= lastRank && page.lastDay > lastDay) {
+      lastDay = page.lastDay;
+    }
+    passed += sizeOf(page);
+  }
+  const {count} = await notesBefore(index, firstDay);
+  const entries = (await entriesBetween(index, firstDay, lastDay)).sort(
+    byDayThenTime,
+  );
+  const from = Math.max(0, firstRank - count);
+  return entries.slice(from, lastRank - count + 1).map((entry, i) => {
+    const day = entries.filter(({dayKey}) => dayKey === entry.dayKey);
+    const rank = count + from + i;
+    return {entry, rank, place: day.indexOf(entry), dayCount: day.length};
+  });
+}
