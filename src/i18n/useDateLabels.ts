@@ -2,17 +2,19 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ja';
 import 'dayjs/locale/ko';
 import 'dayjs/locale/zh-tw';
-import relativeTime from 'dayjs/plugin/relativeTime';
+import utc from 'dayjs/plugin/utc';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {clockOf} from '../rules/calendar/dates';
+import {clockOf, startOfDay} from '../rules/calendar/dates';
+import {ageOf} from '../rules/calendar/days';
 
-dayjs.extend(relativeTime);
+dayjs.extend(utc);
 
 type DayFormat =
   | 'day'
   | 'date'
   | 'fullDate'
+  | 'shortDay'
   | 'shortDate'
   | 'month'
   | 'year'
@@ -21,25 +23,29 @@ type DayFormat =
 export interface DateLabels {
   day(dayKey: string, format: DayFormat): string;
   monthName(dayKey: string): string;
-  time(createdAt: string): string;
+  time(createdAt: string, has24HourClock: boolean): string;
   /** "3 months ago". */
   age(dayKey: string, today: string): string;
 }
-
-/** No time zone moved its clocks on this day, so every clock time exists on it. */
-const PLAIN_DAY = '2001-01-17';
 
 export function useDateLabels(): DateLabels {
   const {t, i18n} = useTranslation();
   const locale = i18n.language === 'zh-Hant' ? 'zh-tw' : i18n.language;
   return useMemo(() => {
-    const at = (date: string): dayjs.Dayjs => dayjs(date).locale(locale);
+    const at = (dayKey: string): dayjs.Dayjs =>
+      dayjs.utc(startOfDay(dayKey)).locale(locale);
     return {
       day: (dayKey, format) => at(dayKey).format(t(`format.${format}`)),
       monthName: dayKey => at(dayKey).format('MMM'),
-      time: createdAt =>
-        at(`${PLAIN_DAY}T${clockOf(createdAt)}`).format(t('format.time')),
-      age: (dayKey, today) => at(dayKey).from(at(today)),
+      time: (createdAt, has24HourClock) =>
+        dayjs
+          .utc(`1970-01-01T${clockOf(createdAt)}`)
+          .locale(locale)
+          .format(has24HourClock ? 'HH:mm' : t('format.twelveHours')),
+      age(dayKey, today) {
+        const {unit, count} = ageOf(dayKey, today);
+        return t(`age.${unit}`, {count});
+      },
     };
   }, [locale, t]);
 }

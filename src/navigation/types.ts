@@ -10,7 +10,8 @@ export type HomeTabRoutes = {
 export type RootRouteParams = {
   Home: undefined;
   Editor: undefined;
-  Day: {dayKey: string};
+  /** Opens on the day's first note unless one is named. */
+  Day: {dayKey: string; noteId?: string; movesCalendar?: boolean};
   LockSetup: {lockType: LockType};
 };
 

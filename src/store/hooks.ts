@@ -1,39 +1,45 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 import type {NoteReads} from '../services/storage/noteReads';
 import type {Device} from '../types/device';
+import type {Failure} from '../types/failure';
 import {failureOf} from './failure';
-import type {Failure} from './failure';
-import type {DiaryAppState, DiaryDispatch, Services} from './types';
+import type {DiaryAppState, DiaryDispatch, DiaryStore} from './types';
 
 export const useDiaryDispatch = useDispatch.withTypes<DiaryDispatch>();
 export const useDiarySelector = useSelector.withTypes<DiaryAppState>();
+export const useDiaryStore = useStore.withTypes<DiaryStore>();
 
-const useServices = (): Services =>
-  useDiaryDispatch()((_dispatch, _getState, services) => services);
-
-export const useDevice = (): Device => useServices().device;
+export const useDevice = (): Device => useDiaryStore().services.device;
 
 export interface DiaryRead<Value> {
-  /** Undefined until the first answer. A change of the diary keeps the old value until the new one. */
+  /** Undefined until `read` has answered. A change of the diary keeps the old value until the new one. */
   value?: Value;
+  /** The last answer, even if it was to an earlier `read`. */
+  lastValue?: Value;
   failure?: Failure;
   retry(): void;
 }
 
-/** Reads from the diary, and again whenever it changes unless `once`. `read` must be memoised. */
+/**
+ * The one way for a screen to read notes. `read` must be memoised. It runs again
+ * when the diary changes, or, while `paused`, once the pause is over.
+ */
 export function useDiaryRead<Value>(
   read: (diary: NoteReads) => Promise<Value>,
-  {once = false} = {},
+  {paused = false} = {},
 ): DiaryRead<Value> {
-  const {diary} = useServices();
-  const revision = useDiarySelector(state => once || state.diary.revision);
+  const {diary} = useDiaryStore().services;
+  const revision = useDiarySelector(
+    state => state.diary.revision,
+    (known, latest) => paused || known === latest,
+  );
   const [attempt, setAttempt] = useState(0);
   const [answer, setAnswer] = useState<{
-    to: typeof read;
+    to?: typeof read;
     value?: Value;
     failure?: Failure;
-  }>();
+  }>({});
 
   useEffect(() => {
     let wanted = true;
@@ -47,5 +53,6 @@ export function useDiaryRead<Value>(
   }, [diary, read, revision, attempt]);
 
   const retry = useCallback(() => setAttempt(count => count + 1), []);
-  return answer?.to === read ? {...answer, retry} : {retry};
+  const {value, failure} = answer.to === read ? answer : ({} as typeof answer);
+  return {value, lastValue: answer.value, failure, retry};
 }

@@ -1,34 +1,39 @@
-import dayjs from 'dayjs';
-
-const dayKeyOf = (day: dayjs.Dayjs): string => day.format('YYYY-MM-DD');
+import {addDays, dayInMonth, monthNumberOf, weekdayOf} from './days';
 
 export type PageUnit = 'week' | 'month';
 
-/** The first and last day of the week, from Sunday, or of the month around a day. */
+export interface CalendarPage {
+  unit: PageUnit;
+  firstDay: string;
+  lastDay: string;
+}
+
+/** The week or month around a day. `weekStart` is 0 for Sunday. */
 export function pageAround(
   dayKey: string,
   unit: PageUnit,
-): [firstDay: string, lastDay: string] {
-  const day = dayjs(dayKey);
-  return [dayKeyOf(day.startOf(unit)), dayKeyOf(day.endOf(unit))];
+  weekStart: number,
+): CalendarPage {
+  const month = monthNumberOf(dayKey);
+  const intoWeek = (weekdayOf(dayKey) - weekStart + 7) % 7;
+  return unit === 'month'
+    ? {unit, firstDay: dayInMonth(month, 1), lastDay: dayInMonth(month + 1, 0)}
+    : {
+        unit,
+        firstDay: addDays(dayKey, -intoWeek),
+        lastDay: addDays(dayKey, 6 - intoWeek),
+      };
 }
 
-export const pageBefore = (
-  dayKey: string,
-  unit: PageUnit,
-): ReturnType<typeof pageAround> =>
-  pageAround(dayKeyOf(dayjs(dayKey).subtract(1, unit)), unit);
+export const isOnPage = (page: CalendarPage, dayKey: string): boolean =>
+  dayKey >= page.firstDay && dayKey <= page.lastDay;
 
-/** A day on the page before or after; null when that page starts after `lastDay`. */
+/** The nearest day of the page before or after; null when that lies past `latestDay`. */
 export function turnPage(
-  dayKey: string,
-  unit: PageUnit,
+  page: CalendarPage,
   by: 1 | -1,
-  lastDay: string,
+  latestDay: string,
 ): string | null {
-  const next = dayKeyOf(dayjs(dayKey).add(by, unit));
-  if (by > 0 && pageAround(next, unit)[0] > lastDay) {
-    return null;
-  }
-  return next > lastDay ? lastDay : next;
+  const next = addDays(by > 0 ? page.lastDay : page.firstDay, by);
+  return isOnPage(page, next) || (by > 0 && next > latestDay) ? null : next;
 }

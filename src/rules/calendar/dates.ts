@@ -28,7 +28,7 @@ export const untilMidnight = (moment: Moment): number =>
   clockFace(moment).endOf('day').diff(clockFace(moment)) + 1;
 
 /** Midnight UTC of the day, or NaN when the calendar has no such day. */
-function startOfDay(dayKey: string): number {
+export function startOfDay(dayKey: string): number {
   const parts = DAY.exec(dayKey);
   if (!parts) {
     return NaN;

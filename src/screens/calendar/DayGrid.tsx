@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
-import React, {useMemo} from 'react';
+import React, {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {DateData} from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -8,15 +8,19 @@ import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {pageAround} from '../../rules/calendar/calendarPages';
-import type {PageUnit} from '../../rules/calendar/calendarPages';
+import type {CalendarPage} from '../../rules/calendar/calendarPages';
+import {
+  addDays,
+  daysBetween,
+  weekdayOf,
+  yearOf,
+} from '../../rules/calendar/days';
 import {DayCell, DayGridContext} from './DayCell';
 import type {DayGridState} from './DayCell';
 
 interface DayGridProps extends DayGridState {
-  /** Any day on the page. */
-  shown: string;
-  unit: PageUnit;
+  page: CalendarPage;
+  weekStart: number;
   onTurn(by: 1 | -1): void;
 }
 
@@ -24,20 +28,34 @@ const SWIPE_DISTANCE = 40;
 const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
 const NoHeader = (): null => null;
 
+/** The library misreads early years. The calendar repeats every 400, so it is shown one like ours. */
+const likeDay = (dayKey: string): string =>
+  `${2000 + (yearOf(dayKey) % 400)}${dayKey.slice(4)}`;
+
 export function DayGrid({
-  shown,
-  unit,
+  page: {unit, firstDay},
+  weekStart,
   onTurn,
   ...cells
 }: DayGridProps): React.JSX.Element {
   const dates = useDateLabels();
-  const [firstDay] = pageAround(shown, unit);
-  const weekdays = useMemo(
-    () =>
-      Array.from({length: 7}, (_, day) =>
-        dates.day(dayjs().day(day).format('YYYY-MM-DD'), 'weekday'),
-      ),
-    [dates],
+  const current = likeDay(firstDay);
+  const weekdays = Array.from({length: 7}, (_, column) =>
+    dates.day(
+      addDays(current, weekStart - weekdayOf(current) + column),
+      'weekday',
+    ),
+  );
+  const dayComponent = useCallback(
+    ({date}: {date?: DateData}) => {
+      const offset = daysBetween(current, date!.dateString);
+      const dateString = addDays(firstDay, offset);
+      // The first and the last week of all are short.
+      return daysBetween(firstDay, dateString) === offset ? (
+        <DayCell date={{...date!, dateString}} />
+      ) : null;
+    },
+    [current, firstDay],
   );
   // One swipe for both views: the library's scrolling strip can skip a week.
   const swipe = usePanGesture({
@@ -53,9 +71,10 @@ export function DayGrid({
   });
   // Keyed by page: told of a new month, the library would announce it in English.
   const page = {
-    current: firstDay,
+    current,
+    firstDay: weekStart,
     theme: THEME,
-    dayComponent: DayCell,
+    dayComponent,
     style: styles.flush,
   };
 

@@ -1,123 +1,107 @@
-import {useNavigation} from '@react-navigation/native';
-import {Card} from '@rneui/themed';
-import React, {useState} from 'react';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import React, {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
-import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {TabPage} from '../../components/layout';
 import {ReadFailure} from '../../components/ReadFailure';
-import {Tappable} from '../../components/Tappable';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {turnPage} from '../../rules/calendar/calendarPages';
+import {isOnPage} from '../../rules/calendar/calendarPages';
 import type {PageUnit} from '../../rules/calendar/calendarPages';
-import {useDiarySelector} from '../../store/hooks';
+import {marksOf} from '../../rules/calendar/dayIndex';
+import {useDiaryDispatch, useDiaryRead} from '../../store/hooks';
+import {dayChosen, pageShown} from '../../store/slices/calendar';
 import {DayGrid} from './DayGrid';
+import {GridCard} from './GridCard';
 import {MonthJump} from './MonthJump';
-import {Pager} from './Pager';
-import {SelectedDay} from './SelectedDay';
-import {usePageMarks} from './usePageMarks';
+import {useCalendarPlace} from './useCalendarPlace';
+import {useHabits} from './useHabits';
+import {Wall} from './wall/Wall';
 
 export function DaysScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
   const navigation = useNavigation();
-  const today = useDiarySelector(state => state.diary.today);
-  const lastNoteDay = useDiarySelector(
-    state => state.diary.tally.span?.lastDay ?? '',
-  );
-  const lastDay = lastNoteDay > today ? lastNoteDay : today;
+  const dispatch = useDiaryDispatch();
+  const {weekStart, has24HourClock} = useHabits();
   const [unit, setUnit] = useState<PageUnit>('week');
   const [isJumping, setIsJumping] = useState(false);
-  // Both go back to today when a new day begins.
-  const [place, setPlace] = useState({
-    since: today,
-    shown: today,
-    selected: today,
-  });
-  const {shown, selected} =
-    place.since === today ? place : {shown: today, selected: today};
-  const show = (dayKey: string): void =>
-    setPlace({since: today, shown: dayKey, selected});
+  const {today, latestDay, shown, chosen, page, ...turns} = useCalendarPlace(
+    unit,
+    weekStart,
+  );
+  const {firstDay, lastDay} = page;
+  const {value, failure, retry} = useDiaryRead(
+    useCallback(
+      async diary => {
+        const entries = await diary.between(firstDay, lastDay);
+        return {marks: marksOf(entries), newestFirst: entries.reverse()};
+      },
+      [firstDay, lastDay],
+    ),
+    {paused: !useIsFocused()},
+  );
+  const marks = value?.marks;
+  const emptyDay =
+    chosen && marks && isOnPage(page, chosen) && !marks[chosen] ? chosen : null;
 
-  const {value: marks, failure, retry} = usePageMarks(shown, unit);
-  const hasNextPage = turnPage(shown, unit, 1, lastDay) !== null;
-  const isMonth = unit === 'month';
-
-  const turn = (by: 1 | -1): void =>
-    show(turnPage(shown, unit, by, lastDay) ?? shown);
-  const open = (dayKey: string): void => navigation.navigate('Day', {dayKey});
+  const open = useCallback(
+    (dayKey: string, noteId?: string) =>
+      navigation.navigate('Day', {dayKey, noteId, movesCalendar: true}),
+    [navigation],
+  );
 
   function choose(dayKey: string): void {
-    setPlace({since: today, shown: dayKey, selected: dayKey});
+    dispatch(dayChosen(dayKey));
     if (marks?.[dayKey]) {
       open(dayKey);
     }
   }
 
   function jump(dayKey: string): void {
-    show(dayKey);
+    dispatch(pageShown(dayKey));
     setUnit('month');
     setIsJumping(false);
   }
 
   return (
     <TabPage>
-      <ScrollView>
-        <Card containerStyle={styles.gridCard}>
-          <Pager
-            name="page"
-            previous={{
-              label: t(
-                isMonth ? 'calendar.previousMonth' : 'calendar.previousWeek',
-              ),
-              onPress: () => turn(-1),
-            }}
-            next={{
-              label: t(isMonth ? 'calendar.nextMonth' : 'calendar.nextWeek'),
-              onPress: hasNextPage ? () => turn(1) : undefined,
-            }}>
-            <Inline
-              testID="month-title"
-              accessibilityHint={t('calendar.jump')}
-              onPress={() => setIsJumping(true)}>
-              <Label
-                $size={18}
-                $bold
-                $centred
-                $tone="accentText"
-                aria-live="polite">
-                {dates.day(shown, 'month')}
-              </Label>
-              <Glyph name="arrow-drop-down" />
-            </Inline>
-          </Pager>
+      <Wall
+        page={page}
+        entries={value?.newestFirst}
+        has24HourClock={has24HourClock}
+        onOpen={open}>
+        <GridCard
+          {...{shown, unit}}
+          {...turns}
+          onUnit={setUnit}
+          onJump={() => setIsJumping(true)}>
           {failure ? (
             <ReadFailure failure={failure} onRetry={retry} />
           ) : (
             <DayGrid
-              {...{shown, unit, marks, today, selected}}
+              {...{page, weekStart, marks, today}}
+              selected={chosen ?? today}
               onChoose={choose}
-              onTurn={turn}
+              onTurn={by => (by > 0 ? turns.onNext : turns.onPrevious)?.()}
             />
           )}
-          <Inline
-            testID="calendar-toggle"
-            aria-expanded={isMonth}
-            onPress={() => setUnit(isMonth ? 'week' : 'month')}>
-            <Label $size={14} $tone="accentText">
-              {t(isMonth ? 'calendar.showWeek' : 'calendar.showMonth')}
-            </Label>
-            <Glyph name={isMonth ? 'expand-less' : 'expand-more'} size={20} />
-          </Inline>
-        </Card>
-        <SelectedDay dayKey={selected} onOpen={() => open(selected)} />
-      </ScrollView>
+          {emptyDay && (
+            <EmptyDay testID="empty-day" role="alert">
+              <Label $bold $centred>
+                {t('calendar.empty.day')}
+              </Label>
+              <Label $size={14} $tone="secondText" $centred>
+                {dates.day(emptyDay, 'fullDate')}
+              </Label>
+            </EmptyDay>
+          )}
+        </GridCard>
+      </Wall>
       {isJumping && (
         <MonthJump
           shown={shown}
-          lastDay={lastDay}
+          lastDay={latestDay}
           onJump={jump}
           onClose={() => setIsJumping(false)}
         />
@@ -126,11 +110,9 @@ export function DaysScreen(): React.JSX.Element {
   );
 }
 
-const Inline = styled(Tappable)`
-  flex-direction: row;
-  flex-shrink: 1;
+const EmptyDay = styled.View`
+  margin: 6px 4px 0;
+  padding: 8px;
+  border-radius: 8px;
+  background-color: ${({theme}) => theme.page};
 `;
-
-const styles = StyleSheet.create({
-  gridCard: {paddingHorizontal: 6, paddingTop: 6, paddingBottom: 0},
-});

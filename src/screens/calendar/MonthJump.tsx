@@ -7,6 +7,7 @@ import {Row} from '../../components/layout';
 import {Prompt} from '../../components/Prompt';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {monthOf} from '../../rules/calendar/dates';
+import {dayInMonth, yearOf} from '../../rules/calendar/days';
 import {Pager} from './Pager';
 
 interface MonthJumpProps {
@@ -16,9 +17,6 @@ interface MonthJumpProps {
   onClose(): void;
 }
 
-const firstOf = (year: number, month: number): string =>
-  `${String(year).padStart(4, '0')}-${String(month).padStart(2, '0')}-01`;
-
 export function MonthJump({
   shown,
   lastDay,
@@ -27,9 +25,9 @@ export function MonthJump({
 }: MonthJumpProps): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
-  const [year, setYear] = useState(Number(shown.slice(0, 4)));
+  const [year, setYear] = useState(yearOf(shown));
   const months = Array.from({length: 12}, (_, month) =>
-    firstOf(year, month + 1),
+    dayInMonth(year * 12 + month, 1),
   );
   return (
     <Prompt
@@ -40,14 +38,11 @@ export function MonthJump({
         name="year"
         previous={{
           label: t('calendar.previousYear'),
-          onPress: () => setYear(year - 1),
+          onPress: year > 0 ? () => setYear(year - 1) : undefined,
         }}
         next={{
           label: t('calendar.nextYear'),
-          onPress:
-            firstOf(year + 1, 1) <= lastDay
-              ? () => setYear(year + 1)
-              : undefined,
+          onPress: year < yearOf(lastDay) ? () => setYear(year + 1) : undefined,
         }}>
         <Label $size={18} $bold aria-live="polite">
           {dates.day(months[0], 'year')}

@@ -1,89 +1,116 @@
-import React, {useCallback, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
+import React, {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {Carousel} from 'react-native-reanimated-carousel';
-import type {CarouselRef} from 'react-native-reanimated-carousel';
-import styled from 'styled-components/native';
-import {Label} from '../../components/Label';
 import {Fill} from '../../components/layout';
 import {useBox} from '../../components/useBox';
-import type {IndexEntry} from '../../types/diary';
-import {Pager} from './Pager';
+import type {PlacedEntry} from '../../types/diary';
 import {StoredSheet} from './StoredSheet';
+import {useHabits} from './useHabits';
 
 interface NotePagerProps {
-  entries: IndexEntry[];
-  place: number;
-  onTurn(place: number): void;
+  rank: number;
+  total: number;
+  nearby: PlacedEntry[];
+  canTurn: boolean;
+  /** A swipe has brought another note into view. */
+  onTurn(rank: number): void;
+}
+
+interface StretchProps extends NotePagerProps {
+  middle: number;
+  width: number;
+  height: number;
 }
 
 const CHROME_HEIGHT = 124;
-const TIME_HEIGHT = 64;
-const MARGIN = 16;
 /** The shown note and one to each side; no other is read or drawn. */
 const RENDER_WINDOW = 2;
 const TURN = {type: 'timing', duration: 240} as const;
+/** The carousel walks all its pages at each render, so it is given only so many each way. */
+const STRETCH = 200;
 
-export function NotePager({
-  entries,
-  place,
+function Stretch({
+  rank,
+  total,
+  nearby,
+  canTurn,
   onTurn,
-}: NotePagerProps): React.JSX.Element {
-  const {t} = useTranslation();
-  const [{width, height}, onLayout] = useBox(CHROME_HEIGHT);
-  const side = Math.floor(Math.min(width - 2 * MARGIN, height - TIME_HEIGHT));
-  const carousel = useRef<CarouselRef>(null);
+  middle,
+  width,
+  height,
+}: StretchProps): React.JSX.Element {
+  const {has24HourClock} = useHabits();
+  const first = Math.max(0, middle - STRETCH);
+  // A delete reaches the count before it reaches the reader's place.
+  const last = Math.max(rank, Math.min(total - 1, middle + STRETCH));
+  const ranks = useMemo(
+    () => Array.from({length: last - first + 1}, (_, page) => first + page),
+    [first, last],
+  );
+  const offset = useSharedValue((first - rank) * width);
+  // Swipes lead the rank. Arrows and deletes set it, and the pages follow.
+  const swipe = useRef({isLeading: false, rank});
 
-  const turnTo = (index: number): (() => void) | undefined =>
-    entries[index] &&
-    (() => carousel.current?.scrollTo({index, animated: true}));
+  useEffect(() => {
+    if (rank !== swipe.current.rank) {
+      swipe.current = {isLeading: false, rank};
+      offset.value = withTiming((first - rank) * width, {
+        duration: TURN.duration,
+      });
+    }
+  }, [rank, first, width, offset]);
 
-  // The place follows what is on screen, so Delete always means the note in view.
   const follow = useCallback(
-    (progress: number) => onTurn(Math.max(0, Math.round(progress))),
-    [onTurn],
+    (progress: number) => {
+      if (swipe.current.isLeading) {
+        swipe.current.rank = first + Math.round(progress);
+        onTurn(swipe.current.rank);
+      }
+    },
+    [first, onTurn],
   );
 
   return (
-    <>
-      <Fill onLayout={onLayout}>
-        <Carousel
-          ref={carousel}
-          testID="note-pager"
-          style={{width, height}}
-          data={entries}
-          loop={false}
-          keyExtractor={entry => entry.id}
-          renderWindowSize={RENDER_WINDOW}
-          animation={TURN}
-          onConfigurePanGesture={swipe => swipe.activeOffsetX([-10, 10])}
-          onProgressChange={follow}
-          renderItem={({item}) => (
-            <NotePage>
-              <StoredSheet id={item.id} side={side} />
-            </NotePage>
-          )}
-        />
-      </Fill>
-      <Footer>
-        <Pager
-          name="note"
-          previous={{label: t('day.previous'), onPress: turnTo(place - 1)}}
-          next={{label: t('day.next'), onPress: turnTo(place + 1)}}>
-          <Label testID="note-place" $bold aria-live="polite">
-            {`${place + 1} / ${entries.length}`}
-          </Label>
-        </Pager>
-      </Footer>
-    </>
+    <Carousel
+      testID="note-pager"
+      style={{width, height}}
+      data={ranks}
+      defaultIndex={middle - first}
+      loop={false}
+      scrollEnabled={canTurn}
+      scrollOffsetValue={offset}
+      renderWindowSize={RENDER_WINDOW}
+      animation={TURN}
+      onConfigurePanGesture={pan => pan.activeOffsetX([-10, 10])}
+      onScrollStart={() => (swipe.current.isLeading = true)}
+      onProgressChange={follow}
+      renderItem={({item}) => {
+        const entry = nearby.find(note => note.rank === item)?.entry;
+        return (
+          <Fill>
+            {entry && (
+              <StoredSheet
+                key={entry.id}
+                {...{entry, width, height, has24HourClock}}
+              />
+            )}
+          </Fill>
+        );
+      }}
+    />
   );
 }
 
-const NotePage = styled.View`
-  flex: 1;
-  align-items: center;
-  justify-content: center;
-`;
-
-const Footer = styled.View`
-  padding: 0 48px 24px;
-`;
+/** The whole diary as pages, a stretch at a time. */
+export function NotePager(props: NotePagerProps): React.JSX.Element {
+  const [{width, height}, onLayout] = useBox(CHROME_HEIGHT);
+  const [middle, setMiddle] = useState(props.rank);
+  if (Math.abs(props.rank - middle) >= STRETCH) {
+    setMiddle(props.rank);
+  }
+  return (
+    <Fill onLayout={onLayout}>
+      <Stretch key={middle} {...props} {...{middle, width, height}} />
+    </Fill>
+  );
+}

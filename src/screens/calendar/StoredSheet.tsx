@@ -1,43 +1,60 @@
-import React, {useCallback} from 'react';
+import React, {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Label} from '../../components/Label';
-import {Centred, Column} from '../../components/layout';
+import {Centred} from '../../components/layout';
 import {ReadFailure} from '../../components/ReadFailure';
 import {KeptSheet} from '../../components/sheet/KeptSheet';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {useDiaryRead} from '../../store/hooks';
+import type {IndexEntry} from '../../types/diary';
+import {useStoredNote} from './useStoredNote';
 
 interface StoredSheetProps {
-  id: string;
-  side: number;
+  entry: IndexEntry;
+  width: number;
+  height: number;
+  has24HourClock: boolean;
 }
 
-/** One note with its time, read when it comes into view. It never changes, so once is enough. */
-export function StoredSheet({id, side}: StoredSheetProps): React.JSX.Element {
-  const {t} = useTranslation();
-  const dates = useDateLabels();
-  const {value, failure, retry} = useDiaryRead(
-    useCallback(diary => diary.notes([id]), [id]),
-    {once: true},
-  );
-  const note = value?.[0];
-  return (
-    <Column $gap={10}>
-      <View style={{width: side, minHeight: side}}>
-        {note && <KeptSheet note={note} side={side} />}
-        {failure && <ReadFailure failure={failure} onRetry={retry} />}
-        {note === null && (
-          <Centred>
-            <Label $tone="secondText" $centred>
-              {t('day.damaged')}
-            </Label>
-          </Centred>
-        )}
-      </View>
-      <Label testID="note-time" $tone="secondText" $centred>
-        {note ? dates.time(note.createdAt) : ' '}
-      </Label>
-    </Column>
-  );
-}
+const TIME_HEIGHT = 64;
+const MARGIN = 16;
+
+/** One page of the Day viewer: a note with its time, read when it comes near. */
+export const StoredSheet = memo(
+  ({entry, width, height, has24HourClock}: StoredSheetProps) => {
+    const {t} = useTranslation();
+    const dates = useDateLabels();
+    const {value: note, failure, retry} = useStoredNote(entry);
+    const side = Math.floor(Math.min(width - 2 * MARGIN, height - TIME_HEIGHT));
+    return (
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.page}>
+        <View style={{width: side, minHeight: side}}>
+          {note && <KeptSheet note={note} side={side} />}
+          {failure && <ReadFailure failure={failure} onRetry={retry} />}
+          {note === null && (
+            <Centred>
+              <Label $tone="secondText" $centred>
+                {t('day.damaged')}
+              </Label>
+            </Centred>
+          )}
+        </View>
+        <Label testID="note-time" $tone="secondText" $centred>
+          {note ? dates.time(note.createdAt, has24HourClock) : ' '}
+        </Label>
+      </ScrollView>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingVertical: 8,
+  },
+});

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {createMemoryStore} from '../../../__tests__/fakes/memoryStore';
 import {
   makeDiary,
@@ -73,10 +74,46 @@ test('the jar, the dots and a keep read a few pages and no other note', async ()
   );
   const diary = diaryOn(store);
   await diary.overview(TODAY);
-  await diary.marks('2023-03-01', '2023-03-31');
+  await diary.between('2023-03-01', '2023-03-31');
   await diary.add(makeNote({dayKey: TODAY}));
   expect(store.keysRead.filter(key => key.includes('/note/'))).toEqual([
     'g1/note/note',
   ]);
   expect(store.keysRead.length).toBeLessThanOrEqual(6);
+});
+
+test('ranks follow day and time, also across pages that overlap', async () => {
+  const store = createMemoryStore();
+  const diary = diaryOn(store);
+  // Merged in three goes, so that a month's pages cover the same days.
+  for (const seed of [1, 2, 3]) {
+    await diary.merge(
+      makeDiary(500, {lastDay: TODAY, days: 20 * seed, seed, drawings: 0}),
+      ignore,
+    );
+  }
+  const all = await diary.allEntries();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.integer({min: -2, max: all.length + 1}),
+      async first => {
+        const expected = [first, first + 1, first + 2]
+          .filter(rank => all[rank])
+          .map(rank => {
+            const day = all.filter(({dayKey}) => dayKey === all[rank].dayKey);
+            return {
+              entry: all[rank],
+              rank,
+              place: day.indexOf(all[rank]),
+              dayCount: day.length,
+            };
+          });
+        expect(await diary.ranked(first, first + 2)).toEqual(expected);
+        for (const {entry, rank} of expected) {
+          expect(await diary.rankOf(entry.dayKey, entry.id)).toBe(rank);
+        }
+      },
+    ),
+    {examples: [[-2], [0], [all.length - 1], [all.length]]},
+  );
 });

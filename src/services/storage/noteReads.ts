@@ -1,54 +1,48 @@
 import {
   byDayThenTime,
   byTime,
-  marksOf,
-  pagesBetween,
   tallyOfCatalogue,
 } from '../../rules/calendar/dayIndex';
 import {JAR_NOTES} from '../../rules/jar/jar';
-import {sum} from '../../rules/numbers';
 import {drawFromPool} from '../../rules/jar/rediscover';
-import type {DayMarks, IndexEntry, Overview} from '../../types/diary';
+import type {IndexEntry, Overview, PlacedEntry} from '../../types/diary';
 import type {Note} from '../../types/note';
 import type {IndexAccess} from './indexAccess';
 import {noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
+import {
+  entriesBetween,
+  entriesRanked,
+  notesBefore,
+  sizeOf,
+} from './readingOrder';
 
 export interface NoteReads {
   overview(today: string): Promise<Overview>;
-  marks(firstDay: string, lastDay: string): Promise<DayMarks>;
-  /** Loads these days' index for later. A failure is left for the real read to report. */
-  readAhead(firstDay: string, lastDay: string): void;
-  /** In time order. */
-  day(dayKey: string): Promise<IndexEntry[]>;
+  /** By day, then by time. */
+  between(firstDay: string, lastDay: string): Promise<IndexEntry[]>;
+  /** Of this note, or else of its day's first. Null for a day without notes. */
+  rankOf(dayKey: string, id?: string): Promise<number | null>;
+  ranked(firstRank: number, lastRank: number): Promise<PlacedEntry[]>;
   allEntries(): Promise<IndexEntry[]>;
   /** Null in the place of a note that is missing or damaged. */
   notes(ids: string[]): Promise<(Note | null)[]>;
   wasDeleted(id: string): Promise<boolean>;
-  /** One note from before today, or null when there is none. */
+  /** One note from before today, other than `shownId`, or null when there is none. */
   randomOlder(
     today: string,
     recentIds: string[],
     random: () => number,
+    shownId?: string,
   ): Promise<Note | null>;
-}
-
-async function entriesBetween(
-  index: LiveIndex,
-  firstDay: string,
-  lastDay: string,
-): Promise<IndexEntry[]> {
-  const pages = pagesBetween(index.catalogue, firstDay, lastDay);
-  return (await index.readEntries(pages)).filter(
-    ({dayKey}) => dayKey >= firstDay && dayKey <= lastDay,
-  );
+  countBefore(dayKey: string): Promise<number>;
 }
 
 async function newestEntries(index: LiveIndex): Promise<IndexEntry[]> {
   const pages = [...index.catalogue].sort((a, b) => b.newestAt - a.newestAt);
   let needed = 0;
   for (let notes = 0; needed < pages.length && notes < JAR_NOTES; needed++) {
-    notes += sum(pages[needed].papers);
+    notes += sizeOf(pages[needed]);
   }
   const newestOf = async (some: typeof pages): Promise<IndexEntry[]> =>
     (await index.readEntries(some)).sort(byTime).slice(-JAR_NOTES);
@@ -67,21 +61,24 @@ export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
         todayCount: (await entriesBetween(index, today, today)).length,
       })),
 
-    marks: (firstDay, lastDay) =>
+    between: (firstDay, lastDay) =>
       withIndex(async index =>
-        marksOf(await entriesBetween(index, firstDay, lastDay)),
+        (await entriesBetween(index, firstDay, lastDay)).sort(byDayThenTime),
       ),
 
-    readAhead(firstDay, lastDay) {
-      withIndex(index =>
-        index.readPages(pagesBetween(index.catalogue, firstDay, lastDay)),
-      ).catch(() => undefined);
-    },
+    rankOf: (dayKey, id) =>
+      withIndex(async index => {
+        const day = (await entriesBetween(index, dayKey, dayKey)).sort(byTime);
+        const place = day.findIndex(entry => entry.id === id);
+        const {count} = await notesBefore(index, dayKey);
+        return day.length > 0 ? count + Math.max(0, place) : null;
+      }),
 
-    day: dayKey =>
-      withIndex(async index =>
-        (await entriesBetween(index, dayKey, dayKey)).sort(byTime),
-      ),
+    ranked: (firstRank, lastRank) =>
+      withIndex(index => entriesRanked(index, firstRank, lastRank)),
+
+    countBefore: dayKey =>
+      withIndex(async index => (await notesBefore(index, dayKey)).count),
 
     allEntries: () =>
       withIndex(async index =>
@@ -96,32 +93,24 @@ export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
           (await storage.getItem(noteKey(index.generation, id))) === '',
       ),
 
-    randomOlder: (today, recentIds, random) =>
+    randomOlder: (today, recentIds, random, shownId) =>
       withIndex(async index => {
-        const pages = index.catalogue.filter(page => page.lastDay < today);
-        const sizes = pages.map(page => sum(page.papers));
-        const besideToday = (
-          await index.readEntries(
-            index.catalogue.filter(
-              page => page.firstDay < today && page.lastDay >= today,
-            ),
-          )
-        ).filter(entry => entry.dayKey < today);
+        const {pages, entries, count} = await notesBefore(index, today);
 
         async function noteAt(rank: number): Promise<Note | null> {
           let page = 0;
           let place = rank;
-          while (page < pages.length && place >= sizes[page]) {
-            place -= sizes[page++];
+          while (page < pages.length && place >= sizeOf(pages[page])) {
+            place -= sizeOf(pages[page++]);
           }
-          const entries =
+          const {id} = (
             page < pages.length
               ? await index.readEntries([pages[page]])
-              : besideToday;
-          return (await index.readNotes([entries[place].id]))[0];
+              : entries
+          )[place];
+          return id === shownId ? null : (await index.readNotes([id]))[0];
         }
-        const poolSize = sum(sizes) + besideToday.length;
-        return drawFromPool(poolSize, noteAt, recentIds, random);
+        return drawFromPool(count, noteAt, recentIds, random);
       }),
   };
 }

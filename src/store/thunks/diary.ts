@@ -4,7 +4,7 @@ import type {IndexEntry} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {failureOf} from '../failure';
 import {diaryRead} from '../slices/diary';
-import {noticeShown} from '../slices/notice';
+import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
@@ -24,17 +24,26 @@ export const refreshDiary =
       dispatch(sessionChanged({failure: failureOf(error)}));
     });
 
+/** True when the note has gone. A write that reports a failure may still have landed. */
 export const deleteNote =
-  (entry: IndexEntry): Thunk<Promise<void>> =>
+  (entry: IndexEntry): Thunk<Promise<boolean>> =>
   async (dispatch, _getState, {diary}) => {
+    let isGone = true;
     try {
       await diary.remove(entry);
     } catch (error) {
-      dispatch(
-        noticeShown({text: 'day.deleteFailed', failure: failureOf(error)}),
-      );
+      isGone = await diary.wasDeleted(entry.id).catch(() => false);
+      if (!isGone) {
+        dispatch(
+          noticeShown({text: 'day.deleteFailed', failure: failureOf(error)}),
+        );
+      }
+    }
+    if (isGone) {
+      dispatch(noticeWithdrawn('day.deleteFailed'));
     }
     await dispatch(refreshDiary());
+    return isGone;
   };
 
 /** Null when no earlier day has a note. */

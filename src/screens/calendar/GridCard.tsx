@@ -1,0 +1,110 @@
+import {Card} from '@rneui/themed';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import styled from 'styled-components/native';
+import {Glyph} from '../../components/Glyph';
+import {Label} from '../../components/Label';
+import {Row} from '../../components/layout';
+import {Tappable} from '../../components/Tappable';
+import {useDateLabels} from '../../i18n/useDateLabels';
+import type {PageUnit} from '../../rules/calendar/calendarPages';
+import {Pager} from './Pager';
+
+interface GridCardProps extends React.PropsWithChildren {
+  shown: string;
+  unit: PageUnit;
+  /** Each of these three is absent where there is nowhere to go. */
+  onPrevious?(): void;
+  onNext?(): void;
+  onToday?(): void;
+  onJump(): void;
+  onUnit(unit: PageUnit): void;
+}
+
+/** The controls round the grid of days. */
+export function GridCard({
+  shown,
+  unit,
+  onPrevious,
+  onNext,
+  onToday,
+  onJump,
+  onUnit,
+  children,
+}: GridCardProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const dates = useDateLabels();
+  const isMonth = unit === 'month';
+  return (
+    <Card containerStyle={styles.card}>
+      <Pager
+        name="page"
+        previous={{
+          label: t(
+            isMonth ? 'calendar.previousMonth' : 'calendar.previousWeek',
+          ),
+          onPress: onPrevious,
+        }}
+        next={{
+          label: t(isMonth ? 'calendar.nextMonth' : 'calendar.nextWeek'),
+          onPress: onNext,
+        }}>
+        <Inline
+          testID="month-title"
+          accessibilityHint={t('calendar.jump')}
+          onPress={onJump}>
+          <Label
+            $size={18}
+            $bold
+            $centred
+            $tone="accentText"
+            aria-live="polite">
+            {dates.day(shown, 'month')}
+          </Label>
+          <Glyph name="arrow-drop-down" />
+        </Inline>
+      </Pager>
+      {children}
+      <Footer>
+        <Inline
+          testID="calendar-toggle"
+          aria-expanded={isMonth}
+          onPress={() => onUnit(isMonth ? 'week' : 'month')}>
+          <Label $size={14} $tone="accentText">
+            {t(isMonth ? 'calendar.showWeek' : 'calendar.showMonth')}
+          </Label>
+          <Glyph name={isMonth ? 'expand-less' : 'expand-more'} size={20} />
+        </Inline>
+        {onToday && (
+          <Inline testID="go-today" onPress={onToday}>
+            <Glyph name="today" size={20} />
+            <Label $size={14} $tone="accentText" $bold>
+              {t('calendar.today')}
+            </Label>
+          </Inline>
+        )}
+      </Footer>
+    </Card>
+  );
+}
+
+const Inline = styled(Tappable)`
+  flex-direction: row;
+  flex-shrink: 1;
+  gap: 3px;
+`;
+
+const Footer = styled(Row)`
+  justify-content: space-between;
+  padding: 0 10px;
+`;
+
+const styles = StyleSheet.create({
+  card: {
+    marginBottom: 14,
+    paddingHorizontal: 6,
+    paddingTop: 6,
+    paddingBottom: 0,
+  },
+});

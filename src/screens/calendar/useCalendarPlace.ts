@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
+import {useEffect, useMemo} from 'react';
+import type {HomeTabRoutes} from '../../navigation/types';
+import {
+  isOnPage,
+  pageAround,
+  turnPage,
+} from '../../rules/calendar/calendarPages';
+import type {CalendarPage, PageUnit} from '../../rules/calendar/calendarPages';
+import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
+import {pageShown, todayShown} from '../../store/slices/calendar';
+
+export interface CalendarPlace {
+  today: string;
+  /** Today, or the day of a note that lies beyond it. */
+  latestDay: string;
+  shown: string;
+  chosen: string | null;
+  page: CalendarPage;
+  /** Each of these three is absent where there is nowhere to go. */
+  onPrevious?(): void;
+  onNext?(): void;
+  onToday?(): void;
+}
+
+/** The page on show, and the ways to another. */
+export function useCalendarPlace(
+  unit: PageUnit,
+  weekStart: number,
+): CalendarPlace {
+  const dispatch = useDiaryDispatch();
+  const tabs = useNavigation<BottomTabNavigationProp<HomeTabRoutes>>();
+  const today = useDiarySelector(state => state.diary.today);
+  const lastNoteDay = useDiarySelector(
+    state => state.diary.tally.span?.lastDay ?? '',
+  );
+  const latestDay = lastNoteDay > today ? lastNoteDay : today;
+  const shown = useDiarySelector(state => state.calendar.shown) ?? today;
+  const chosen = useDiarySelector(state => state.calendar.chosen);
+  const page = useMemo(
+    () => pageAround(shown, unit, weekStart),
+    [shown, unit, weekStart],
+  );
+
+  useEffect(
+    () =>
+      tabs.addListener('tabPress', () => {
+        if (tabs.isFocused()) {
+          dispatch(todayShown());
+        }
+      }),
+    [tabs, dispatch],
+  );
+
+  function turn(by: 1 | -1): (() => void) | undefined {
+    const next = turnPage(page, by, latestDay);
+    if (next) {
+      const isTodays = isOnPage(pageAround(next, unit, weekStart), today);
+      return () => dispatch(isTodays ? todayShown() : pageShown(next));
+    }
+  }
+
+  return {
+    today,
+    latestDay,
+    shown,
+    chosen,
+    page,
+    onPrevious: turn(-1),
+    onNext: turn(1),
+    onToday: isOnPage(page, today) ? undefined : () => dispatch(todayShown()),
+  };
+}
