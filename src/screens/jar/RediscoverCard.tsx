@@ -1,7 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
+import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {
   PROMPT_PADDING,
@@ -11,36 +13,45 @@ import {
 } from '../../components/Prompt';
 import {ReadFailure} from '../../components/ReadFailure';
 import {KeptSheet} from '../../components/sheet/KeptSheet';
+import {Tappable} from '../../components/Tappable';
 import type {TextButtonProps} from '../../components/TextButton';
 import {useDateLabels} from '../../i18n/useDateLabels';
+import type {Note} from '../../types/note';
 import type {Find} from './useRediscovery';
 
 interface RediscoverCardProps {
   find: Find;
   today: string;
-  onAnother(): void;
   onClose(): void;
 }
 
 export function RediscoverCard({
   find,
   today,
-  onAnother,
   onClose,
 }: RediscoverCardProps): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
+  const navigation = useNavigation();
   const {width} = useWindowDimensions();
   const side =
     Math.floor(Math.min(width * PROMPT_WIDTH_SHARE, WIDEST_PROMPT)) -
     2 * PROMPT_PADDING;
   const note = 'note' in find ? find.note : null;
+  const onAnother = 'note' in find ? find.another : undefined;
   const another: TextButtonProps = {
     title: t('rediscover.another'),
     testID: 'another',
     kind: 'primary',
-    onPress: onAnother,
+    disabled: !onAnother,
+    onPress: () => onAnother?.(),
   };
+
+  function open({dayKey, id}: Note): void {
+    onClose();
+    navigation.navigate('Day', {dayKey, noteId: id});
+  }
+
   return (
     <Prompt
       testID="rediscover"
@@ -49,12 +60,18 @@ export function RediscoverCard({
       dismissTitle={t('close')}
       onDismiss={onClose}>
       {'failure' in find ? (
-        <ReadFailure failure={find.failure} onRetry={onAnother} />
+        <ReadFailure failure={find.failure} onRetry={find.retry} />
       ) : note ? (
         <>
-          <DateLine $size={14} $tone="secondText">
-            {dates.day(note.dayKey, 'fullDate')}
-          </DateLine>
+          <DateLink
+            testID="open-day"
+            accessibilityHint={t('rediscover.open')}
+            onPress={() => open(note)}>
+            <Label $size={14} $tone="accentText">
+              {dates.day(note.dayKey, 'fullDate')}
+            </Label>
+            <Glyph name="chevron-right" size={20} />
+          </DateLink>
           <KeptSheet note={note} side={side} />
         </>
       ) : (
@@ -64,6 +81,8 @@ export function RediscoverCard({
   );
 }
 
-const DateLine = styled(Label)`
-  margin-top: -8px;
+const DateLink = styled(Tappable)`
+  flex-direction: row;
+  justify-content: flex-start;
+  margin: -12px 0 -8px;
 `;

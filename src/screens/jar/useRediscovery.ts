@@ -1,12 +1,13 @@
-import {useCallback, useRef, useState} from 'react';
-import {failureOf} from '../../store/failure';
-import type {Failure} from '../../store/failure';
-import {useDiaryDispatch} from '../../store/hooks';
-import {rediscover} from '../../store/thunks/diary';
+import {useCallback, useEffect, useState} from 'react';
+import {useDiaryDispatch, useDiaryRead, useDiaryStore} from '../../store/hooks';
+import {rememberRediscovered} from '../../store/thunks/diary';
+import type {Failure} from '../../types/failure';
 import type {Note} from '../../types/note';
 
-/** A null note means that nothing is old yet. */
-export type Find = {note: Note | null} | {failure: Failure};
+/** A null note means that nothing is old yet. `another` is absent when there is no other. */
+export type Find =
+  | {note: Note | null; another?(): void}
+  | {failure: Failure; retry(): void};
 
 export function useRediscovery(): {
   find: Find | null;
@@ -14,22 +15,50 @@ export function useRediscovery(): {
   close(): void;
 } {
   const dispatch = useDiaryDispatch();
-  const [find, setFind] = useState<Find | null>(null);
-  const isDrawing = useRef(false);
+  const store = useDiaryStore();
+  const [wish, setWish] = useState<{otherThan?: Note} | null>(null);
+  const {lastValue, failure, retry} = useDiaryRead(
+    useCallback(
+      async diary => {
+        if (!wish) {
+          return null;
+        }
+        const {
+          settings,
+          diary: {today},
+        } = store.getState();
+        const drawn = await diary.randomOlder(
+          today,
+          settings.lastRediscoveredIds,
+          Math.random,
+          wish.otherThan?.id,
+        );
+        const hasOthers =
+          drawn !== null && (await diary.countBefore(today)) > 1;
+        return {note: drawn ?? wish.otherThan ?? null, hasOthers};
+      },
+      [wish, store],
+    ),
+    {paused: true},
+  );
+  const note = lastValue?.note;
 
-  const draw = useCallback(async () => {
-    // Two draws at once would not leave out each other's note.
-    if (isDrawing.current) {
-      return;
+  useEffect(() => {
+    if (note) {
+      dispatch(rememberRediscovered(note.id));
     }
-    isDrawing.current = true;
-    try {
-      setFind({note: await dispatch(rediscover())});
-    } catch (error) {
-      setFind({failure: failureOf(error)});
-    }
-    isDrawing.current = false;
-  }, [dispatch]);
+  }, [note, dispatch]);
 
-  return {find, draw, close: () => setFind(null)};
+  const found = lastValue && {
+    note: lastValue.note,
+    another:
+      note && lastValue.hasOthers
+        ? () => setWish({otherThan: note})
+        : undefined,
+  };
+  return {
+    find: wish && (failure ? {failure, retry} : found ?? null),
+    draw: useCallback(() => setWish({}), []),
+    close: () => setWish(null),
+  };
 }

@@ -46,20 +46,9 @@ export const deleteNote =
     return isGone;
   };
 
-/** Null when no earlier day has a note. */
-export const rediscover =
-  (): Thunk<Promise<Note | null>> =>
-  async (dispatch, getState, {device, diary}) => {
+export const rememberRediscovered =
+  (id: string): Thunk =>
+  (dispatch, getState) => {
     const recentIds = getState().settings.lastRediscoveredIds;
-    const note = await diary.randomOlder(
-      dayKeyOf(device.readClock()),
-      recentIds,
-      Math.random,
-    );
-    if (note) {
-      dispatch(
-        settingsChanged({lastRediscoveredIds: withRecent(recentIds, note.id)}),
-      );
-    }
-    return note;
+    dispatch(settingsChanged({lastRediscoveredIds: withRecent(recentIds, id)}));
   };
