@@ -1,0 +1,133 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {phoneStore} from './fakes/memoryStore';
+import {fakeLocales} from './fakes/native';
+import {TODAY, isShown, launch, storedNotes, tap, wait} from './support/app';
+import {makeDiary, makeNote} from './support/diaries';
+
+const on = (dayKey, ...ids) => ids.map(id => makeNote({id, text: id, dayKey}));
+
+async function expectInView(text, place, title) {
+  await wait(400);
+  expect(screen.getByTestId('sheet')).toHaveTextContent(text);
+  expect(screen.getByTestId('note-place')).toHaveTextContent(place);
+  title && expect(screen.getByRole('heading')).toHaveTextContent(title);
+}
+
+describe('the Day viewer', () => {
+  test('reads on across any gap, and Back lands on the week reached', async () => {
+    await launch([
+      ...on('2019-03-02', 'a', 'b'),
+      ...on('2024-07-15', 'c'),
+      ...on(TODAY, 'd'),
+    ]);
+    await tap('tab-calendar', 'day-2024-07-15', 'next-note');
+    await expectInView('d', '1 / 1', 'Wednesday, July 17, 2024');
+    expect(screen.getByTestId('next-note')).toBeDisabled();
+    await tap('previous-note', 'previous-note');
+    await expectInView('b', '2 / 2', 'Saturday, March 2, 2019');
+    await tap('previous-note');
+    expect(screen.getByTestId('previous-note')).toBeDisabled();
+    await tap('back');
+    expect(screen.getByTestId('day-2019-03-02')).toBeChecked();
+    expect(isShown('wall-note-a')).toBe(true);
+  });
+
+  test('counts every quick tap, however slow the reading and however far', async () => {
+    const notes = makeDiary(400, {
+      lastDay: TODAY,
+      days: 900,
+      drawings: 0,
+      stickers: 0,
+    }).map((note, i) => ({...note, text: `n${i}`}));
+    await launch([...notes, ...on('2024-07-18', 'last')]);
+    await tap('tab-calendar', 'day-2024-07-18');
+    phoneStore.onRead = () => new Promise(resolve => setTimeout(resolve, 30));
+    for (const arrow of [...Array(230).fill('previous-note'), 'next-note']) {
+      fireEvent.press(screen.getByTestId(arrow));
+    }
+    await wait(8000);
+    await expectInView('n171', /\d/);
+  });
+
+  test('stays in the day after a delete, and closes with the day’s last note', async () => {
+    await launch([
+      ...on('2024-07-14', 'a'),
+      ...on('2024-07-15', 'b', 'c', 'd'),
+      ...on(TODAY, 'e'),
+    ]);
+    await tap('tab-calendar', 'wall-note-d', 'delete-note', 'confirm');
+    await expectInView('c', '2 / 2');
+    await tap('previous-note', 'delete-note', 'confirm');
+    await expectInView('c', '1 / 1');
+    await tap('delete-note', 'confirm');
+    expect(isShown('day-viewer')).toBe(false);
+    expect((await storedNotes()).map(({id}) => id)).toEqual(['a', 'e']);
+  });
+
+  test('tells of a failed delete until one succeeds', async () => {
+    await launch(on(TODAY, 'a', 'b'));
+    await tap('tab-calendar', `day-${TODAY}`);
+    phoneStore.breakWrite(0, 'fails');
+    await tap('delete-note', 'confirm');
+    expect(screen.getByTestId('toast')).toHaveTextContent(
+      /Couldn't delete your note.*Storage is full/,
+    );
+    await expectInView('a', '1 / 2');
+    await tap('delete-note', 'confirm');
+    expect(isShown('toast')).toBe(false);
+    await expectInView('b', '1 / 1');
+  });
+
+  test('does not ask to try again when the delete landed', async () => {
+    await launch(on(TODAY, 'a', 'b'));
+    await tap('tab-calendar', `day-${TODAY}`);
+    phoneStore.breakWrite(0, 'fails though written');
+    await tap('delete-note', 'confirm');
+    expect(isShown('toast')).toBe(false);
+    await expectInView('b', '1 / 1');
+  });
+});
+
+describe('Rediscover', () => {
+  test.each([
+    ['en-US', '2025-04-30', '11 months ago'],
+    ['en-US', '2024-09-30', 'A year ago'],
+    ['ko-KR', '2025-04-30', '11개월 전'],
+    ['ja-JP', '2024-09-30', '1年前'],
+    ['zh-TW', '2026-03-01', '30 天前'],
+  ])('in %s, %s is %s on 2026-03-31', async (tag, dayKey, age) => {
+    jest.setSystemTime(new Date('2026-03-31T10:00:00'));
+    fakeLocales.set(tag);
+    await launch(on(dayKey, 'old'));
+    await tap('lid');
+    expect(screen.getByText(age)).toBeVisible();
+    expect(screen.getByTestId('another')).toBeDisabled();
+  });
+
+  test('Another never gives the note on screen', async () => {
+    await launch(on('2024-06-01', 'a', 'b', 'c'));
+    await tap('lid');
+    const shown = () => screen.getByTestId('sheet').props['aria-label'];
+    for (let draw = 0; draw < 20; draw++) {
+      const before = shown();
+      await tap('another');
+      expect(shown()).not.toBe(before);
+    }
+  });
+
+  test('the date opens that note in the Day viewer, and leaves the calendar on today', async () => {
+    await launch(on('2024-06-01', 'a', 'b', 'c'));
+    await tap('lid');
+    const text = screen.getByText(/^[abc]$/).props.children;
+    await tap('open-day');
+    await expectInView(
+      text,
+      `${'abc'.indexOf(text) + 1} / 3`,
+      'Saturday, June 1, 2024',
+    );
+    await tap('back');
+    expect(isShown('rediscover')).toBe(false);
+    await tap('tab-calendar');
+    expect(isShown(`day-${TODAY}`)).toBe(true);
+  });
+});
