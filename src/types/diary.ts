@@ -31,6 +31,8 @@ export interface Overview {
   /** The notes that the jar draws, oldest first. */
   newest: IndexEntry[];
   todayCount: number;
+  /** The last note of the latest day with notes before the newest note's day. */
+  previousDayEnd?: IndexEntry;
 }
 
 export interface DayMark {

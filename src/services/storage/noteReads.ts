@@ -52,14 +52,33 @@ async function newestEntries(index: LiveIndex): Promise<IndexEntry[]> {
   return overlapping.length > needed ? newestOf(overlapping) : newest;
 }
 
+async function previousDayEnd(
+  index: LiveIndex,
+  newest: IndexEntry[],
+): Promise<IndexEntry | undefined> {
+  const dayKey = newest[newest.length - 1]?.dayKey ?? '';
+  const atHand = newest.filter(entry => entry.dayKey < dayKey);
+  if (atHand.length > 0) {
+    return atHand.sort(byDayThenTime).pop();
+  }
+  const {count} = await notesBefore(index, dayKey);
+  return count > 0
+    ? (await entriesRanked(index, count - 1, count - 1))[0].entry
+    : undefined;
+}
+
 export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
   return {
     overview: today =>
-      withIndex(async index => ({
-        tally: tallyOfCatalogue(index.catalogue),
-        newest: await newestEntries(index),
-        todayCount: (await entriesBetween(index, today, today)).length,
-      })),
+      withIndex(async index => {
+        const newest = await newestEntries(index);
+        return {
+          tally: tallyOfCatalogue(index.catalogue),
+          newest,
+          todayCount: (await entriesBetween(index, today, today)).length,
+          previousDayEnd: await previousDayEnd(index, newest),
+        };
+      }),
 
     between: (firstDay, lastDay) =>
       withIndex(async index =>
