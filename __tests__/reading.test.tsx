@@ -1,7 +1,15 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {phoneStore} from './fakes/memoryStore';
 import {fakeLocales} from './fakes/native';
-import {TODAY, isShown, launch, storedNotes, tap, wait} from './support/app';
+import {
+  TODAY,
+  isShown,
+  launch,
+  outwaitGuard,
+  storedNotes,
+  tap,
+  wait,
+} from './support/app';
 import {makeDiary, makeNote} from './support/diaries';
 
 const on = (dayKey, ...ids) => ids.map(id => makeNote({id, text: id, dayKey}));
@@ -41,6 +49,7 @@ describe('the Day viewer', () => {
     }).map((note, i) => ({...note, text: `n${i}`}));
     await launch([...notes, ...on('2024-07-18', 'last')]);
     await tap('tab-calendar', 'day-2024-07-18');
+    await outwaitGuard();
     phoneStore.onRead = () => new Promise(resolve => setTimeout(resolve, 30));
     for (const arrow of [...Array(230).fill('previous-note'), 'next-note']) {
       fireEvent.press(screen.getByTestId(arrow));

@@ -4,6 +4,7 @@ import {
   exportNotes,
   importNotes,
   openApp,
+  outwaitGuard,
   tap,
 } from './support/actions';
 import {SMALL_PHONE} from './support/chromium';
@@ -152,6 +153,7 @@ test('ten quick taps move ten notes, and a tap back in mid-turn counts too', asy
     }
   };
   await expect(inView(page)).toBeInViewport({ratio: 1});
+  await outwaitGuard(page);
   await tapAt('previous-note', 11);
   await tapAt('next-note', 1);
   await expect(title(page)).toHaveText('Sunday, December 27, 2026');
@@ -168,6 +170,7 @@ for (const [end, day, from, to] of [
   }) => {
     await openDiary(page, daily(3));
     await tap(page, 'tab-calendar', `day-${day}`);
+    await outwaitGuard(page);
     const box = await page.getByTestId('note-pager').boundingBox();
     const y = box.y + box.height / 2;
     for (let drag = 0; drag < 3; drag++) {

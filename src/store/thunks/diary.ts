@@ -24,26 +24,22 @@ export const refreshDiary =
       dispatch(sessionChanged({failure: failureOf(error)}));
     });
 
-/** True when the note has gone. A write that reports a failure may still have landed. */
+/** True when the note has gone. */
 export const deleteNote =
   (entry: IndexEntry): Thunk<Promise<boolean>> =>
   async (dispatch, _getState, {diary}) => {
-    let isGone = true;
     try {
       await diary.remove(entry);
-    } catch (error) {
-      isGone = await diary.wasDeleted(entry.id).catch(() => false);
-      if (!isGone) {
-        dispatch(
-          noticeShown({text: 'day.deleteFailed', failure: failureOf(error)}),
-        );
-      }
-    }
-    if (isGone) {
       dispatch(noticeWithdrawn('day.deleteFailed'));
+      return true;
+    } catch (error) {
+      dispatch(
+        noticeShown({text: 'day.deleteFailed', failure: failureOf(error)}),
+      );
+      return false;
+    } finally {
+      await dispatch(refreshDiary());
     }
-    await dispatch(refreshDiary());
-    return isGone;
   };
 
 export const rememberRediscovered =
