@@ -2,33 +2,31 @@
 export const layoutOf = sheet =>
   sheet.evaluate(face => {
     const paper = face.getBoundingClientRect();
-    const words = document
-      .createTreeWalker(face, NodeFilter.SHOW_TEXT)
-      .nextNode();
-    let size = parseFloat(getComputedStyle(words.parentElement).fontSize);
-    for (let at = words.parentElement; at !== face; at = at.parentElement) {
-      size *= new DOMMatrix(getComputedStyle(at).transform).a;
-    }
-    size /= face.offsetWidth;
+    const layer = face.querySelector('[data-testid=text-layer]');
+    const blocks = [...layer.querySelectorAll('[dir]')];
+    const size =
+      (parseFloat(getComputedStyle(blocks[0]).fontSize) *
+        new DOMMatrix(getComputedStyle(layer).transform).a) /
+      face.offsetWidth;
+    const across = x => (x - paper.left) / paper.width;
 
     const lines = [];
     const range = document.createRange();
-    for (const {segment, index} of new Intl.Segmenter().segment(words.data)) {
-      range.setStart(words, index);
-      range.setEnd(words, index + segment.length);
-      const rect = [...range.getClientRects()].at(-1);
-      const middle = ((rect.top + rect.bottom) / 2 - paper.top) / paper.width;
-      if (!lines.length || middle > lines.at(-1).middle + size / 2) {
-        lines.push({text: '', middle, left: Infinity, right: -Infinity});
-      }
-      const line = lines.at(-1);
-      line.text += segment;
-      if (segment.trim()) {
-        line.left = Math.min(line.left, (rect.left - paper.left) / paper.width);
-        line.right = Math.max(
-          line.right,
-          (rect.right - paper.left) / paper.width,
-        );
+    for (const {firstChild: words} of blocks) {
+      for (const {segment, index} of new Intl.Segmenter().segment(words.data)) {
+        range.setStart(words, index);
+        range.setEnd(words, index + segment.length);
+        const rect = [...range.getClientRects()].at(-1);
+        const middle = ((rect.top + rect.bottom) / 2 - paper.top) / paper.width;
+        if (!lines.length || middle > lines.at(-1).middle + size / 2) {
+          lines.push({text: '', middle, left: Infinity, right: -Infinity});
+        }
+        const line = lines.at(-1);
+        line.text += segment;
+        if (segment.trim()) {
+          line.left = Math.min(line.left, across(rect.left));
+          line.right = Math.max(line.right, across(rect.right));
+        }
       }
     }
     return {size, lines};
@@ -47,6 +45,6 @@ export async function readThrough(page, notes, look) {
 }
 
 export const sheetWith = (within, text) =>
-  within.getByTestId('sheet').filter({
-    hasText: new RegExp(`^${text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}$`),
-  });
+  within
+    .getByTestId('sheet')
+    .and(within.page().getByLabel(`paper. ${text.trim()}`));

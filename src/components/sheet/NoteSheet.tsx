@@ -1,13 +1,13 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {ViewStyle} from 'react-native';
 import {PAPERS} from '../../theme/papers';
 import type {Paper} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 import {Film} from '../layout';
 import {describeSheet} from './describeSheet';
-import {SHEET_TEXT_PROPS, sheetTextStyle} from './textStyle';
+import {KeptText} from './KeptText';
 
 interface NoteSheetProps extends React.PropsWithChildren {
   content: SheetContent;
@@ -63,13 +63,7 @@ export function NoteSheet({
       role={isKept ? 'img' : 'group'}
       aria-label={describeSheet(isKept ? content : {...content, text: ''}, t)}
       style={look.face}>
-      {field ?? (
-        <ScrollView nestedScrollEnabled>
-          <Text {...SHEET_TEXT_PROPS} style={sheetTextStyle(content, side)}>
-            {content.text}
-          </Text>
-        </ScrollView>
-      )}
+      {field ?? <KeptText content={content} side={side} />}
       <Film style={look.edge} />
       <View style={[styles.corner, look.corner]} />
       {children}

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import {hasInk} from '../../rules/note/note';
+import {drawableText} from '../../rules/note/text';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 import {isKnownSticker} from './stickerArt';
@@ -11,7 +12,7 @@ export function describeSheet(
 ): string {
   return [
     t('sheet.paper', {paper: t(`paper.${PAPERS[paperColor].name}`)}),
-    text.trim(),
+    drawableText(text).trim(),
     hasInk(drawing) && t('sheet.drawing'),
     ...stickers
       .map(({stickerId}) => stickerId)

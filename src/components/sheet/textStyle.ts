@@ -1,14 +1,15 @@
 import type {TextStyle} from 'react-native';
-import {
-  LINE_HEIGHT,
-  TEXT_MARGIN,
-  fittedTextSize,
-} from '../../rules/note/textFit';
+import {LINE_HEIGHT} from '../../rules/note/textLines';
 import {FONTS} from '../../theme/fonts';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 
-const SMALLEST_READABLE = 11;
+/**
+ * Words are always laid out at this size and then scaled, so their lines break
+ * alike on every sheet. It gives whole pixels at Android's densities.
+ */
+export const LAYOUT_FONT_SIZE = 32;
+export const LAYOUT_LINE_HEIGHT = LAYOUT_FONT_SIZE * LINE_HEIGHT;
 
 /** Shared by the editor's field and a kept note's text, so that both break their lines alike. */
 export const SHEET_TEXT_PROPS = {
@@ -16,20 +17,14 @@ export const SHEET_TEXT_PROPS = {
   textBreakStrategy: 'simple',
 } as const;
 
-export function sheetTextStyle(
-  {text, fontId, paperColor}: SheetContent,
-  side: number,
-): TextStyle {
-  const fontSize = Math.max(SMALLEST_READABLE, fittedTextSize(text) * side);
-  return {
-    fontSize,
-    lineHeight: fontSize * LINE_HEIGHT,
-    fontFamily: FONTS[fontId],
-    color: PAPERS[paperColor].text,
-    padding: TEXT_MARGIN * side,
-    // An iOS field ignores `padding` at the top.
-    paddingTop: TEXT_MARGIN * side,
-    includeFontPadding: false,
-    textAlignVertical: 'top',
-  };
-}
+export const sheetTextStyle = ({
+  fontId,
+  paperColor,
+}: SheetContent): TextStyle => ({
+  fontSize: LAYOUT_FONT_SIZE,
+  lineHeight: LAYOUT_LINE_HEIGHT,
+  fontFamily: FONTS[fontId],
+  color: PAPERS[paperColor].text,
+  includeFontPadding: false,
+  textAlignVertical: 'top',
+});

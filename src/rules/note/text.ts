@@ -5,6 +5,9 @@ import {
 } from 'unicode-segmenter/grapheme';
 
 export const MAX_CHARACTERS = 200;
+/** In UTF-16 units. The longest emoji has 15. */
+const MAX_CHARACTER_UNITS = 64;
+const HALF_A_PAIR = /[\ud800-\udbff]$/;
 
 export interface TextRange {
   start: number;
@@ -12,6 +15,24 @@ export interface TextRange {
 }
 
 export const countCharacters = countGraphemes;
+
+export const paragraphsOf = (text: string): string[] => text.split(/\r\n?|\n/);
+
+/** Cuts the characters that have grown past any real one: shaping their marks takes quadratic time. */
+export function drawableText(text: string): string {
+  if (text.length <= MAX_CHARACTER_UNITS) {
+    return text;
+  }
+  const cut = collectGraphemes(text)
+    .map(character =>
+      character.length > MAX_CHARACTER_UNITS
+        ? character.slice(0, MAX_CHARACTER_UNITS).replace(HALF_A_PAIR, '')
+        : character,
+    )
+    .join('');
+  // A cut character can join the next one.
+  return cut === text ? text : drawableText(cut);
+}
 
 export function capText(text: string, limit = MAX_CHARACTERS): string {
   if (text.length <= limit) {

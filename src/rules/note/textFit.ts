@@ -1,10 +1,23 @@
 import {collectGraphemes} from 'unicode-segmenter/grapheme';
+import {drawableText, paragraphsOf} from './text';
+import {LINE_HEIGHT, TEXT_ROOM} from './textLines';
+import type {Writing} from './textLines';
 
-/** All in sheet sides, so that a note looks the same at any size. */
-export const TEXT_MARGIN = 0.07;
-const TEXT_SIZES = [0.092, 0.078, 0.066, 0.057, 0.05];
-const TEXT_ROOM = 1 - 2 * TEXT_MARGIN;
-export const LINE_HEIGHT = 1.3;
+export interface TextFit {
+  /** In sheet sides. */
+  size: number;
+  /** In ems. */
+  lineWidth: number;
+}
+
+/** A line is as wide as Chromium makes it on a sheet of 358 points, where it rounds the size down. */
+const STEPS: TextFit[] = [
+  {size: 0.092, lineWidth: 9.3527},
+  {size: 0.078, lineWidth: 11.0337},
+  {size: 0.066, lineWidth: 13.0419},
+  {size: 0.057, lineWidth: 15.1007},
+  {size: 0.05, lineWidth: 17.2109},
+];
 
 /** In ems, a little over the widest of the five fonts, so that estimates err small. */
 function widthOf(character: string): number {
@@ -54,12 +67,16 @@ function countLines(paragraphs: number[][], lineWidth: number): number {
 }
 
 /**
- * The largest step at which the text fits, as a share of the sheet's side.
+ * The largest step at which the text fits.
  * It is estimated rather than measured, so every screen picks the same step.
  */
-export function fittedTextSize(text: string): number {
-  const paragraphs = text.split(/\r\n?|\n/).map(wordWidths);
-  const fits = (size: number): boolean =>
+export function fitText({text}: Writing): TextFit {
+  const paragraphs = paragraphsOf(drawableText(text)).map(wordWidths);
+  const fits = ({size}: TextFit): boolean =>
     countLines(paragraphs, TEXT_ROOM / size) * size * LINE_HEIGHT <= TEXT_ROOM;
-  return TEXT_SIZES.find(fits) ?? TEXT_SIZES[TEXT_SIZES.length - 1];
+  return STEPS.find(fits) ?? STEPS[STEPS.length - 1];
 }
+
+/** In sheet sides. */
+export const fittedTextSize = (writing: Writing): number =>
+  fitText(writing).size;

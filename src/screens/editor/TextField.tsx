@@ -1,6 +1,7 @@
 import React, {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, TextInput} from 'react-native';
+import {TextLayer} from '../../components/sheet/TextLayer';
 import {
   SHEET_TEXT_PROPS,
   sheetTextStyle,
@@ -59,30 +60,40 @@ export function TextField({
   }
 
   return (
-    <TextInput
-      {...SHEET_TEXT_PROPS}
-      ref={field}
-      testID="note-text"
-      aria-label={t('editor.field')}
-      multiline
-      autoFocus={isEmptySheet(content)}
-      editable={isActive}
-      value={composed ?? content.text}
-      onChangeText={onChangeText}
-      onSelectionChange={event =>
-        (selection.current = event.nativeEvent.selection)
-      }
-      placeholder={isActive ? t('editor.placeholder') : ''}
-      placeholderTextColor={placeholderOn(paper)}
-      // iOS takes one colour for the caret and thins it for the selection itself.
-      selectionColor={Platform.OS === 'ios' ? paper.text : selectionOn(paper)}
-      cursorColor={paper.text}
-      selectionHandleColor={paper.text}
-      underlineColorAndroid="transparent"
-      importantForAutofill="no"
-      autoComplete="off"
-      style={[styles.field, sheetTextStyle(content, side)]}
-    />
+    <TextLayer text={content.text} fontId={content.fontId} side={side}>
+      {layer => (
+        <TextInput
+          {...SHEET_TEXT_PROPS}
+          ref={field}
+          testID="note-text"
+          aria-label={t('editor.field')}
+          multiline
+          autoFocus={isEmptySheet(content)}
+          editable={isActive}
+          value={composed ?? content.text}
+          onChangeText={onChangeText}
+          onSelectionChange={event =>
+            (selection.current = event.nativeEvent.selection)
+          }
+          placeholder={isActive ? t('editor.placeholder') : ''}
+          placeholderTextColor={placeholderOn(paper)}
+          // iOS takes one colour for the caret and thins it for the selection itself.
+          selectionColor={
+            Platform.OS === 'ios' ? paper.text : selectionOn(paper)
+          }
+          cursorColor={paper.text}
+          selectionHandleColor={paper.text}
+          underlineColorAndroid="transparent"
+          importantForAutofill="no"
+          autoComplete="off"
+          style={[
+            styles.field,
+            sheetTextStyle(content),
+            {padding: layer.margin, paddingTop: layer.margin},
+          ]}
+        />
+      )}
+    </TextLayer>
   );
 }
 
