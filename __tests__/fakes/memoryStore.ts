@@ -1,6 +1,8 @@
 // async-storage in memory: one setMany is one transaction, and any write can fail or be the last.
+// Writes that overlap land in reverse order, as they can on Android.
 const MOST_KEYS = 500;
 const LARGEST_VALUE = 1024 * 1024;
+const TICKS_IN_FLIGHT = 10;
 const never = () => new Promise(() => {});
 
 export const FAULTS = [
@@ -19,9 +21,13 @@ export function createMemoryStore(initial = {}) {
     values: new Map(Object.entries(initial)),
     writes: 0,
     keysRead: [],
+    /** How often all keys were listed. */
+    listings: 0,
     isFull: false,
     /** Called with the keys of each read; it may throw, or return a promise to hold the read. */
     onRead: null,
+    /** The same for each write, before it lands. */
+    onWrite: null,
     faultWasHit: false,
 
     /** Makes the nth write from now, counted from 0, go wrong in one of the FAULTS' ways. */
@@ -34,7 +40,7 @@ export function createMemoryStore(initial = {}) {
       run++;
     },
     mend() {
-      Object.assign(store, {isFull: false, onRead: null});
+      Object.assign(store, {isFull: false, onRead: null, onWrite: null});
       planned = null;
     },
     reset(values = {}) {
@@ -44,12 +50,26 @@ export function createMemoryStore(initial = {}) {
         values: new Map(Object.entries(values)),
         writes: 0,
         keysRead: [],
+        listings: 0,
       });
     },
     snapshot: () => Object.fromEntries(store.values),
 
     connect() {
       const own = run;
+      const inFlight = [];
+
+      async function letLaterWritesPass(entries) {
+        inFlight.push(entries);
+        for (
+          let tick = 0;
+          tick < TICKS_IN_FLIGHT || inFlight.at(-1) !== entries;
+          tick++
+        ) {
+          await null;
+        }
+        inFlight.pop();
+      }
 
       async function read(keys, answer) {
         if (keys.length > MOST_KEYS) {
@@ -61,7 +81,8 @@ export function createMemoryStore(initial = {}) {
       }
 
       async function write(entries) {
-        await null;
+        await store.onWrite?.(entries.map(([key]) => key));
+        await letLaterWritesPass(entries);
         if (own !== run) {
           return never();
         }
@@ -100,7 +121,11 @@ export function createMemoryStore(initial = {}) {
           read(keys, () =>
             Object.fromEntries(keys.map(key => [key, valueOf(key)])),
           ),
-        getAllKeys: () => read([], () => [...store.values.keys()]),
+        getAllKeys: () =>
+          read([], () => {
+            store.listings++;
+            return [...store.values.keys()];
+          }),
         setItem: (key, value) => write([[key, value]]),
         setMany: entries => write(Object.entries(entries)),
         removeMany: keys => write(keys.map(key => [key, null])),
