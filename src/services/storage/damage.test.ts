@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 describe.each(['root', 'g2/catalogue', 'g2/page/2'])('with %s', key => {
-  test.each(['{"cut', 'null', '[[1]]', '', undefined])(
+  test.each(['{"cut', 'null', '[[1]]', '[]', '', undefined])(
     'damaged to %j, every note is found and no deleted one',
     async value => {
       expect(store.values.has(key)).toBe(true);
@@ -67,4 +67,55 @@ test('a diary of a later format is left alone', async () => {
   const before = store.snapshot();
   await expect(diaryOn(store).add(deleted)).rejects.toThrow(NewerDiaryError);
   expect(store.snapshot()).toEqual(before);
+});
+
+test.each([0, 7, -1])(
+  'a root that names generation %i, which has no keys, loses nothing to the sweep',
+  async generation => {
+    store.values.set('root', JSON.stringify({format: 1, generation}));
+    store.values.set('sweep', '1');
+    store.values.set('g1/catalogue', '[]');
+    await diaryOn(store).tidy();
+    expect(store.values.has('g1/catalogue')).toBe(false);
+    expect(await notesIn(diaryOn(store))).toEqual(byId(notes));
+  },
+);
+
+test.each(['?', '{"format":1,"generation":9}'])(
+  'a root of %s never leads to an unfinished Replace',
+  async root => {
+    const file = makeDiary(5, {lastDay: '2021-01-01', seed: 4});
+    store.onWrite = keys => keys.includes('g3/catalogue') && store.kill();
+    diaryOn(store).replace(file, new Set(), ignore);
+    await new Promise(resolve => setTimeout(resolve));
+    expect(store.values.has(`g3/note/${file[0].id}`)).toBe(true);
+    store.values.set('root', root);
+    await diaryOn(store).tidy();
+    expect(await notesIn(diaryOn(store))).toEqual(byId(notes));
+  },
+);
+
+test('a rebuild that finds no room is stored before the next keep', async () => {
+  store.values.set('g2/page/2', '[');
+  store.isFull = true;
+  const diary = diaryOn(store);
+  expect(await notesIn(diary)).toEqual(byId(notes));
+  store.mend();
+  await diary.add(deleted);
+  store.listings = 0;
+  expect(await notesIn(diaryOn(store))).toEqual(byId([deleted, ...notes]));
+  expect(store.listings).toBe(0);
+});
+
+test.each([
+  ['drawing', '[{"points":[[0.1,'],
+  ['drawing', '[{"points":7}]'],
+  ['stickers', '[null]'],
+])('a note whose %s is %s counts as damaged', async (field, value) => {
+  const {id} = notes[0];
+  store.values.set(
+    `g2/note/${id}`,
+    JSON.stringify({...notes[0], [field]: value}),
+  );
+  expect(await diaryOn(store).notes([id])).toEqual([null]);
 });

@@ -7,7 +7,7 @@ import {
   ignore,
   notesIn,
 } from '../../../__tests__/support/storage';
-import {entryOf} from '../../rules/calendar/dayIndex';
+import {entryOf, marksOf} from '../../rules/calendar/dayIndex';
 
 const TODAY = '2024-07-02';
 // Dense enough to fill pages; every seventh note was written on another day than it is filed under.
@@ -75,12 +75,12 @@ async function expectSame(diary, list) {
   const {tally, newest, todayCount} = await diary.overview(TODAY);
   expect(await notesIn(diary)).toEqual(byId(list));
   expect(newest.map(({id}) => id)).toEqual(inTime.slice(-60).map(({id}) => id));
-  expect((await diary.day(TODAY)).map(({id}) => id)).toEqual(
+  expect((await diary.between(TODAY, TODAY)).map(({id}) => id)).toEqual(
     today.map(({id}) => id),
   );
   expect(todayCount).toBe(today.length);
   expect(
-    (await diary.marks('2024-07-01', '2024-07-31'))[TODAY]?.latest.id,
+    marksOf(await diary.between('2024-07-01', '2024-07-31'))[TODAY]?.latest.id,
   ).toBe(today.at(-1)?.id);
   expect(tally).toEqual({
     count: list.length,
