@@ -1,6 +1,6 @@
 import {makeNote} from '../../../__tests__/support/diaries';
-import {noteFromDraft} from './note';
-import {checkNote} from './noteCheck';
+import {contentOf, noteFromDraft} from './note';
+import {checkNote, storedNote} from './noteCheck';
 import {limitPassedBySheet} from './noteLimits';
 
 const stroke = {points: [[0.5, 0.5]], color: 0, width: 1, eraser: false};
@@ -75,4 +75,52 @@ test('the editor and the import stop at the same size, under 1 MB', () => {
   expect(checkNote(largest)).toHaveProperty('note');
   expect(JSON.stringify(largest).length).toBeLessThan(1_000_000);
   expect(checkNote(beyond)).toEqual({fault: 'overLimit'});
+});
+
+test.each([
+  {text: 'a'.repeat(201)},
+  {text: `a${'\u0301'.repeat(500_000)}`},
+  drawing(points(20_001)),
+  stickers(...Array(51).fill(sticker)),
+])(
+  'a stored note is not judged by the limits for new ones (case %#)',
+  fields => {
+    expect(storedNote(JSON.stringify(makeNote(fields)))).toEqual(
+      makeNote(fields),
+    );
+  },
+);
+
+test('a stored note opens at each end of the ranges of format 1', () => {
+  const note = makeNote({
+    id: 'x'.repeat(128),
+    paperColor: 7,
+    fontId: 4,
+    ...drawing(
+      {
+        ...stroke,
+        points: [
+          [0, 1],
+          [1, 0],
+        ],
+        color: 3,
+        width: 2,
+      },
+      stroke,
+    ),
+    ...stickers(
+      {...sticker, x: 0, y: 1, scale: 0.5},
+      {...sticker, x: 1, y: 0, scale: 2},
+    ),
+  });
+  expect(storedNote(JSON.stringify(note))).toEqual(note);
+});
+
+test('reading a stored note and drawing it parse its drawing once', () => {
+  const note = makeNote(drawing(stroke));
+  const parse = jest.spyOn(JSON, 'parse');
+  const content = contentOf(storedNote(JSON.stringify(note)));
+  const parses = parse.mock.calls.filter(([text]) => text === note.drawing);
+  parse.mockRestore();
+  expect([content.drawing, parses.length]).toEqual([[stroke], 1]);
 });

@@ -1,0 +1,191 @@
+// The orders of events that take too many restarts to play through the screens.
+import {phoneStore} from '../../../__tests__/fakes/memoryStore';
+import {makeNote} from '../../../__tests__/support/diaries';
+import {
+  damageFields,
+  diaryOn,
+  ignore,
+  ioError,
+  notesIn,
+} from '../../../__tests__/support/storage';
+import {createDiaryStore} from '..';
+import {createDevice} from '../../device';
+import {deleteNote} from './diary';
+import {discardDraft, editDraft, keepDraft, openDraft} from './draft';
+import {openDiary} from './launch';
+
+const HOUR = 3_600_000;
+let store;
+
+async function run(thunk) {
+  store.dispatch(thunk);
+  await jest.advanceTimersByTimeAsync(50);
+}
+async function restart() {
+  phoneStore.kill();
+  phoneStore.mend();
+  store = createDiaryStore(createDevice());
+  await run(openDiary(store));
+}
+async function write(text) {
+  await run(openDraft());
+  await run(editDraft(() => ({text})));
+}
+async function keepBreaking(fault) {
+  phoneStore.breakWrite(0, fault);
+  await run(keepDraft());
+}
+const deleteNewest = () =>
+  run(deleteNote(store.getState().diary.newest.at(-1)));
+const refuseDraftWrites = () =>
+  (phoneStore.onWrite = keys => keys.includes('draft') && ioError());
+const found = async () => ({
+  notes: (await notesIn(diaryOn(phoneStore))).map(({text}) => text).sort(),
+  draft: store.getState().draft.text,
+});
+
+beforeEach(async () => {
+  jest.useFakeTimers({now: new Date('2024-07-17T10:00:00')});
+  phoneStore.reset();
+  await restart();
+});
+
+describe('a draft that was kept but not closed is dropped at launch', () => {
+  test('though the clock was set back before Keep', async () => {
+    await write('dear');
+    jest.setSystemTime(Date.now() - HOUR);
+    await keepBreaking('stops after it');
+    await restart();
+    expect(await found()).toEqual({notes: ['dear'], draft: ''});
+  });
+
+  test('though its last words were never stored', async () => {
+    await write('dear');
+    refuseDraftWrites();
+    await write('dear diary');
+    await run(keepDraft());
+    await restart();
+    expect(await found()).toEqual({notes: ['dear diary'], draft: ''});
+  });
+
+  test('though its note has since been deleted', async () => {
+    await write('regret');
+    refuseDraftWrites();
+    await run(keepDraft());
+    await deleteNewest();
+    await restart();
+    expect(await found()).toEqual({notes: [], draft: ''});
+  });
+
+  test('though it was stored before an earlier Keep that failed', async () => {
+    await write('dear');
+    refuseDraftWrites();
+    await keepBreaking('fails');
+    await write('dear diary');
+    await run(keepDraft());
+    await restart();
+    expect(await found()).toEqual({notes: ['dear diary'], draft: ''});
+  });
+});
+
+describe('after a Keep that only seemed to fail', () => {
+  beforeEach(async () => {
+    await write('first');
+    await keepBreaking('fails though written');
+  });
+
+  test('a restart finds the note alone', async () => {
+    await restart();
+    expect(await found()).toEqual({notes: ['first'], draft: ''});
+  });
+
+  test('more edits and more such failures end in one note', async () => {
+    await write('second');
+    await keepBreaking('fails though written');
+    await write('third');
+    await keepBreaking('fails');
+    await write('fourth');
+    await run(keepDraft());
+    expect(await found()).toEqual({notes: ['fourth'], draft: ''});
+  });
+
+  test('new words outlast a delete of the note and a clock set back', async () => {
+    jest.setSystemTime(Date.now() - HOUR);
+    await write('second');
+    await deleteNewest();
+    await restart();
+    expect(await found()).toEqual({notes: [], draft: 'second'});
+  });
+
+  test('the jar shows the note, and the next draft leaves it alone', async () => {
+    await run(discardDraft());
+    expect(store.getState().diary.todayCount).toBe(1);
+    await write('unrelated');
+    await run(keepDraft());
+    expect(await found()).toEqual({notes: ['first', 'unrelated'], draft: ''});
+  });
+
+  test("new words stored under the note's id, as release 1.0.0 did, outlast its deletion", async () => {
+    damageFields(phoneStore, 'draft', {
+      text: '"second"',
+      updatedAt: JSON.stringify(new Date(Date.now() + HOUR)),
+    });
+    await restart();
+    await deleteNewest();
+    await restart();
+    expect(await found()).toEqual({notes: [], draft: 'second'});
+  });
+});
+
+test('a draft whose id an import has taken is kept beside that note', async () => {
+  await write('mine');
+  await store.services.diary.merge(
+    [makeNote({id: store.getState().draft.noteId, text: 'imported'})],
+    ignore,
+  );
+  await run(keepDraft());
+  expect(await found()).toEqual({notes: ['imported', 'mine'], draft: ''});
+});
+
+test('a kill during Keep leaves the last letters in the draft', async () => {
+  await write('before');
+  await keepBreaking('fails');
+  store.dispatch(editDraft(() => ({text: 'after'})));
+  phoneStore.onWrite = keys => keys.includes('root') && phoneStore.kill();
+  await run(keepDraft());
+  await restart();
+  expect(await found()).toEqual({notes: [], draft: 'after'});
+});
+
+test('while Keep is saving, neither an edit nor Discard touches the draft', async () => {
+  await write('dear');
+  phoneStore.onWrite = keys => keys.includes('root') && new Promise(ignore);
+  await run(keepDraft());
+  expect(store.dispatch(editDraft(() => ({text: 'late'})))).toBe(false);
+  await run(discardDraft());
+  expect(await found()).toEqual({notes: [], draft: 'dear'});
+});
+
+test('a discarded draft stays away, even if the app is killed at once', async () => {
+  await write('regret');
+  store.dispatch(discardDraft());
+  await jest.advanceTimersByTimeAsync(0);
+  await restart();
+  expect(await found()).toEqual({notes: [], draft: ''});
+});
+
+test('going back to what was stored undoes a write that only seemed to fail', async () => {
+  phoneStore.onWrite = () => phoneStore.breakWrite(0, 'fails though written');
+  await write('regret');
+  phoneStore.mend();
+  await run(discardDraft());
+  await restart();
+  expect(await found()).toEqual({notes: [], draft: ''});
+});
+
+test("the error screen's Retry leaves an unsaved draft as it is", async () => {
+  phoneStore.isFull = true;
+  await write('unsaved');
+  await run(openDiary(store));
+  expect(await found()).toEqual({notes: [], draft: 'unsaved'});
+});
