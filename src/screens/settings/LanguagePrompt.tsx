@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {Prompt} from '../../components/Prompt';
 import {LANGUAGE_NAMES} from '../../i18n';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {settingsChanged} from '../../store/slices/settings';
+import {choosePreference} from '../../store/thunks/saving';
 import type {Settings} from '../../types/settings';
 import {SettingRow} from './SettingRow';
 
@@ -30,7 +30,7 @@ export function LanguagePrompt({
             title={names[language]}
             chosen={language === current}
             onPress={() => {
-              dispatch(settingsChanged({language}));
+              dispatch(choosePreference({language}));
               onClose();
             }}
           />
