@@ -4,7 +4,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {settingsChanged} from '../../store/slices/settings';
+import {choosePreference} from '../../store/thunks/saving';
 import {useIsEnrolled} from '../lock/useIsEnrolled';
 import {Section} from './Section';
 import {SettingRow} from './SettingRow';
@@ -30,6 +30,8 @@ export function LockSection(): React.JSX.Element {
     : !isOn
     ? t('lock.biometricNeedsCode')
     : undefined;
+  // One that is on can always be turned off, even with its enrolment gone.
+  const isDisabled = obstacle !== undefined && !biometricEnabled;
 
   return (
     <Section
@@ -59,16 +61,16 @@ export function LockSection(): React.JSX.Element {
         icon="fingerprint"
         title={t('lock.biometric')}
         subtitle={obstacle}
-        disabled={obstacle !== undefined}
+        disabled={isDisabled}
         control={
           <Switch
             testID="biometric"
             aria-label={t('lock.biometric')}
             value={biometricEnabled}
-            disabled={obstacle !== undefined}
-            style={obstacle !== undefined && styles.unavailable}
+            disabled={isDisabled}
+            style={isDisabled && styles.unavailable}
             onValueChange={value => {
-              dispatch(settingsChanged({biometricEnabled: value}));
+              dispatch(choosePreference({biometricEnabled: value}));
             }}
           />
         }
