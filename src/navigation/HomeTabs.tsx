@@ -17,6 +17,14 @@ const Tabs = createBottomTabNavigator<HomeTabRoutes>();
 const ICON_HEIGHT = 40;
 const LABEL_HEIGHT = 18;
 
+// At 200%, a label needs the padding of its tab as well.
+const LABEL = {
+  fontSize: 12,
+  lineHeight: LABEL_HEIGHT,
+  marginHorizontal: -10,
+  maxWidth: '120%',
+} as const;
+
 const iconOf =
   (name: GlyphName): BottomTabNavigationOptions['tabBarIcon'] =>
   ({color}) =>
@@ -44,7 +52,7 @@ export function HomeTabs(): React.JSX.Element {
         tabBarActiveTintColor: theme.accentText,
         tabBarInactiveTintColor: theme.secondText,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: {fontSize: 12, lineHeight: LABEL_HEIGHT},
+        tabBarLabelStyle: LABEL,
         tabBarStyle: {height: ICON_HEIGHT + LABEL_HEIGHT * fontScale + bottom},
       }}>
       <Tabs.Screen
