@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Failure} from '../types/failure';
@@ -10,6 +11,9 @@ interface CauseProps {
   centred?: boolean;
 }
 
+export const causeOf = (failure: Failure, t: TFunction): string =>
+  'known' in failure ? t(`failure.${failure.known}`) : failure.detail;
+
 export function Cause({
   failure,
   tone = 'secondText',
@@ -18,7 +22,7 @@ export function Cause({
   const {t} = useTranslation();
   return (
     <Label $size={14} $tone={tone} $centred={centred} numberOfLines={6}>
-      {'known' in failure ? t(`failure.${failure.known}`) : failure.detail}
+      {causeOf(failure, t)}
     </Label>
   );
 }

@@ -10,7 +10,7 @@ export const lock = inEveryLanguage({
     'lock.changeFailed': "Couldn't change the lock",
     'lock.biometric': 'Face or fingerprint',
     'lock.biometricMissing':
-      'No face or fingerprint is set up for this app on this device.',
+      'No face or fingerprint is set up for this app on this device. Most Android face unlock is not secure enough to count.',
     'lock.biometricNeedsCode': 'Set a passcode or pattern first.',
     'lock.biometricPrompt': 'Unlock your diary',
     'lock.warningTitle': "A forgotten code can't be recovered",
@@ -20,6 +20,9 @@ export const lock = inEveryLanguage({
     'lock.paused': 'Too many attempts. Try again in {{time}}.',
     'lock.mismatch': "The two didn't match. Start again.",
     'lock.checkFailed': "Couldn't check the code. Try again.",
+    'lock.unstored':
+      "This attempt can't be saved, so the answer takes 10 seconds.",
+    'passcode.long': 'Only the first 6 digits count',
     'passcode.current': 'Enter your passcode',
     'passcode.choose': 'Choose a passcode of 4 to 6 digits',
     'passcode.repeat': 'Enter it again',
@@ -43,7 +46,7 @@ export const lock = inEveryLanguage({
     'lock.changeFailed': '잠금을 변경하지 못했어요',
     'lock.biometric': '얼굴 또는 지문',
     'lock.biometricMissing':
-      '이 기기에서 이 앱이 사용할 수 있는 얼굴이나 지문이 없어요.',
+      '이 기기에서 이 앱이 사용할 수 있는 얼굴이나 지문이 없어요. Android의 얼굴 인식은 대부분 보안 수준이 낮아 쓸 수 없어요.',
     'lock.biometricNeedsCode': '먼저 비밀번호나 패턴을 설정해 주세요.',
     'lock.biometricPrompt': '일기 잠금 해제',
     'lock.warningTitle': '잊어버린 비밀번호나 패턴은 찾을 수 없어요',
@@ -53,6 +56,8 @@ export const lock = inEveryLanguage({
     'lock.paused': '시도 횟수가 너무 많아요. {{time}} 후에 다시 시도해 주세요.',
     'lock.mismatch': '두 입력이 서로 달라요. 처음부터 다시 해 주세요.',
     'lock.checkFailed': '확인하지 못했어요. 다시 시도해 주세요.',
+    'lock.unstored': '이번 시도를 저장할 수 없어 확인에 10초가 걸려요.',
+    'passcode.long': '처음 6자리까지만 입력돼요',
     'passcode.current': '비밀번호를 입력하세요',
     'passcode.choose': '새 비밀번호 4~6자리를 입력하세요',
     'passcode.repeat': '한 번 더 입력하세요',
@@ -76,7 +81,7 @@ export const lock = inEveryLanguage({
     'lock.changeFailed': 'ロックを変更できませんでした',
     'lock.biometric': '顔認証・指紋認証',
     'lock.biometricMissing':
-      'この端末には、このアプリで使える顔や指紋が登録されていません。',
+      'この端末には、このアプリで使える顔や指紋が登録されていません。Androidの顔認証の多くは安全性が足りず、使えません。',
     'lock.biometricNeedsCode': '先にパスコードかパターンを設定してください。',
     'lock.biometricPrompt': '日記のロックを解除',
     'lock.warningTitle': '忘れたコードは復元できません',
@@ -87,6 +92,8 @@ export const lock = inEveryLanguage({
     'lock.mismatch': '2回の入力が一致しません。最初からやり直してください。',
     'lock.checkFailed':
       'コードを確認できませんでした。もう一度お試しください。',
+    'lock.unstored': '試行を記録できないため、確認に10秒かかります。',
+    'passcode.long': '入力できるのは6桁までです',
     'passcode.current': 'パスコードを入力',
     'passcode.choose': '4〜6桁のパスコードを設定',
     'passcode.repeat': 'もう一度入力',
@@ -109,7 +116,8 @@ export const lock = inEveryLanguage({
     'lock.change': '變更密碼',
     'lock.changeFailed': '無法變更密碼鎖',
     'lock.biometric': '臉部或指紋辨識',
-    'lock.biometricMissing': '這部裝置沒有可供此 App 使用的臉部或指紋資料。',
+    'lock.biometricMissing':
+      '這部裝置沒有可供此 App 使用的臉部或指紋資料。多數 Android 的臉部解鎖安全性不足，無法使用。',
     'lock.biometricNeedsCode': '請先設定數字或圖形密碼。',
     'lock.biometricPrompt': '解鎖日記',
     'lock.warningTitle': '忘記密碼將無法找回',
@@ -119,6 +127,8 @@ export const lock = inEveryLanguage({
     'lock.paused': '嘗試次數過多，請在 {{time}} 後再試。',
     'lock.mismatch': '兩次輸入不一致，請重新設定。',
     'lock.checkFailed': '無法驗證密碼，請再試一次。',
+    'lock.unstored': '無法記錄這次嘗試，因此驗證需要 10 秒。',
+    'passcode.long': '最多只能輸入 6 位數',
     'passcode.current': '輸入密碼',
     'passcode.choose': '設定 4 至 6 位數的密碼',
     'passcode.repeat': '再輸入一次',

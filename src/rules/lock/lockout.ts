@@ -3,6 +3,9 @@ const FIRST_PAUSE = 30_000;
 const LONGEST_PAUSE = 900_000;
 const LONGEST_ABSENCE = 60_000;
 
+/** Where an attempt can't be stored, a restart would end any pause, so each answer waits instead. */
+export const UNSTORED_ATTEMPT_WAIT = 10_000;
+
 /** The wall clock can be set; the monotonic one stops while the phone sleeps. */
 export interface Clocks {
   wall: number;

@@ -1,8 +1,9 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextKey} from '../../i18n/texts';
+import {causeOf} from '../../components/Cause';
 import {useDiaryDispatch} from '../../store/hooks';
 import {tryCode} from '../../store/thunks/lock';
+import type {Failure} from '../../types/failure';
 import type {CodeKind} from '../../types/settings';
 import {CodeEntry} from './CodeEntry';
 import {usePause} from './usePause';
@@ -25,29 +26,38 @@ export function CodeCheck({
   const dispatch = useDiaryDispatch();
   const pause = usePause();
   const [isChecking, setIsChecking] = useState(false);
-  const [fault, setFault] = useState<TextKey>();
+  const [remark, setRemark] = useState<string>();
+
+  // The pause speaks for the wrong code that began it.
+  if (pause > 0 && remark && !isChecking) {
+    setRemark(undefined);
+  }
 
   async function check(code: string): Promise<void> {
     setIsChecking(true);
+    setRemark(undefined);
+    const explainWait = (cause: Failure): void =>
+      setRemark(`${t('lock.unstored')}\n${causeOf(cause, t)}`);
     try {
-      if (await dispatch(tryCode(code))) {
+      if (await dispatch(tryCode(code, explainWait))) {
         return onPass();
       }
-      setFault(`${kind}.wrong`);
+      setRemark(t(`${kind}.wrong`));
     } catch {
-      setFault('lock.checkFailed');
+      setRemark(t('lock.checkFailed'));
     }
     setIsChecking(false);
   }
 
-  const problem =
-    pause > 0 ? t('lock.paused', {time: asClock(pause)}) : fault && t(fault);
   return (
     <CodeEntry
       kind={kind}
       title={t(`${kind}.current`)}
-      // Nothing shows until the outcome is stored.
-      problem={isChecking ? undefined : problem}
+      problem={
+        pause > 0 && !isChecking
+          ? t('lock.paused', {time: asClock(pause)})
+          : remark
+      }
       disabled={isChecking || pause > 0}
       onEnter={check}>
       {pause === 0 && children}

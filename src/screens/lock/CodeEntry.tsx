@@ -11,7 +11,9 @@ import {PasscodePad} from './PasscodePad';
 import type {PadProps} from './PasscodePad';
 import {PatternPad} from './PatternPad';
 
-interface CodeEntryProps extends PadProps, React.PropsWithChildren {
+interface CodeEntryProps
+  extends Omit<PadProps, 'onOverflow'>,
+    React.PropsWithChildren {
   kind: CodeKind;
   title: string;
   problem?: string;
@@ -26,12 +28,12 @@ export function CodeEntry({
   children,
 }: CodeEntryProps): React.JSX.Element {
   const {t} = useTranslation();
-  const [wasShort, setWasShort] = useState(false);
+  const [slip, setSlip] = useState<'pattern.short' | 'passcode.long'>();
   const Pad = kind === 'passcode' ? PasscodePad : PatternPad;
 
   // A slip of the finger is no attempt.
   function enter(code: string): void {
-    setWasShort(code.length < SHORTEST_CODE);
+    setSlip(code.length < SHORTEST_CODE ? 'pattern.short' : undefined);
     if (code.length >= SHORTEST_CODE) {
       onEnter(code);
     }
@@ -53,9 +55,13 @@ export function CodeEntry({
           $size={14}
           $tone="danger"
           $centred>
-          {wasShort ? t('pattern.short') : problem}
+          {slip ? t(slip) : problem}
         </Problem>
-        <Pad disabled={disabled} onEnter={enter} />
+        <Pad
+          disabled={disabled}
+          onEnter={enter}
+          onOverflow={() => setSlip('passcode.long')}
+        />
         {children}
       </Centred>
     </ScrollView>

@@ -10,12 +10,18 @@ import {LONGEST_PASSCODE, SHORTEST_CODE} from '../../rules/lock/lockCode';
 export interface PadProps {
   disabled: boolean;
   onEnter(code: string): void;
+  /** A digit was pressed that the code has no room for. */
+  onOverflow(): void;
 }
 
 const KEY_SIZE = 72;
 const KEY_GAP = 20;
 
-export function PasscodePad({disabled, onEnter}: PadProps): React.JSX.Element {
+export function PasscodePad({
+  disabled,
+  onEnter,
+  onOverflow,
+}: PadProps): React.JSX.Element {
   const {t} = useTranslation();
   const [code, setCode] = useState('');
 
@@ -25,7 +31,7 @@ export function PasscodePad({disabled, onEnter}: PadProps): React.JSX.Element {
       testID={`key-${digit}`}
       disabled={disabled}
       onPress={() =>
-        setCode(typed => (typed + digit).slice(0, LONGEST_PASSCODE))
+        code.length < LONGEST_PASSCODE ? setCode(code + digit) : onOverflow()
       }>
       <Label $size={22}>{digit}</Label>
     </Key>

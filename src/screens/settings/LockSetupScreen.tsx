@@ -10,6 +10,7 @@ import {TitleBar} from '../../components/TitleBar';
 import type {RootScreenProps} from '../../navigation/types';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {changeLock} from '../../store/thunks/lock';
+import type {NewLock} from '../../store/thunks/lock';
 import {ExportRow} from './ExportRow';
 import {Section} from './Section';
 import {CodeCheck} from '../lock/CodeCheck';
@@ -29,8 +30,8 @@ export function LockSetupScreen({
   );
   const [isAdmitted, setIsAdmitted] = useState(false);
 
-  async function apply(lock: Parameters<typeof changeLock>[0]): Promise<void> {
-    await dispatch(changeLock(lock));
+  async function apply(lock: NewLock): Promise<void> {
+    await dispatch(changeLock(lock, navigation.isFocused));
     if (navigation.isFocused()) {
       navigation.goBack();
     }

@@ -1,15 +1,26 @@
-import {pauseAfter, pauseLeft} from '../../rules/lock/lockout';
+import {
+  UNSTORED_ATTEMPT_WAIT,
+  pauseAfter,
+  pauseLeft,
+} from '../../rules/lock/lockout';
 import {codeMatches, sealCode} from '../../services/lockSecret';
 import type {Biometric} from '../../types/device';
+import type {Failure} from '../../types/failure';
 import type {CodeKind, Settings} from '../../types/settings';
 import {failureOf} from '../failure';
-import {noticeShown} from '../slices/notice';
+import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
 import {trySaving} from './saving';
 
 const NO_FAILURES = {failedAttempts: 0, lockoutUntil: null};
+const NO_LOCK = {
+  lockType: 'off',
+  lockHash: '',
+  lockSalt: '',
+  biometricEnabled: false,
+} as const;
 
 const deadlineIn = (pause: number): string | null =>
   pause > 0 ? new Date(Date.now() + pause).toISOString() : null;
@@ -31,10 +42,13 @@ export const checkPause =
     return left;
   };
 
-/** Resolves only once the outcome is stored, so that a restart can't undo a failure. */
+/**
+ * Every attempt is first stored as a failure, so that a restart can't undo one,
+ * and nothing tells a right code from a wrong one before the answer.
+ */
 export const tryCode =
-  (code: string): Thunk<Promise<boolean>> =>
-  async (dispatch, getState, {device}) => {
+  (code: string, onWait: (cause: Failure) => void): Thunk<Promise<boolean>> =>
+  async (dispatch, getState, {device, persistence}) => {
     if (dispatch(checkPause()) > 0) {
       return false;
     }
@@ -45,10 +59,16 @@ export const tryCode =
     );
     const failedAttempts = getState().settings.failedAttempts + 1;
     const lockoutUntil = deadlineIn(pauseAfter(failedAttempts));
-    dispatch(
-      settingsChanged(isRight ? NO_FAILURES : {failedAttempts, lockoutUntil}),
-    );
-    await dispatch(trySaving('settings'));
+    dispatch(settingsChanged({failedAttempts, lockoutUntil}));
+    try {
+      await persistence.flush('settings');
+    } catch (error) {
+      onWait(failureOf(error));
+      await new Promise<void>(done => setTimeout(done, UNSTORED_ATTEMPT_WAIT));
+    }
+    if (isRight) {
+      dispatch(settingsChanged(NO_FAILURES));
+    }
     return isRight;
   };
 
@@ -68,31 +88,42 @@ export const tryBiometric =
     }
   };
 
-/** Null turns the lock off. A change that can't be stored is undone, so the screen never promises more than a restart keeps. */
+export type NewLock = {kind: CodeKind; code: string} | null;
+
+/**
+ * Null turns the lock off. A change is undone if it can't be stored, so that the
+ * screen never promises more than a restart keeps, or if she went back meanwhile.
+ */
 export const changeLock =
-  (lock: {kind: CodeKind; code: string} | null): Thunk<Promise<void>> =>
+  (lock: NewLock, isWanted: () => boolean): Thunk<Promise<void>> =>
   async (dispatch, getState, {device, persistence}) => {
     const {lockType, lockHash, lockSalt, biometricEnabled} =
       getState().settings;
+    function undo(): Promise<void> {
+      dispatch(
+        settingsChanged({lockType, lockHash, lockSalt, biometricEnabled}),
+      );
+      return dispatch(trySaving('settings'));
+    }
     try {
       const change: Partial<Settings> = lock
         ? {
             lockType: lock.kind,
             ...(await sealCode(device.cryptography, lock.code)),
           }
-        : {
-            lockType: 'off',
-            lockHash: '',
-            lockSalt: '',
-            biometricEnabled: false,
-          };
+        : NO_LOCK;
+      if (!isWanted()) {
+        return;
+      }
       dispatch(settingsChanged(change));
       await persistence.flush('settings');
+      if (isWanted()) {
+        dispatch(noticeWithdrawn('lock.changeFailed'));
+      } else {
+        await undo();
+      }
     } catch (error) {
-      dispatch(
-        settingsChanged({lockType, lockHash, lockSalt, biometricEnabled}),
-      );
-      await dispatch(trySaving('settings'));
+      await undo();
       dispatch(
         noticeShown({text: 'lock.changeFailed', failure: failureOf(error)}),
       );
