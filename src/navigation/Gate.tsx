@@ -1,21 +1,21 @@
 import React, {useEffect, useLayoutEffect} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {useStore} from 'react-redux';
 import styled from 'styled-components/native';
 import {Label} from '../components/Label';
-import {Centred, Film, Page} from '../components/layout';
-import {ReadFailure} from '../components/ReadFailure';
+import {Centred, Film} from '../components/layout';
+import {Waiting} from '../components/Waiting';
 import {chooseLanguage} from '../rules/language';
 import {LockScreen} from '../screens/lock/LockScreen';
 import {useDevice, useDiaryDispatch, useDiarySelector} from '../store/hooks';
 import {openDiary} from '../store/thunks/launch';
 import {watchDate, watchPresence} from '../store/thunks/lifecycle';
-import {RootRoutes} from '.';
+import {FailureScreen, Thrown, ThrownWithExport} from './FailureScreen';
 import {Overlays} from './Overlays';
 
 /** Nothing of the diary is mounted until it has been read and unlocked. */
-export function Gate(): React.JSX.Element {
+export function Gate({children}: React.PropsWithChildren): React.JSX.Element {
   const {t, i18n} = useTranslation();
   const store = useStore();
   const dispatch = useDiaryDispatch();
@@ -50,40 +50,37 @@ export function Gate(): React.JSX.Element {
   function content(): React.JSX.Element {
     if (failure) {
       return (
-        <Page>
-          <ReadFailure
-            title={t('launch.failed')}
-            failure={failure}
-            onRetry={() => dispatch(openDiary(store))}
-          />
-        </Page>
+        <FailureScreen
+          title={t('launch.failed')}
+          failure={failure}
+          onRetry={() => dispatch(openDiary(store))}
+        />
       );
     }
-    if (phase !== 'ready') {
+    if (phase === 'loading') {
+      return <Waiting />;
+    }
+    if (phase === 'openElsewhere') {
       return (
         <Centred>
-          {phase === 'loading' ? (
-            <ActivityIndicator aria-label={t('loading')} />
-          ) : (
-            <Label $centred>{t('launch.openElsewhere')}</Label>
-          )}
+          <Label $centred>{t('launch.openElsewhere')}</Label>
         </Centred>
       );
     }
     return locked && hasLock ? (
       <LockScreen kind={lockType} />
     ) : (
-      <Overlays>
-        <RootRoutes />
-      </Overlays>
+      <ErrorBoundary FallbackComponent={ThrownWithExport}>
+        <Overlays>{children}</Overlays>
+      </ErrorBoundary>
     );
   }
 
   return (
     <Ground role="main">
-      {content()}
+      <ErrorBoundary FallbackComponent={Thrown}>{content()}</ErrorBoundary>
       {/* Hides the first frame of a return, before it is known whether to lock. */}
-      {inBackground && hasLock && <Cover />}
+      {inBackground && hasLock && <Cover testID="cover" />}
     </Ground>
   );
 }

@@ -6,7 +6,9 @@ import {useTheme} from 'styled-components/native';
 import {useTapGuard} from '../components/TapGuard';
 import {DayViewerScreen} from '../screens/calendar/DayViewerScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
+import {FoldStage} from '../screens/jar/FoldStage';
 import {LockSetupScreen} from '../screens/settings/LockSetupScreen';
+import {HandwrittenRoute} from './HandwrittenRoute';
 import {HomeTabs} from './HomeTabs';
 import type {RootRouteParams} from './types';
 
@@ -19,6 +21,12 @@ const EDITOR = {
   animationDuration: 150,
   gestureEnabled: false,
 } as const;
+
+const onceHandwritten = ({
+  children,
+}: React.PropsWithChildren): React.JSX.Element => (
+  <HandwrittenRoute>{children}</HandwrittenRoute>
+);
 
 export const RootRoutes = memo(() => {
   const {dark, page, card, text, line, accentText} = useTheme();
@@ -40,22 +48,30 @@ export const RootRoutes = memo(() => {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator
-        screenOptions={{headerShown: false}}
-        screenListeners={{blur: raiseGuard, beforeRemove: raiseGuard}}>
-        <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="Editor" component={EditorScreen} options={EDITOR} />
-        <Stack.Screen
-          name="Day"
-          component={DayViewerScreen}
-          options={{fullScreenGestureEnabled: false}}
-        />
-        <Stack.Screen
-          name="LockSetup"
-          component={LockSetupScreen}
-          options={{gestureEnabled: false}}
-        />
-      </Stack.Navigator>
+      <FoldStage>
+        <Stack.Navigator
+          screenOptions={{headerShown: false}}
+          screenListeners={{blur: raiseGuard, beforeRemove: raiseGuard}}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen
+            name="Editor"
+            component={EditorScreen}
+            layout={onceHandwritten}
+            options={EDITOR}
+          />
+          <Stack.Screen
+            name="Day"
+            component={DayViewerScreen}
+            layout={onceHandwritten}
+            options={{fullScreenGestureEnabled: false}}
+          />
+          <Stack.Screen
+            name="LockSetup"
+            component={LockSetupScreen}
+            options={{gestureEnabled: false}}
+          />
+        </Stack.Navigator>
+      </FoldStage>
     </NavigationContainer>
   );
 });

@@ -16,6 +16,10 @@ export const general = inEveryLanguage({
     'tab.calendar': 'Calendar',
     'tab.settings': 'Settings',
     'launch.failed': "Couldn't open your diary",
+    'launch.screenFailed': "Couldn't show your diary",
+    'launch.fontsFailed': "Couldn't load the handwriting",
+    'launch.downloadFailed':
+      "Part of the app didn't load. Check that its server is running.",
     'launch.openElsewhere':
       'Your diary is open in another tab. Close that tab to carry on here.',
     'general.title': 'General',
@@ -41,6 +45,10 @@ export const general = inEveryLanguage({
     'tab.calendar': '달력',
     'tab.settings': '설정',
     'launch.failed': '일기를 열 수 없어요',
+    'launch.screenFailed': '일기를 표시할 수 없어요',
+    'launch.fontsFailed': '손글씨 글꼴을 불러오지 못했어요',
+    'launch.downloadFailed':
+      '앱의 일부를 불러오지 못했어요. 서버가 실행 중인지 확인해 주세요.',
     'launch.openElsewhere':
       '일기가 다른 탭에 열려 있어요. 그 탭을 닫으면 여기서 계속할 수 있어요.',
     'general.title': '일반',
@@ -66,6 +74,10 @@ export const general = inEveryLanguage({
     'tab.calendar': 'カレンダー',
     'tab.settings': '設定',
     'launch.failed': '日記を開けませんでした',
+    'launch.screenFailed': '日記を表示できませんでした',
+    'launch.fontsFailed': '手書きフォントを読み込めませんでした',
+    'launch.downloadFailed':
+      'アプリの一部を読み込めませんでした。サーバーが動いているか確認してください。',
     'launch.openElsewhere':
       '日記が別のタブで開かれています。そのタブを閉じると、ここで続けられます。',
     'general.title': '一般',
@@ -91,6 +103,9 @@ export const general = inEveryLanguage({
     'tab.calendar': '日曆',
     'tab.settings': '設定',
     'launch.failed': '無法開啟日記',
+    'launch.screenFailed': '無法顯示日記',
+    'launch.fontsFailed': '無法載入手寫字型',
+    'launch.downloadFailed': 'App 有部分未能載入，請確認伺服器正在執行。',
     'launch.openElsewhere':
       '日記已在另一個分頁開啟。關閉該分頁後即可在這裡繼續。',
     'general.title': '一般',

@@ -1,0 +1,110 @@
+import {readFileSync} from 'node:fs';
+import {makeNote} from '../__tests__/support/diaries';
+import {
+  enterPasscode,
+  importNotes,
+  openApp,
+  setPasscode,
+  tap,
+} from './support/actions';
+import {expect, test} from './support/test';
+
+const HANDS = /\/Jar\w+[^/]*\.ttf$/;
+const OLD_DAY = '2024-06-03';
+
+async function openWithNote(page) {
+  await page.clock.setSystemTime(new Date('2024-06-04T10:00:00'));
+  await openApp(page);
+  await importNotes(page, [makeNote({id: 'mine', dayKey: OLD_DAY})]);
+}
+
+async function expectExport(page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tap(page, 'export'),
+  ]);
+  expect(JSON.parse(readFileSync(await download.path())).notes).toMatchObject([
+    {id: 'mine'},
+  ]);
+}
+
+test('the jar shows within 11 MB, and the fonts follow unasked', async ({
+  page,
+}) => {
+  const held = [];
+  await page.route(HANDS, route => held.push(route));
+  await openApp(page);
+  const bytes = await page.evaluate(() =>
+    performance
+      .getEntries()
+      .filter(({name}) => name.startsWith('http'))
+      .reduce((sum, entry) => sum + (entry.decodedBodySize ?? 0), 0),
+  );
+  expect(bytes).toBeGreaterThan(8e6);
+  expect(bytes).toBeLessThanOrEqual(11e6);
+  await expect.poll(() => held.length).toBe(5);
+});
+
+test('no sheet shows before its fonts, and one that fails can be retried', async ({
+  page,
+}) => {
+  const held = [];
+  await page.route(/JarFelt.*\.ttf$/, route => held.push(route));
+  await openWithNote(page);
+  const waiting = page.getByRole('progressbar').filter({visible: true});
+  for (const [way, back] of [
+    [['tab-jar', 'lid'], 'dismiss'],
+    [['tab-calendar'], `day-${OLD_DAY}`],
+    [[], 'back'],
+    [['tab-jar', 'new-note']],
+  ]) {
+    await tap(page, ...way);
+    await expect(waiting.last()).toBeVisible();
+    await expect(page.getByTestId(/^(sheet$|wall-note|font-)/)).toHaveCount(0);
+    await tap(page, ...(back ? [back] : []));
+  }
+  await held[0].abort();
+  await page.unrouteAll();
+  const failure = page.getByRole('alert').filter({visible: true});
+  await expect(failure).toContainText("Couldn't load the handwriting");
+  await failure.getByTestId('retry').click();
+  await expect(page.getByTestId('note-text')).toBeFocused();
+});
+
+test('without Skia, the lock still asks, Export works and Retry recovers', async ({
+  page,
+}) => {
+  await openWithNote(page);
+  await setPasscode(page, '1234');
+  await page.route(/\.wasm$/, route => route.abort());
+  await page.reload();
+  await expect(page.getByTestId('lock-screen')).toBeVisible();
+  await expect(page.getByTestId('export')).toHaveCount(0);
+  await enterPasscode(page, '1234');
+  await expect(page.getByRole('alert')).toContainText("didn't load");
+  await expectExport(page);
+  await page.unrouteAll();
+  await tap(page, 'retry');
+  await expect(page.getByTestId('jar')).toBeVisible();
+});
+
+test('with WebGL refused, the cause shows and Export works', async ({page}) => {
+  await openWithNote(page);
+  await page.addInitScript(() => {
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText(/WebGL/i);
+  await expectExport(page);
+});
+
+for (const script of ['index', 'navigation']) {
+  test(`a failed ${script} script offers Retry`, async ({page}) => {
+    await page.route(`**/${script}-*.js`, route => route.abort());
+    await page.goto('/');
+    await expect(page.getByRole('alert')).toContainText("Couldn't");
+    await page.unrouteAll();
+    await tap(page, 'retry');
+    await expect(page.getByTestId('jar')).toBeVisible();
+  });
+}

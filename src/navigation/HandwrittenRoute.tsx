@@ -1,0 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import React, {useContext} from 'react';
+import {useTranslation} from 'react-i18next';
+import {HandwritingContext, Handwritten} from '../components/Handwritten';
+import {Page} from '../components/layout';
+import {TitleBar} from '../components/TitleBar';
+
+/** A screen that is all about a sheet waits for the fonts, with a way back. */
+export function HandwrittenRoute({
+  children,
+}: React.PropsWithChildren): React.ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return useContext(HandwritingContext) === 'ready' ? (
+    children
+  ) : (
+    <Page>
+      <TitleBar title={t('appName')} onBack={navigation.goBack} />
+      <Handwritten />
+    </Page>
+  );
+}
