@@ -51,6 +51,7 @@ test('a note is written, found and deleted with the keyboard alone', async ({
       await page.keyboard.press('Enter');
     }
   }
+  await page.clock.setSystemTime(new Date('2024-06-26T20:30:00'));
   await openApp(page);
   await press('new-note');
   await expect(page.getByTestId('note-text')).toBeFocused();
@@ -66,7 +67,7 @@ test('a note is written, found and deleted with the keyboard alone', async ({
   );
   await expect(page.getByTestId('rediscover')).toBeVisible();
   await page.keyboard.press('Escape');
-  await press('tab-calendar', 'calendar-toggle', 'open-day');
+  await press('tab-calendar', 'calendar-toggle', 'day-2024-06-26');
   await expect(
     page.getByTestId('day-viewer').getByRole('img'),
   ).toHaveAccessibleName('Mint paper. No mouse. Star sticker');

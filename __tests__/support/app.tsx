@@ -83,7 +83,7 @@ export async function writeNote(text, ...choices) {
   await tap('new-note');
   await type(text);
   await tap(...choices, 'keep');
-  await wait(1000);
+  await wait(1500);
 }
 
 export async function setPresence(status) {
