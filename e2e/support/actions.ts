@@ -21,6 +21,10 @@ export async function openApp(page, url = '/') {
   await page.getByTestId('new-note').waitFor();
 }
 
+/** The icons and the five hands, which arrive behind the jar. */
+export const waitForFonts = page =>
+  page.waitForFunction(() => document.fonts.size === 6);
+
 export async function keep(page) {
   await tap(page, 'keep');
   await page.getByTestId('keep').waitFor({state: 'detached'});
