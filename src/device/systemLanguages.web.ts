@@ -1,1 +1,0 @@
-export const systemLanguages = (): string[] => [...navigator.languages];
