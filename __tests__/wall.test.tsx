@@ -1,4 +1,4 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {phoneStore} from './fakes/memoryStore';
 import {TODAY, importNotes, isShown, launch, tap, wait} from './support/app';
 import {makeDiary, makeNote} from './support/diaries';
@@ -36,11 +36,9 @@ test('it has the page’s notes, newest first, and a tap opens that very note', 
   ]);
   await tap('tab-calendar');
   expect(onWall()).toEqual(['tuesday', 'evening', 'morning']);
-  expect(
-    within(screen.getByTestId('wall-note-morning')).getByText(
-      'Mon, Jul 15 · 8:05 AM',
-    ),
-  ).toBeVisible();
+  expect(screen.getByTestId('wall-note-morning')).toHaveTextContent(
+    /Mon, Jul 15 ?8:05 AM$/,
+  );
   await tap('wall-note-evening');
   expect(screen.getByTestId('sheet')).toHaveTextContent('evening');
   expect(screen.getByTestId('note-place')).toHaveTextContent('2 / 2');

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
 import {Label} from '../../../components/Label';
+import {Row} from '../../../components/layout';
 import {describeSheet} from '../../../components/sheet/describeSheet';
 import {NoteSheet} from '../../../components/sheet/NoteSheet';
 import {Tappable} from '../../../components/Tappable';
@@ -70,15 +71,24 @@ export const WallNote = memo(
             )}
           </Blank>
         )}
-        <Label $size={12} $tone="secondText" $centred>
-          {[dates.day(entry.dayKey, 'shortDay'), time]
-            .filter(Boolean)
-            .join(' · ')}
-        </Label>
+        <Caption>
+          <Label $size={12} $centred>
+            {dates.day(entry.dayKey, 'shortDay')}
+          </Label>
+          <Label $size={12} $tone="secondText">
+            {time}
+          </Label>
+        </Caption>
       </Tappable>
     );
   },
 );
+
+const Caption = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: 8px;
+`;
 
 const Blank = styled.View`
   align-self: stretch;
