@@ -1,8 +1,15 @@
 import {useScrollToTop} from '@react-navigation/native';
-import React, {useCallback, useEffect, useRef, useState} from 'react';
+import React, {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import type {ListRenderItemInfo} from 'react-native';
+import {HandwritingContext, Handwritten} from '../../../components/Handwritten';
 import {Label} from '../../../components/Label';
 import {Centred} from '../../../components/layout';
 import {ReadFailure} from '../../../components/ReadFailure';
@@ -45,6 +52,8 @@ export function Wall({
   }>();
   const failure = failed?.among === entries ? failed?.failure : undefined;
 
+  const hasFonts = useContext(HandwritingContext) === 'ready';
+
   useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
@@ -66,6 +75,8 @@ export function Wall({
 
   const inPlaceOfNotes = failure ? (
     <ReadFailure failure={failure} onRetry={() => setFailed(undefined)} />
+  ) : entries?.length ? (
+    <Handwritten />
   ) : (
     entries && (
       <Centred>
@@ -80,7 +91,7 @@ export function Wall({
     <FlatList
       ref={list}
       testID="wall"
-      data={failure ? [] : entries}
+      data={failure || !hasFonts ? [] : entries}
       numColumns={2}
       renderItem={renderItem}
       ListHeaderComponent={children}
