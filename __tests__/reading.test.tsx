@@ -1,9 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {phoneStore} from './fakes/memoryStore';
 import {fakeLocales} from './fakes/native';
 import {
   TODAY,
   isShown,
+  kill,
   launch,
   outwaitGuard,
   storedNotes,
@@ -72,6 +74,26 @@ describe('the Day viewer', () => {
     expect(isShown('day-viewer')).toBe(false);
     expect((await storedNotes()).map(({id}) => id)).toEqual(['a', 'e']);
   });
+
+  test.each([
+    ['a few words', 1, 'Warm tea', false],
+    ['a few words at 200%', 2, 'Warm tea '.repeat(12).trim(), true],
+    ['a long list', 1, [...Array(18).keys()].join('\n'), true],
+  ])(
+    'repeats words that are smaller than body text: %s',
+    async (_, fontScale, text, isRepeated) => {
+      const {width, height, ...rest} = Dimensions.get('window');
+      Dimensions.set({window: {...rest, width: 390, height: 844, fontScale}});
+      await launch([makeNote({dayKey: TODAY, text})]);
+      await tap('tab-calendar', `day-${TODAY}`);
+      const plain = screen.queryByTestId('plain-text', {
+        includeHiddenElements: true,
+      });
+      expect(plain?.props.children).toBe(isRepeated ? text : undefined);
+      kill();
+      Dimensions.set({window: {...rest, width, height}});
+    },
+  );
 
   test('tells of a failed delete until one succeeds', async () => {
     await launch(on(TODAY, 'a', 'b'));
