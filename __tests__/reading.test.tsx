@@ -77,7 +77,7 @@ describe('the Day viewer', () => {
 
   test.each([
     ['a few words', 1, 'Warm tea', false],
-    ['a few words at 200%', 2, 'Warm tea '.repeat(12).trim(), true],
+    ['a few words at 200%', 2, 'Warm tea '.repeat(18).trim(), true],
     ['a long list', 1, [...Array(18).keys()].join('\n'), true],
   ])(
     'repeats words that are smaller than body text: %s',
