@@ -17,17 +17,19 @@ const bundled = ['android', 'ios']
       /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/.exec(source) ??
       [],
   );
-const declared = [
-  ...Object.keys(manifestOf('.').dependencies),
+const BROWSER_ONLY = [
   'canvaskit-wasm',
   'idb',
+  'react-dom',
+  'react-native-web',
+  'sirv',
 ].map(name => `node_modules/${name}`);
 
 const COPYRIGHT = /^[\s#*]*(?:Copyright (?:\(c\)|©|\d{4}|[A-Z])|©).*$/gm;
 const MIT = unwrapped(read('LICENSE')).replace(/^[^]*?(?=Permission is)/, '');
 const byText = new Map([[MIT, {licence: 'MIT', credits: new Set()}]]);
 
-for (const folder of new Set([...declared, ...bundled].sort())) {
+for (const folder of new Set([...BROWSER_ONLY, ...bundled].sort())) {
   const {name, license, author} = manifestOf(folder);
   const file = readdirSync(folder).find(each => /^licen[cs]e/i.test(each));
   const text = file ? read(`${folder}/${file}`) : '';
