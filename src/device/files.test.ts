@@ -61,7 +61,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
 
   test('clearing removes picked copies that were never released', async () => {
     fakePicker.pickNext('read');
-    await (await files.pick())?.read(jest.fn());
+    await (await files.pick())?.read(0, 99);
     fakePicker.pickNext('unread');
     await files.pick();
     expect(fakeDisk.files()).not.toEqual([]);

@@ -5,7 +5,8 @@ let downloadUrls: string[] = [];
 
 const pickedFrom = (file: File): PickedFile => ({
   size: file.size,
-  read: async () => new Uint8Array(await file.arrayBuffer()),
+  read: async (start, length) =>
+    new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
   release: () => Promise.resolve(),
 });
 

@@ -16,12 +16,16 @@ import {
 import {stringToBuffer} from 'react-native-quick-crypto';
 import type {PickedFile} from '../types/files';
 
-const PIECE_BYTES = 1024 * 1024;
 const COPY_NAME = 'picked';
 // The picker puts each copy in a cache folder of its own, named by a UUID.
 const COPY_FOLDER = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 // iOS hands over a copy of its own, in tmp/<bundle id>-Inbox.
 const INBOX_FOLDER = /-Inbox$/;
+
+interface Copy {
+  path: string;
+  size: number;
+}
 
 export async function pickFile(): Promise<PickedFile | null> {
   const choice = await chooseFile();
@@ -29,19 +33,26 @@ export async function pickFile(): Promise<PickedFile | null> {
     return null;
   }
 
-  let copy: string | undefined;
+  let copy: Copy | undefined;
   const copyOnce = async () => (copy ??= await copyToCache(choice.uri));
-  const size = choice.size ?? (await stat(await copyOnce())).size;
+  const size = choice.size ?? (await copyOnce()).size;
 
   return {
     size,
-    // Android refuses to copy an empty file.
-    read: async onProgress =>
-      size === 0 ? new Uint8Array() : readBytes(await copyOnce(), onProgress),
+    async read(start, length) {
+      // Android refuses to copy an empty file, and to read at a file's end.
+      const source = size > 0 ? await copyOnce() : null;
+      if (!source || start >= source.size) {
+        return new Uint8Array();
+      }
+      const base64 = await read(source.path, length, start, 'base64');
+      return new Uint8Array(stringToBuffer(base64, 'base64'));
+    },
     async release() {
       // Whatever can't be deleted now goes with the next `deletePickedCopies`.
       if (copy) {
-        await unlink(copy.slice(0, copy.lastIndexOf('/'))).catch(() => {});
+        const {path} = copy;
+        await unlink(path.slice(0, path.lastIndexOf('/'))).catch(() => {});
       } else if (Platform.OS === 'ios') {
         await unlink(pathOf(choice.uri)).catch(() => {});
       }
@@ -70,7 +81,7 @@ async function chooseFile() {
   }
 }
 
-async function copyToCache(uri: string): Promise<string> {
+async function copyToCache(uri: string): Promise<Copy> {
   const [result] = await keepLocalCopy({
     files: [{uri, fileName: COPY_NAME}],
     destination: 'cachesDirectory',
@@ -78,24 +89,8 @@ async function copyToCache(uri: string): Promise<string> {
   if (result.status === 'error') {
     throw new Error(result.copyError);
   }
-  return pathOf(result.localUri);
-}
-
-async function readBytes(path: string, onProgress: (fraction: number) => void) {
-  // The size that the picker gave is only another app's word.
-  const {size} = await stat(path);
-  const bytes = new Uint8Array(size);
-  for (let filled = 0; filled < size; ) {
-    const base64 = await read(path, PIECE_BYTES, filled, 'base64');
-    if (!base64) {
-      throw new Error('The file ended early');
-    }
-    const piece = new Uint8Array(stringToBuffer(base64, 'base64'));
-    bytes.set(piece, filled);
-    filled += piece.length;
-    onProgress(filled / size);
-  }
-  return bytes;
+  const path = pathOf(result.localUri);
+  return {path, size: (await stat(path)).size};
 }
 
 async function deleteFolders(parent: string, name: RegExp) {

@@ -1,16 +1,12 @@
-import {
-  MAX_IMPORT_BYTES,
-  backupText,
-  createNoteSorter,
-  openBackup,
-} from '../rules/backup/backupFile';
-import {tallyOf} from '../rules/calendar/dayIndex';
-import type {BackupContents, ImportSummary, Refusal} from '../types/backup';
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {MAX_IMPORT_BYTES, createNoteSorter} from '../rules/backup/backupFile';
+import {createBackupParser} from '../rules/backup/backupParser';
+import type {BackupContents, Refusal} from '../types/backup';
 import type {OnProgress} from '../types/diary';
 import type {PickedFile} from '../types/files';
-import type {NoteStorage} from './storage';
 
-const READING_SHARE = 0.3;
+const PIECE_BYTES = 256 * 1024;
+const READING_SHARE = 0.5;
 /** How long checking may hold the thread before the screen gets a turn, in milliseconds. */
 const LONGEST_TURN = 50;
 
@@ -18,21 +14,34 @@ async function openFile(
   file: PickedFile,
   onProgress: OnProgress,
 ): Promise<unknown[] | Refusal> {
-  try {
-    // In two steps, so that the bytes can be freed before the text is parsed.
-    return file.size > MAX_IMPORT_BYTES
-      ? 'tooLarge'
-      : openBackup(await file.read(onProgress).then(backupText));
-  } finally {
-    await file.release();
+  const decoder = new TextDecoder('utf-8', {fatal: true});
+  const parser = createBackupParser();
+  for (let read = 0; Math.max(read, file.size) <= MAX_IMPORT_BYTES; ) {
+    const bytes = await file.read(read, PIECE_BYTES);
+    let piece: string;
+    try {
+      piece = decoder.decode(bytes, {stream: bytes.length > 0});
+    } catch {
+      return 'notJson';
+    }
+    const outcome = bytes.length > 0 ? parser.take(piece) : parser.finish();
+    if (outcome) {
+      return outcome;
+    }
+    read += bytes.length;
+    onProgress(read / Math.max(read, file.size));
   }
+  return 'tooLarge';
 }
 
+/** `onProgress` may throw to stop the reading. */
 export async function readBackup(
   file: PickedFile,
   onProgress: OnProgress,
 ): Promise<BackupContents | Refusal> {
-  const values = await openFile(file, read => onProgress(read * READING_SHARE));
+  const values = await openFile(file, read =>
+    onProgress(read * READING_SHARE),
+  ).finally(() => file.release());
   if (!Array.isArray(values)) {
     return values;
   }
@@ -40,28 +49,11 @@ export async function readBackup(
   let turnEnds = 0;
   for (let i = 0; i < values.length; i++) {
     if (performance.now() >= turnEnds) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
       onProgress(READING_SHARE + ((1 - READING_SHARE) * i) / values.length);
-      await new Promise<void>(resolve => setTimeout(resolve));
       turnEnds = performance.now() + LONGEST_TURN;
     }
     sorter.take(values[i]);
   }
   return sorter.contents;
-}
-
-export async function summarise(
-  {notes, damagedIds, skipped, repeated, shortened}: BackupContents,
-  diary: NoteStorage,
-): Promise<ImportSummary> {
-  const inFile = new Set(notes.map(note => note.id));
-  const entries = await diary.allEntries();
-  const others = entries.filter(({id}) => !inFile.has(id));
-  return {
-    tally: tallyOf(notes),
-    alreadyHere: entries.length - others.length,
-    notInFile: others.filter(({id}) => !damagedIds.has(id)).length,
-    skipped,
-    repeated,
-    shortened,
-  };
 }

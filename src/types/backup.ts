@@ -8,7 +8,12 @@ export interface BackupFile {
   notes: Note[];
 }
 
-export type Refusal = 'notJson' | 'otherKind' | 'newerVersion' | 'tooLarge';
+export type Refusal =
+  | 'notJson'
+  | 'otherKind'
+  | 'newerVersion'
+  | 'tooLarge'
+  | 'tooManyEntries';
 
 /** The field that is wrong, or what is wrong with the note as a whole. */
 export type NoteFault = keyof Note | 'notANote' | 'empty' | 'overLimit';

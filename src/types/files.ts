@@ -1,6 +1,8 @@
 export interface PickedFile {
+  /** As the app that offers the file gives it, which may be wrong. */
   size: number;
-  read(onProgress: (fraction: number) => void): Promise<Uint8Array>;
+  /** At most `length` bytes, and none at the end of the file. */
+  read(start: number, length: number): Promise<Uint8Array>;
   /** Deletes any copy that was made. Never rejects. */
   release(): Promise<void>;
 }

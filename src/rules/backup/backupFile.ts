@@ -1,6 +1,5 @@
-import {utf8toString} from '@exodus/bytes/utf8.js';
 import type {BackupContents, BackupFile, Refusal} from '../../types/backup';
-import {isRecord, parseJson} from '../json';
+import {isRecord} from '../json';
 import {checkNote} from '../note/noteCheck';
 
 const FORMAT = 'jar-diary-backup';
@@ -20,21 +19,8 @@ export function backupFrame(now: number): {head: string; tail: string} {
   return {head: JSON.stringify(empty).slice(0, -tail.length), tail};
 }
 
-/** Null for bytes that aren't UTF-8. */
-export function backupText(bytes: Uint8Array): string | null {
-  try {
-    return utf8toString(bytes).replace(/^\ufeff/, '');
-  } catch {
-    return null;
-  }
-}
-
 /** The file's notes, still unchecked, or why the file is no backup. */
-export function openBackup(text: string | null): unknown[] | Refusal {
-  const file = parseJson(text);
-  if (file === undefined) {
-    return 'notJson';
-  }
+export function openBackup(file: unknown): unknown[] | Refusal {
   if (!isRecord(file) || file.format !== FORMAT) {
     return 'otherKind';
   }
