@@ -4,18 +4,13 @@ import {createMemoryStore} from '../../__tests__/fakes/memoryStore';
 import {fakeShare} from '../../__tests__/fakes/native';
 import {anyDiary} from '../../__tests__/support/arbitraries';
 import {backupOf, makeDiary} from '../../__tests__/support/diaries';
+import {fileOf} from '../../__tests__/support/files';
 import {byId, diaryOn, ignore, notesIn} from '../../__tests__/support/storage';
 import {files} from '../device/files';
 import {readBackup} from './backupReader';
 import {writeBackup} from './backupWriter';
 
-function read(content) {
-  const bytes = Buffer.from(content);
-  return readBackup(
-    {size: bytes.length, read: async () => bytes, release: async () => {}},
-    ignore,
-  );
-}
+const read = content => readBackup(fileOf(Buffer.from(content)), ignore);
 
 async function exported(notes, maxBytes) {
   const diary = diaryOn(createMemoryStore());
@@ -63,7 +58,9 @@ test('a large diary goes into numbered files, each a whole backup within the lim
   expect(parts.length).toBeGreaterThan(2);
   const found = [];
   for (const [index, [name, file]] of parts.entries()) {
-    expect(name).toBe(`sticky-note-diary-2024-07-01-${index + 1}.json`);
+    expect(name).toBe(
+      `sticky-note-diary-2024-07-01-${index + 1}-of-${parts.length}.json`,
+    );
     expect(Buffer.byteLength(file)).toBeLessThanOrEqual(200_000);
     found.push(...(await read(file)).notes);
   }

@@ -22,7 +22,7 @@ export async function writeBackup(
 ): Promise<WrittenBackup> {
   const {head, tail} = backupFrame(now.at);
   const stem = `sticky-note-diary-${dayKeyOf(now)}`;
-  const numbered = (part: number): string => `${stem}-${part}.json`;
+  const unfinished = (part: number): string => `${stem}-${part}.json`;
   const ids = (await diary.allEntries()).map(entry => entry.id);
   const batches = inBatches(ids, NOTES_PER_CALL);
   let part = 1;
@@ -43,25 +43,24 @@ export async function writeBackup(
         noteBytes > 0 &&
         head.length + noteBytes + bytes + tail.length > maxBytes
       ) {
-        await files.append(numbered(part++), piece + tail);
+        await files.append(unfinished(part++), piece + tail);
         piece = head;
         noteBytes = 0;
       }
       piece += noteBytes > 0 ? `,${json}` : json;
       noteBytes += bytes;
     }
-    await files.append(numbered(part), piece);
+    await files.append(unfinished(part), piece);
     piece = '';
     onProgress((done + 1) / batches.length);
   }
-  await files.append(numbered(part), piece + tail);
+  await files.append(unfinished(part), piece + tail);
 
-  if (part > 1) {
-    return {
-      names: Array.from({length: part}, (_, i) => numbered(i + 1)),
-      unreadable,
-    };
+  const names: string[] = [];
+  for (let each = 1; each <= part; each++) {
+    const name = part > 1 ? `${stem}-${each}-of-${part}.json` : `${stem}.json`;
+    await files.rename(unfinished(each), name);
+    names.push(name);
   }
-  await files.rename(numbered(1), `${stem}.json`);
-  return {names: [`${stem}.json`], unreadable};
+  return {names, unreadable};
 }
