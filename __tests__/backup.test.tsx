@@ -172,3 +172,43 @@ test('an export counts the notes that it cannot read, and the next launch delete
   await launch();
   expect(fakeDisk.files()).toEqual([]);
 });
+
+test('a note that is damaged in the diary counts as new, and Merge mends it', async () => {
+  await launch(eight);
+  phoneStore.values.set(`g1/note/${eight[0].id}`, '{}');
+  await chooseFile(backupOf(eight));
+  expect(summary().getByText('Already in your diary: 7')).toBeVisible();
+  await tap('merge');
+  expect(screen.getByText('1 note imported')).toBeVisible();
+  expect(await storedNotes()).toEqual(eight);
+});
+
+test('notes of one day name that day once', async () => {
+  await launch();
+  await chooseFile(backupBytes('travelled.json'));
+  expect(summary().getByText('3 notes, 2024-06-10')).toBeVisible();
+});
+
+test('a file of countless entries is refused with the limit', async () => {
+  await launch();
+  await chooseFile('['.repeat(1_000_001));
+  expect(screen.getByText('It has more than 1,000,000 entries.')).toBeVisible();
+});
+
+describe('a note that the index has lost while the app is open', () => {
+  const lost = makeNote({id: 'lost'});
+  beforeEach(async () => {
+    await launch(eight);
+    phoneStore.values.set('g1/note/lost', JSON.stringify(lost));
+  });
+
+  test('is exported', async () => {
+    expect(JSON.parse(await exportFile()).notes).toContainEqual(lost);
+  });
+
+  test('is counted before Replace deletes it', async () => {
+    await chooseFile(backupOf(eight));
+    await tap('replace');
+    expect(screen.getByText(/^1 note in your diary is not/)).toBeVisible();
+  });
+});

@@ -27,11 +27,16 @@ export function DiaryTally({
     <Column $gap={10}>
       <Label $size={size}>
         {tally.span
-          ? t('backup.span', {
-              notes,
-              first: dates.day(tally.span.firstDay, 'shortDate'),
-              last: dates.day(tally.span.lastDay, 'shortDate'),
-            })
+          ? t(
+              tally.span.firstDay === tally.span.lastDay
+                ? 'backup.day'
+                : 'backup.span',
+              {
+                notes,
+                first: dates.day(tally.span.firstDay, 'shortDate'),
+                last: dates.day(tally.span.lastDay, 'shortDate'),
+              },
+            )
           : notes}
       </Label>
       <Papers>

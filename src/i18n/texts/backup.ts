@@ -4,6 +4,7 @@ export const backup = inEveryLanguage({
   en: {
     'backup.title': 'Backup',
     'backup.span': '{{notes}}, {{first}} to {{last}}',
+    'backup.day': '{{notes}}, {{first}}',
     'backup.deviceNote':
       "Your phone's own cloud or computer backup may include the diary and its lock. It is no substitute for an export: Android's stops at 25 MB.",
     'export.title': 'Export backup',
@@ -11,7 +12,7 @@ export const backup = inEveryLanguage({
     'export.notEncrypted': 'The file is not encrypted.',
     'export.failed': "Couldn't export your backup",
     'export.interrupted':
-      'The export stopped when you left the app. Try again.',
+      'No file was made, because you left the app during the export. Try again, and stay until the file is offered.',
     'export.parts':
       'Your backup is in {{files}} files. Keep them all, and merge each one to restore it.',
     'export.unreadable_one':
@@ -46,11 +47,14 @@ export const backup = inEveryLanguage({
     'stopped.merge':
       'The merge stopped. Nothing was lost; import the file again to add the rest.',
     'stopped.replace': "Couldn't replace your diary. Nothing was lost.",
+    'stopped.unconfirmed':
+      "Couldn't tell whether your diary was replaced. It is either the whole old one or the whole new one, so look at it before you try again.",
     'refusal.notJson': 'It is not readable as JSON.',
     'refusal.otherKind': 'It is another kind of file.',
     'refusal.newerVersion':
       'It was made by a newer version. Update the app to open it.',
     'refusal.tooLarge': 'It is larger than 150 MB.',
+    'refusal.tooManyEntries': 'It has more than 1,000,000 entries.',
     'fault.notANote': 'Not a note',
     'fault.id': 'Invalid id',
     'fault.createdAt': 'Invalid time',
@@ -68,6 +72,7 @@ export const backup = inEveryLanguage({
   ko: {
     'backup.title': '백업',
     'backup.span': '{{notes}}, {{first}} ~ {{last}}',
+    'backup.day': '{{notes}}, {{first}}',
     'backup.deviceNote':
       '휴대폰의 클라우드 또는 컴퓨터 백업에 일기와 잠금이 포함될 수 있어요. 다만 내보내기를 대신할 수는 없어요. Android는 25MB까지만 백업해요.',
     'export.title': '백업 내보내기',
@@ -75,7 +80,7 @@ export const backup = inEveryLanguage({
     'export.notEncrypted': '파일은 암호화되지 않아요.',
     'export.failed': '백업을 내보내지 못했어요',
     'export.interrupted':
-      '앱을 벗어나 내보내기가 중단되었어요. 다시 시도해 주세요.',
+      '내보내는 동안 앱을 벗어나 파일이 만들어지지 않았어요. 다시 시도하고, 끝날 때까지 앱을 열어 두세요.',
     'export.parts':
       '백업이 파일 {{files}}개로 나뉘었어요. 모두 보관하고, 복원할 때 하나씩 합쳐 주세요.',
     'export.unreadable_other':
@@ -105,11 +110,14 @@ export const backup = inEveryLanguage({
     'stopped.merge':
       '합치기가 중단되었어요. 사라진 쪽지는 없으니, 파일을 다시 가져와 나머지를 추가해 주세요.',
     'stopped.replace': '일기를 바꾸지 못했어요. 사라진 쪽지는 없어요.',
+    'stopped.unconfirmed':
+      '일기가 바뀌었는지 확인하지 못했어요. 이전 일기나 새 일기 중 하나가 온전히 남아 있으니, 다시 시도하기 전에 살펴봐 주세요.',
     'refusal.notJson': 'JSON으로 읽을 수 없어요.',
     'refusal.otherKind': '다른 종류의 파일이에요.',
     'refusal.newerVersion':
       '더 새로운 버전에서 만든 파일이에요. 앱을 업데이트해 주세요.',
     'refusal.tooLarge': '파일이 150MB보다 커요.',
+    'refusal.tooManyEntries': '항목이 1,000,000개보다 많아요.',
     'fault.notANote': '쪽지가 아님',
     'fault.id': '잘못된 ID',
     'fault.createdAt': '잘못된 시각',
@@ -127,6 +135,7 @@ export const backup = inEveryLanguage({
   ja: {
     'backup.title': 'バックアップ',
     'backup.span': '{{notes}}、{{first}}〜{{last}}',
+    'backup.day': '{{notes}}、{{first}}',
     'backup.deviceNote':
       '端末のクラウドやパソコンへのバックアップには、日記とロックが含まれることがあります。ただし書き出しの代わりにはなりません（Androidは25MBまで）。',
     'export.title': 'バックアップを書き出す',
@@ -134,7 +143,7 @@ export const backup = inEveryLanguage({
     'export.notEncrypted': 'ファイルは暗号化されません。',
     'export.failed': 'バックアップを書き出せませんでした',
     'export.interrupted':
-      'アプリを離れたため書き出しを中止しました。もう一度お試しください。',
+      '書き出しの途中でアプリを離れたため、ファイルは作成されていません。もう一度試し、終わるまでアプリを開いたままにしてください。',
     'export.parts':
       'バックアップは{{files}}個のファイルに分かれています。すべて保管し、復元するときは1つずつ統合してください。',
     'export.unreadable_other':
@@ -166,11 +175,14 @@ export const backup = inEveryLanguage({
       '統合が中断されました。失われたふせんはありません。もう一度読み込むと残りを追加できます。',
     'stopped.replace':
       '日記を置き換えられませんでした。失われたふせんはありません。',
+    'stopped.unconfirmed':
+      '日記が置き換えられたか確認できませんでした。元の日記か新しい日記のどちらかがそのまま残っています。やり直す前に確認してください。',
     'refusal.notJson': 'JSONとして読み込めません。',
     'refusal.otherKind': '別の種類のファイルです。',
     'refusal.newerVersion':
       '新しいバージョンで作成されています。アプリを更新してください。',
     'refusal.tooLarge': '150MBを超えています。',
+    'refusal.tooManyEntries': '項目が1,000,000件を超えています。',
     'fault.notANote': 'ふせんではない',
     'fault.id': 'IDが不正',
     'fault.createdAt': '時刻が不正',
@@ -188,13 +200,15 @@ export const backup = inEveryLanguage({
   'zh-Hant': {
     'backup.title': '備份',
     'backup.span': '{{notes}}，{{first}} 至 {{last}}',
+    'backup.day': '{{notes}}，{{first}}',
     'backup.deviceNote':
       '手機本身的雲端或電腦備份可能包含日記與密碼鎖，但無法取代匯出：Android 最多只備份 25 MB。',
     'export.title': '匯出備份',
     'export.nothing': '還沒有可備份的內容',
     'export.notEncrypted': '檔案不會加密。',
     'export.failed': '無法匯出備份',
-    'export.interrupted': '離開 App 時匯出已中止，請再試一次。',
+    'export.interrupted':
+      '匯出途中離開了 App，因此沒有產生檔案。請再試一次，並在完成前保持 App 開啟。',
     'export.parts': '備份分成 {{files}} 個檔案。請全部保存，還原時逐一合併。',
     'export.unreadable_other':
       '有 {{count, number}} 張便利貼無法讀取，未包含在備份中。',
@@ -223,10 +237,13 @@ export const backup = inEveryLanguage({
     'stopped.merge':
       '合併已中止，沒有遺失任何內容。再匯入一次即可加入其餘的便利貼。',
     'stopped.replace': '無法取代日記，沒有遺失任何內容。',
+    'stopped.unconfirmed':
+      '無法確認日記是否已被取代。現在的日記是完整的舊日記或完整的新日記，請先查看再重試。',
     'refusal.notJson': '無法以 JSON 格式讀取。',
     'refusal.otherKind': '這是其他類型的檔案。',
     'refusal.newerVersion': '它由較新的版本建立，請更新 App 後再開啟。',
     'refusal.tooLarge': '檔案超過 150 MB。',
+    'refusal.tooManyEntries': '檔案中的項目超過 1,000,000 個。',
     'fault.notANote': '不是便利貼',
     'fault.id': 'ID 無效',
     'fault.createdAt': '時間無效',

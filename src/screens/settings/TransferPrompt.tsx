@@ -1,4 +1,3 @@
-import {LinearProgress} from '@rneui/themed';
 import type {TFunction} from 'i18next';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +11,7 @@ import type {Transfer} from '../../store/slices/transfer';
 import {endTransfer, importBackup} from '../../store/thunks/transfer';
 import type {DiaryDispatch} from '../../store/types';
 import {ImportDetails} from './ImportDetails';
+import {Progress} from './Progress';
 
 const Remark = ({text}: {text: string}): React.JSX.Element => (
   <Label $tone="secondText">{text}</Label>
@@ -36,20 +36,16 @@ function promptFor(
       return null;
     case 'working': {
       const title = t(`working.${transfer.job}`);
-      const {percent} = transfer;
-      const children = (
-        <LinearProgress
-          testID="progress"
-          aria-label={title}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          value={percent / 100}
-          animation={false}
-        />
-      );
-      return {title, children};
+      const children = <Progress title={title} percent={transfer.percent} />;
+      return transfer.job === 'read'
+        ? {title, children, onDismiss: end, dismissTitle: t('cancel')}
+        : {title, children};
     }
+    case 'interrupted':
+      return message(
+        t('export.failed'),
+        <Remark text={t('export.interrupted')} />,
+      );
     case 'exported':
       return message(
         t('export.title'),
@@ -71,7 +67,7 @@ function promptFor(
       );
     case 'failed':
       return message(
-        t(`stopped.${transfer.job}`),
+        t(`stopped.${transfer.stop}`),
         <Cause failure={transfer.failure} />,
       );
     case 'imported':
@@ -138,7 +134,7 @@ function promptFor(
   }
 }
 
-/** One dialog for every step, since iOS can't open a dialog while another is closing. */
+/** The dialog of whichever step an export or import has reached. */
 export function TransferPrompt(): React.JSX.Element | null {
   const {t} = useTranslation();
   const transfer = useDiarySelector(state => state.transfer);

@@ -1,19 +1,22 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import type {ImportSummary, Refusal} from '../../types/backup';
-import type {Failure} from '../failure';
+import type {Failure} from '../../types/failure';
 
 export type TransferJob = 'export' | 'read' | 'merge' | 'replace';
 
+/** The job that failed, or a Replace of which it can't be told whether it did. */
+export type Stop = Exclude<TransferJob, 'export'> | 'unconfirmed';
+
 /** Where an export or import stands. It is here, not in a screen, so that it outlasts the lock. */
 export type Transfer =
-  | {step: 'idle' | 'picking'}
-  | {step: 'working'; job: TransferJob; percent: number}
+  | {step: 'idle' | 'picking' | 'interrupted'}
+  | {step: 'working'; job: TransferJob; run: string; percent: number}
   | {step: 'exported'; files: number; unreadable: number}
   | {step: 'refused'; refusal: Refusal}
   | {step: 'summary' | 'confirmReplace'; summary: ImportSummary}
   | {step: 'imported'; count: number}
-  | {step: 'failed'; job: Exclude<TransferJob, 'export'>; failure: Failure};
+  | {step: 'failed'; stop: Stop; failure: Failure};
 
 export const transferSlice = createSlice({
   name: 'transfer',

@@ -1,26 +1,36 @@
-import {readBackup, summarise} from '../../services/backupReader';
+import {AppState} from 'react-native';
+import {readBackup} from '../../services/backupReader';
+import {summarise} from '../../services/backupSummary';
 import {writeBackup} from '../../services/backupWriter';
-import type {OnProgress} from '../../types/diary';
+import {UnconfirmedWriteError} from '../../services/storage/confirmedWrite';
+import type {PickedFile} from '../../types/files';
 import {failureOf} from '../failure';
 import {noticeShown} from '../slices/notice';
 import {transferMoved} from '../slices/transfer';
-import type {TransferJob} from '../slices/transfer';
+import type {Stop, Transfer} from '../slices/transfer';
 import type {Thunk} from '../types';
 import {refreshDiary} from './diary';
+import {recoverNotes} from './recovery';
+import {startJob} from './transferJob';
 
-const startJob =
-  (job: TransferJob): Thunk<OnProgress> =>
-  dispatch => {
-    let shown = 0;
-    dispatch(transferMoved({step: 'working', job, percent: shown}));
-    return fraction => {
-      const percent = Math.floor(fraction * 100);
-      if (percent !== shown) {
-        shown = percent;
-        dispatch(transferMoved({step: 'working', job, percent}));
+/** The rest of a reading's progress is the comparison with the diary. */
+const FILE_SHARE = 0.8;
+
+const failed = (stop: Stop, error: unknown): Transfer => ({
+  step: 'failed',
+  stop,
+  failure: failureOf(error),
+});
+
+const nextReturn = (): Promise<void> =>
+  new Promise(resolve => {
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        subscription.remove();
+        resolve();
       }
-    };
-  };
+    });
+  });
 
 export const endTransfer =
   (): Thunk =>
@@ -36,7 +46,8 @@ export const exportDiary =
       return;
     }
     try {
-      const onProgress = dispatch(startJob('export'));
+      const {onProgress} = dispatch(startJob('export'));
+      await dispatch(recoverNotes());
       const {names, unreadable} = await writeBackup(
         diary,
         device.files,
@@ -49,52 +60,68 @@ export const exportDiary =
         session.locked ||
         (session.inBackground && settings.lockType !== 'off')
       ) {
-        dispatch(endTransfer());
-        dispatch(noticeShown({text: 'export.interrupted'}));
+        dispatch(transferMoved({step: 'interrupted'}));
+      } else {
+        // Android drops a share sheet that is opened from the background.
+        if (session.inBackground) {
+          await nextReturn();
+        }
+        await device.files.share(names);
+        dispatch(
+          names.length > 1 || unreadable > 0
+            ? transferMoved({step: 'exported', files: names.length, unreadable})
+            : transferMoved({step: 'idle'}),
+        );
         return;
       }
-      await device.files.share(names);
-      dispatch(
-        names.length > 1 || unreadable > 0
-          ? transferMoved({step: 'exported', files: names.length, unreadable})
-          : transferMoved({step: 'idle'}),
-      );
     } catch (error) {
       dispatch(endTransfer());
       dispatch(noticeShown({text: 'export.failed', failure: failureOf(error)}));
-      // A part-written file may be what fills the disk. The next launch tries again.
-      await device.files.clear().catch(() => undefined);
+    }
+    // Nobody got these files, and they may be what fills the disk. The next launch tries again.
+    await device.files.clear().catch(() => undefined);
+  };
+
+const offerFile =
+  (file: PickedFile): Thunk<Promise<void>> =>
+  async (dispatch, _getState, {diary, offered}) => {
+    const {onProgress, isCancelled} = dispatch(startJob('read'));
+    try {
+      const backup = await readBackup(file, read =>
+        onProgress(read * FILE_SHARE),
+      );
+      onProgress(FILE_SHARE);
+      if (typeof backup === 'string') {
+        dispatch(transferMoved({step: 'refused', refusal: backup}));
+        return;
+      }
+      await dispatch(recoverNotes());
+      const summary = await summarise(backup, diary, compared =>
+        onProgress(FILE_SHARE + compared * (1 - FILE_SHARE)),
+      );
+      if (!isCancelled()) {
+        offered.backup = backup;
+        dispatch(transferMoved({step: 'summary', summary}));
+      }
+    } catch (error) {
+      if (!isCancelled()) {
+        dispatch(transferMoved(failed('read', error)));
+      }
     }
   };
 
 export const pickBackup =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, {device, diary, offered}) => {
+  async (dispatch, getState, {device}) => {
     if (getState().transfer.step !== 'idle') {
       return;
     }
     dispatch(transferMoved({step: 'picking'}));
     try {
       const file = await device.files.pick();
-      const backup =
-        file && (await readBackup(file, dispatch(startJob('read'))));
-      if (backup === null) {
-        dispatch(endTransfer());
-      } else if (typeof backup === 'string') {
-        dispatch(transferMoved({step: 'refused', refusal: backup}));
-      } else {
-        offered.backup = backup;
-        dispatch(
-          transferMoved({
-            step: 'summary',
-            summary: await summarise(backup, diary),
-          }),
-        );
-      }
+      await dispatch(file ? offerFile(file) : endTransfer());
     } catch (error) {
-      dispatch(
-        transferMoved({step: 'failed', job: 'read', failure: failureOf(error)}),
-      );
+      dispatch(transferMoved(failed('read', error)));
     }
   };
 
@@ -106,7 +133,7 @@ export const importBackup =
       return;
     }
     offered.backup = null;
-    const onProgress = dispatch(startJob(job));
+    const {onProgress} = dispatch(startJob(job));
     const imported =
       job === 'merge'
         ? diary.merge(backup.notes, onProgress)
@@ -114,9 +141,15 @@ export const importBackup =
             .replace(backup.notes, backup.damagedIds, onProgress)
             .then(() => backup.notes.length);
     const outcome = await imported.then(
-      count => transferMoved({step: 'imported', count}),
-      error => transferMoved({step: 'failed', job, failure: failureOf(error)}),
+      (count): Transfer => ({step: 'imported', count}),
+      error =>
+        failed(
+          job === 'replace' && error instanceof UnconfirmedWriteError
+            ? 'unconfirmed'
+            : job,
+          error,
+        ),
     );
     await dispatch(refreshDiary());
-    dispatch(outcome);
+    dispatch(transferMoved(outcome));
   };
