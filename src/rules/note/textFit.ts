@@ -1,7 +1,13 @@
-import {collectGraphemes} from 'unicode-segmenter/grapheme';
-import {drawableText, paragraphsOf} from './text';
-import {LINE_HEIGHT, TEXT_ROOM} from './textLines';
-import type {Writing} from './textLines';
+import {drawableText} from './text';
+import {estimateFit} from './textEstimate';
+import {
+  LINE_HEIGHT,
+  TEXT_MARGIN,
+  TEXT_ROOM,
+  measureParagraphs,
+  wrapLines,
+} from './textLines';
+import type {Paragraph, Writing} from './textLines';
 
 export interface TextFit {
   /** In sheet sides. */
@@ -19,62 +25,39 @@ const STEPS: TextFit[] = [
   {size: 0.05, lineWidth: 17.2109},
 ];
 
-/** In ems, a little over the widest of the five fonts, so that estimates err small. */
-function widthOf(character: string): number {
-  if (character > '\u036f') {
-    return /^[\u2600-\u27bf\ud800-\udbff]/.test(character) ? 1.3 : 0.98;
-  }
-  if (/[ ijl.,:;!']/.test(character)) {
-    return 0.33;
-  }
-  if (/[MW@%&]/.test(character)) {
-    return 0.82;
-  }
-  return /[A-Zmw]/.test(character) ? 0.63 : 0.5;
-}
+const LAST_STEP = STEPS[STEPS.length - 1];
 
-/** The widths of the runs that stay on one line where they can. */
-function wordWidths(paragraph: string): number[] {
-  const widths: number[] = [];
-  let mayBreak = true;
-  for (const character of collectGraphemes(paragraph)) {
-    const standsAlone = character >= '\u2e80' && !/[가-힣]/.test(character);
-    if (mayBreak || standsAlone) {
-      widths.push(0);
-    }
-    widths[widths.length - 1] += widthOf(character);
-    mayBreak = standsAlone || character === ' ';
+/** The largest size below the steps at which every line lies between the margins. */
+function shrunkToFit(paragraphs: Paragraph[]): TextFit {
+  let rows = Math.max(
+    paragraphs.length,
+    Math.ceil(TEXT_ROOM / LAST_STEP.size / LINE_HEIGHT),
+  );
+  // The room is square: a line is as wide as its rows are high.
+  while (wrapLines(paragraphs, rows * LINE_HEIGHT).length > rows) {
+    rows++;
   }
-  return widths;
-}
-
-function countLines(paragraphs: number[][], lineWidth: number): number {
-  let lines = 0;
-  for (const words of paragraphs) {
-    let used = 0;
-    lines++;
-    for (const width of words) {
-      if (used > 0 && used + width > lineWidth) {
-        lines++;
-        used = 0;
-      }
-      for (used += width; used > lineWidth; used -= lineWidth) {
-        lines++;
-      }
-    }
-  }
-  return lines;
+  const lineWidth = rows * LINE_HEIGHT;
+  return {size: TEXT_ROOM / lineWidth, lineWidth};
 }
 
 /**
- * The largest step at which the text fits.
- * It is estimated rather than measured, so every screen picks the same step.
+ * The largest step that the estimate allows and at which no word passes the
+ * sheet's bottom edge. Nothing is measured on screen, so every screen agrees.
  */
-export function fitText({text}: Writing): TextFit {
-  const paragraphs = paragraphsOf(drawableText(text)).map(wordWidths);
-  const fits = ({size}: TextFit): boolean =>
-    countLines(paragraphs, TEXT_ROOM / size) * size * LINE_HEIGHT <= TEXT_ROOM;
-  return STEPS.find(fits) ?? STEPS[STEPS.length - 1];
+export function fitText({text, fontId}: Writing): TextFit {
+  const drawable = drawableText(text);
+  const seemsToFit = estimateFit(drawable);
+  const paragraphs = measureParagraphs({text: drawable.trimEnd(), fontId});
+  const isInSight = ({size, lineWidth}: TextFit): boolean =>
+    TEXT_MARGIN +
+      wrapLines(paragraphs, lineWidth).length * size * LINE_HEIGHT <=
+    1;
+  return (
+    STEPS.find(
+      step => (step === LAST_STEP || seemsToFit(step.size)) && isInSight(step),
+    ) ?? shrunkToFit(paragraphs)
+  );
 }
 
 /** In sheet sides. */

@@ -1,4 +1,11 @@
+import {LineBreaker} from 'css-line-break';
+import {collectGraphemes} from 'unicode-segmenter/grapheme';
 import type {SheetContent} from '../../types/note';
+import {sum} from '../numbers';
+import {advanceOf} from './glyphWidths';
+import {paragraphsOf} from './text';
+import {directionOf} from './textBlocks';
+import type {Direction} from './textBlocks';
 
 export type Writing = Pick<SheetContent, 'text' | 'fontId'>;
 
@@ -6,3 +13,77 @@ export type Writing = Pick<SheetContent, 'text' | 'fontId'>;
 export const TEXT_MARGIN = 0.07;
 export const TEXT_ROOM = 1 - 2 * TEXT_MARGIN;
 export const LINE_HEIGHT = 1.3;
+
+/** What lies between two chances to break a line. Lengths are in ems. */
+interface Word {
+  advances: number[];
+  /** The blanks after it, which may hang over a line's end. */
+  gap: number;
+  endsLine: boolean;
+}
+
+export interface Paragraph {
+  words: Word[];
+  direction: Direction;
+}
+
+export interface Line {
+  /** In ems; 0 for a blank line. */
+  width: number;
+  direction: Direction;
+}
+
+function measureWords(paragraph: string, fontId: number): Word[] {
+  const words: Word[] = [];
+  const breaker = LineBreaker(paragraph);
+  let previous = '';
+  const measure = (text: string): number[] =>
+    collectGraphemes(text).map(character => {
+      const advance = advanceOf(character, previous, fontId);
+      previous = character;
+      return advance;
+    });
+  for (let next = breaker.next(); !next.done; next = breaker.next()) {
+    const run = next.value.slice();
+    const word = run.trimEnd();
+    words.push({
+      advances: measure(word),
+      gap: sum(measure(run.slice(word.length))),
+      endsLine: next.value.required && word !== run,
+    });
+  }
+  return words;
+}
+
+export const measureParagraphs = ({text, fontId}: Writing): Paragraph[] =>
+  paragraphsOf(text).map(paragraph => ({
+    words: measureWords(paragraph, fontId),
+    direction: directionOf(paragraph),
+  }));
+
+/** Fills each line in turn, as browsers and phones do. A word wider than a line is split. */
+export function wrapLines(paragraphs: Paragraph[], lineWidth: number): Line[] {
+  const lines: Line[] = [];
+  for (const {words, direction} of paragraphs) {
+    let used = 0;
+    const startLine = (): void => {
+      lines.push({width: 0, direction});
+      used = 0;
+    };
+    startLine();
+    for (const {advances, gap, endsLine} of words) {
+      if (used > 0 && used + sum(advances) > lineWidth) {
+        startLine();
+      }
+      for (const advance of advances) {
+        if (used > 0 && used + advance > lineWidth) {
+          startLine();
+        }
+        used += advance;
+        lines[lines.length - 1].width = used;
+      }
+      used = endsLine ? Infinity : used + gap;
+    }
+  }
+  return lines;
+}
