@@ -58,7 +58,7 @@ export const sheet = inEveryLanguage({
     'font.JarPen': 'ペン',
     'font.JarPencil': 'えんぴつ',
     'font.JarMarker': 'マーカー',
-    'font.JarFelt': 'サインペン',
+    'font.JarFelt': 'フェルト',
     'font.JarRound': 'まる文字',
   },
   'zh-Hant': {

@@ -12,30 +12,28 @@ export const FontPicker = memo(({chosen}: {chosen: number}) => {
   const {t} = useTranslation();
   const dispatch = useDiaryDispatch();
   return (
-    <Fonts role="radiogroup" aria-label={t('mode.text')} $gap={8}>
+    <Row role="radiogroup" aria-label={t('mode.text')} $gap={4}>
       {FONTS.map((fontFamily, fontId) => (
         <Font
           key={fontFamily}
           testID={`font-${fontId}`}
           aria-checked={fontId === chosen}
           onPress={() => dispatch(editDraft(() => ({fontId})))}>
-          <Label $size={18} style={{fontFamily}}>
+          <Label
+            $size={14}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={{fontFamily}}>
             {t(`font.${fontFamily}`)}
           </Label>
         </Font>
       ))}
-    </Fonts>
+    </Row>
   );
 });
 
-const Fonts = styled(Row)`
-  flex-wrap: wrap;
-  justify-content: center;
-  padding: 6px 16px;
-`;
-
 const Font = styled(Choice)`
-  min-width: 31%;
-  min-height: 52px;
-  padding: 0 6px;
+  flex: 1;
+  min-height: 48px;
+  align-self: stretch;
 `;
