@@ -24,6 +24,11 @@
       [data-testid='sheet'] {
         word-break: normal;
       }
+      /* A browser scrolls what is merely hidden to the caret, and the words would leave their ink. */
+      [data-testid='text-layer'],
+      [data-testid='note-text'] {
+        overflow: clip !important;
+      }
       /* The caret and the selection take the paper's text colour, as on phones. */
       textarea {
         outline: none;

@@ -5,9 +5,9 @@ import {accelerometer} from './accelerometer';
 import {biometric} from './biometric';
 import {claimStorage} from './claimStorage';
 import {readClock} from './clock';
-import {watchComposition} from './composition';
 import {cryptography} from './cryptography';
 import {files} from './files';
+import {guardField} from './guardField';
 import {readHabits} from './habits';
 import {haptics} from './haptics';
 import {holdFocus} from './holdFocus';
@@ -41,5 +41,5 @@ export const createDevice = (): Device => ({
   holdFocus,
   setSwitcherCover,
   systemLanguages,
-  watchComposition,
+  guardField,
 });

@@ -70,9 +70,12 @@ export interface Device {
   setSwitcherCover(enabled: boolean): void;
   /** The system's preferred languages as BCP 47 tags, best first. */
   systemLanguages(): string[];
-  /** Tells when an input method starts and ends composing in a text field. Phones never do. */
-  watchComposition(
+  /**
+   * Holds a note's field to its limits without losing the undo history, and tells
+   * when an input method starts and ends composing. Phones allow neither.
+   */
+  guardField(
     field: unknown,
-    onChange: (isComposing: boolean) => void,
+    onComposing: (isComposing: boolean) => void,
   ): () => void;
 }

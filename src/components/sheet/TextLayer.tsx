@@ -5,10 +5,15 @@ import {TEXT_MARGIN} from '../../rules/note/textLines';
 import type {Writing} from '../../rules/note/textLines';
 import {LAYOUT_FONT_SIZE} from './textStyle';
 
+/** The sheet's margin and height, in the layer's own points. */
+export interface LayerSizes {
+  margin: number;
+  height: number;
+}
+
 interface TextLayerProps extends Writing {
   side: number;
-  /** Gets the sheet's margin and height in the layer's own points. */
-  children(layer: {margin: number; height: number}): React.ReactNode;
+  children(layer: LayerSizes): React.ReactNode;
 }
 
 /** A square in which the text fits at the layout size, scaled to cover the sheet. */

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {capText, countCharacters, limitEdit} from './text';
+import {collectGraphemes} from 'unicode-segmenter/grapheme';
+import {capText, countCharacters, drawableText, limitEdit} from './text';
 
 const character = fc.constantFrom(
   'a',
@@ -52,7 +53,14 @@ const anyEdit = fc
 test('past the limit only the inserted text is cut', () => {
   fc.assert(
     fc.property(anyEdit, ({previous, next, selection, expected}) => {
-      expect(limitEdit(previous, next, selection)).toBe(expected);
+      expect(limitEdit(previous, next, selection)).toEqual(
+        next === expected
+          ? null
+          : {
+              text: expected,
+              caret: expected.length - (previous.length - selection.end),
+            },
+      );
     }),
   );
 });
@@ -60,7 +68,8 @@ test('past the limit only the inserted text is cut', () => {
 test('the limit holds even when the selection is stale', () => {
   fc.assert(
     fc.property(anyEdit, fc.nat(900), ({previous, next, expected}, caret) => {
-      const limited = limitEdit(previous, next, {start: caret, end: caret});
+      const limited =
+        limitEdit(previous, next, {start: caret, end: caret})?.text ?? next;
       expect(countCharacters(limited)).toBe(countCharacters(expected));
     }),
   );
@@ -70,12 +79,52 @@ test("a paste in the middle spares the note's end without a selection", () => {
   const start = 'a'.repeat(190);
   expect(
     limitEdit(`${start}The end`, `${start}123456The end`, {start: 0, end: 0}),
-  ).toBe(`${start}123The end`);
+  ).toEqual({text: `${start}123The end`, caret: 193});
 });
 
 test('the last Korean syllable can still be completed at the limit', () => {
   const start = '가'.repeat(199);
-  expect(limitEdit(`${start}하`, `${start}한`, {start: 200, end: 200})).toBe(
-    `${start}한`,
+  expect(
+    limitEdit(`${start}하`, `${start}한`, {start: 200, end: 200}),
+  ).toBeNull();
+});
+
+test('real characters are drawn whole', () => {
+  const longest = '👩🏽‍❤️‍💋‍👨🏻🏴󠁧󠁢󠁥󠁮󠁧󠁿क्ष्म्यཧྐྵྨླྺྼྻྂ'.repeat(20);
+  expect(drawableText(longest)).toBe(longest);
+});
+
+test('no drawn character is long, however it was grown, and none is left in halves', () => {
+  const piece = fc.constantFrom(
+    'a',
+    '\u0301',
+    '👩\u200d',
+    '\u200d',
+    '\u1112',
+    '\u0600',
+    '🏽',
+    'क्',
   );
+  const runs = fc.array(fc.tuple(piece, fc.nat(150)), {maxLength: 8});
+  fc.assert(
+    fc.property(runs, list => {
+      const drawn = drawableText(
+        list.map(([text, count]) => text.repeat(count)).join(''),
+      );
+      expect(collectGraphemes(drawn).filter(({length}) => length > 64)).toEqual(
+        [],
+      );
+      expect(drawn.isWellFormed()).toBe(true);
+    }),
+  );
+});
+
+test('marks piled on a letter stop at the cap, and the text after them stays', () => {
+  const marks = count => '\u0301'.repeat(count);
+  expect(
+    limitEdit('tea time', `te${marks(100_000)}a time`, {start: 2, end: 2}),
+  ).toEqual({
+    text: `te${marks(63)}a time`,
+    caret: 65,
+  });
 });

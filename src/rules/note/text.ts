@@ -14,6 +14,12 @@ export interface TextRange {
   end: number;
 }
 
+export interface CutEdit {
+  text: string;
+  /** After what was let in. */
+  caret: number;
+}
+
 export const countCharacters = countGraphemes;
 
 export const paragraphsOf = (text: string): string[] => text.split(/\r\n?|\n/);
@@ -75,21 +81,27 @@ function surroundings(
   return [next.slice(0, from), next.slice(to)];
 }
 
-/** An edit within the limit stands as it is; one past it loses the end of what it inserted. */
+const isWithinLimits = (text: string): boolean =>
+  drawableText(capText(text)) === text;
+
+/** Null for an edit within the limits. One past them loses the end of what it inserted. */
 export function limitEdit(
   previous: string,
   next: string,
   selection: TextRange,
-): string {
-  if (capText(next) === next) {
-    return next;
+): CutEdit | null {
+  if (isWithinLimits(next)) {
+    return null;
   }
   const [head, tail] = surroundings(previous, next, selection);
   const room = MAX_CHARACTERS - countCharacters(tail);
-  const limited =
-    capText(next.slice(0, next.length - tail.length), room) + tail;
+  const start = drawableText(
+    capText(next.slice(0, next.length - tail.length), room),
+  );
   // Characters can join or part at the cut, which changes their number.
-  return limited.startsWith(head) && capText(limited) === limited
-    ? limited
-    : previous;
+  const text =
+    start.startsWith(head) && isWithinLimits(start + tail)
+      ? start + tail
+      : previous;
+  return {text, caret: text.length - tail.length};
 }
