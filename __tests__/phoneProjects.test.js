@@ -6,7 +6,7 @@ const {XMLParser} = require('fast-xml-parser');
 const plist = require('plist');
 const {PNG} = require('pngjs');
 const app = require('../app.json');
-const {dependencies, version} = require('../package.json');
+const {devDependencies, version} = require('../package.json');
 
 const ROOT = path.join(__dirname, '..');
 const ANDROID = 'android/app/src/main';
@@ -39,7 +39,7 @@ const linked = JSON.parse(
 ).dependencies;
 
 describe('native libraries', () => {
-  const native = Object.keys(dependencies).filter(
+  const native = Object.keys(devDependencies).filter(
     name =>
       name !== 'react-native' &&
       list(`node_modules/${name}`, '.podspec').length > 0,
