@@ -128,6 +128,10 @@ describe('Android', () => {
     expect(list(`android/app/${assets}/fonts`, '.ttf')).toEqual(fonts);
   });
 
+  test('packs its fonts uncompressed', () => {
+    expect(gradle).toMatch(/androidResources \{[^}]*noCompress "ttf"/);
+  });
+
   test.each(NAMES)('has its name in %s', (_, folder, name) => {
     expect(
       xml(`${ANDROID}/res/${folder}/strings.xml`).resources.string['#text'],
