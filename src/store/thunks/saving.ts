@@ -1,5 +1,5 @@
 import {isEmptySheet} from '../../rules/note/note';
-import type {TextKey} from '../../i18n/texts';
+import type {Notice} from '../../types/notice';
 import type {Settings} from '../../types/settings';
 import {failureOf} from '../failure';
 import type {PersistedSlice, SaveListener} from '../persistence';
@@ -11,7 +11,7 @@ import type {DiaryAppState, DiaryDispatch, Thunk} from '../types';
 const UNSAVED_TEXTS = {
   settings: ['unsaved.settings'],
   draft: ['unsaved.draft', 'unsaved.discard'],
-} satisfies Record<PersistedSlice, TextKey[]>;
+} satisfies Record<PersistedSlice, Notice['text'][]>;
 
 /** Tells once for each draft that it isn't being saved, and takes that back when it is. */
 export function createSaveListener(
@@ -51,7 +51,7 @@ export const trySaving =
 
 /** For a change that looks done on screen, but that a restart would undo. */
 export const saveOrTell =
-  (slice: PersistedSlice, text: TextKey): Thunk<Promise<void>> =>
+  (slice: PersistedSlice, text: Notice['text']): Thunk<Promise<void>> =>
   (dispatch, _getState, {persistence}) =>
     persistence.flush(slice).catch(error => {
       dispatch(noticeShown({text, failure: failureOf(error)}));
