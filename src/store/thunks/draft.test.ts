@@ -189,3 +189,31 @@ test("the error screen's Retry leaves an unsaved draft as it is", async () => {
   await run(openDiary(store));
   expect(await found()).toEqual({notes: [], draft: 'unsaved'});
 });
+
+test('words written after the note that took their id outlast a restart', async () => {
+  await write('mine');
+  const {noteId: id, updatedAt} = store.getState().draft;
+  const createdAt = new Date(Date.parse(updatedAt) + HOUR).toISOString();
+  await store.services.diary.merge(
+    [makeNote({id, createdAt, text: 'imported'})],
+    ignore,
+  );
+  jest.setSystemTime(Date.now() + 2 * HOUR);
+  await write('mine, later');
+  await restart();
+  expect(await found()).toEqual({notes: ['imported'], draft: 'mine, later'});
+});
+
+test('a second Keep, while the first is saving, does nothing', async () => {
+  await write('once');
+  const {revision} = store.getState().diary;
+  store.dispatch(keepDraft());
+  await run(keepDraft());
+  expect(store.getState().diary.revision).toBe(revision + 1);
+});
+
+test('a draft of only spaces is not kept', async () => {
+  await write('  ');
+  await run(keepDraft());
+  expect(await found()).toEqual({notes: [], draft: '  '});
+});
