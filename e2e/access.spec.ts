@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import {openApp} from './support/actions';
+import {enterPasscode, openApp, setLanguage, tap} from './support/actions';
 import {SMALL_PHONE} from './support/chromium';
 import {expect, test} from './support/test';
 import {tour} from './support/tour';
@@ -82,4 +82,36 @@ test('a note is written, found and deleted with the keyboard alone', async ({
     ...pattern,
   );
   await expect(page.getByTestId('lock-pattern')).toBeChecked();
+});
+
+/** A browser has no setting for it, so every text is doubled where it stands. */
+const doubleText = locator =>
+  locator.evaluateAll(texts =>
+    texts
+      .map(text => [text, parseFloat(getComputedStyle(text).fontSize)])
+      .forEach(([text, size]) => (text.style.fontSize = `${2 * size}px`)),
+  );
+
+test('at 200% in Japanese, the Calendar tab is whole and a mismatch hides no key', async ({
+  page,
+}) => {
+  await openApp(page);
+  await setLanguage(page, 'ja');
+  const label = page.getByTestId('tab-calendar').getByText('カレンダー');
+  await doubleText(label);
+  expect(
+    await label.evaluate(text => text.scrollWidth - text.clientWidth),
+  ).toBe(0);
+
+  await tap(page, 'lock-passcode', 'confirm');
+  await enterPasscode(page, '1234');
+  const problem = page.getByTestId('code-problem');
+  await doubleText(page.getByRole('heading').or(problem));
+  const keyBefore = await page.getByTestId('key-ok').boundingBox();
+  await enterPasscode(page, '1235');
+  await expect(problem).toContainText('一致しません');
+  for (const shown of [problem, page.getByTestId('key-ok')]) {
+    await expect(shown).toBeInViewport({ratio: 0.98});
+  }
+  expect(await page.getByTestId('key-ok').boundingBox()).toEqual(keyBefore);
 });

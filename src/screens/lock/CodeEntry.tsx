@@ -1,10 +1,9 @@
-import React, {useState} from 'react';
+import React, {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
-import {Centred} from '../../components/layout';
 import {SHORTEST_CODE} from '../../rules/lock/lockCode';
 import type {CodeKind} from '../../types/settings';
 import {PasscodePad} from './PasscodePad';
@@ -19,6 +18,8 @@ interface CodeEntryProps
   problem?: string;
 }
 
+const SMALL_PHONE_HEIGHT = 640;
+
 export function CodeEntry({
   kind,
   title,
@@ -29,6 +30,8 @@ export function CodeEntry({
 }: CodeEntryProps): React.JSX.Element {
   const {t} = useTranslation();
   const [slip, setSlip] = useState<'pattern.short' | 'passcode.long'>();
+  const {height} = useWindowDimensions();
+  const words = useRef<ScrollView>(null);
   const Pad = kind === 'passcode' ? PasscodePad : PatternPad;
 
   // A slip of the finger is no attempt.
@@ -39,11 +42,23 @@ export function CodeEntry({
     }
   }
 
+  // The words take the room that the pad leaves, and scroll there, so no message moves a key.
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}>
-      <Centred>
+      contentContainerStyle={[
+        styles.page,
+        {paddingBottom: Math.max(12, (height - SMALL_PHONE_HEIGHT) / 2)},
+      ]}>
+      <ScrollView
+        ref={words}
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        style={styles.wordsRoom}
+        contentContainerStyle={styles.words}
+        onContentSizeChange={() =>
+          words.current?.scrollToEnd({animated: false})
+        }>
         <Glyph name="lock-outline" size={32} />
         <Label role="heading" $size={18} $bold $centred>
           {title}
@@ -57,22 +72,29 @@ export function CodeEntry({
           $centred>
           {slip ? t(slip) : problem}
         </Problem>
-        <Pad
-          disabled={disabled}
-          onEnter={enter}
-          onOverflow={() => setSlip('passcode.long')}
-        />
-        {children}
-      </Centred>
+      </ScrollView>
+      <Pad
+        disabled={disabled}
+        onEnter={enter}
+        onOverflow={() => setSlip('passcode.long')}
+      />
+      {children}
     </ScrollView>
   );
 }
 
 const Problem = styled(Label)`
   min-height: 20px;
-  flex-shrink: 0;
 `;
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1},
+  page: {flexGrow: 1, alignItems: 'center', gap: 12},
+  wordsRoom: {alignSelf: 'stretch', flexGrow: 1, height: 100},
+  words: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 12,
+    paddingHorizontal: 16,
+  },
 });
