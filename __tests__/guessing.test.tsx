@@ -4,7 +4,14 @@ import {createDiaryStore} from '../src/store';
 import {settingsChanged} from '../src/store/slices/settings';
 import {tryCode} from '../src/store/thunks/lock';
 import {phoneStore} from './fakes/memoryStore';
-import {enterPasscode, isShown, launch, tap, wait} from './support/app';
+import {
+  enterPasscode,
+  isShown,
+  launch,
+  leaveFor,
+  tap,
+  wait,
+} from './support/app';
 import {
   expectShut,
   guessWrong,
@@ -55,6 +62,16 @@ describe('with a passcode', () => {
       expectAnswer();
     },
   );
+
+  test('the right code opens nothing for whoever returns long after', async () => {
+    phoneStore.isFull = true;
+    await launch();
+    await enterPasscode('1234');
+    await leaveFor(61_000);
+    await wait(10_000);
+    expectShut();
+    expect(problem()).toHaveTextContent(/Try again/);
+  });
 
   test('the right code at the fifth attempt starts no pause, and clears the count', async () => {
     await tap('tab-settings', 'change-code');

@@ -10,7 +10,7 @@ import {trySaving} from './saving';
 /** The date can also change with the time zone, so midnight isn't the only time to look. */
 const LONGEST_WAIT = 60_000;
 
-const readClocks = (): Clocks => ({
+export const readClocks = (): Clocks => ({
   wall: Date.now(),
   monotonic: performance.now(),
 });

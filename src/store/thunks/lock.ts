@@ -2,6 +2,7 @@ import {
   UNSTORED_ATTEMPT_WAIT,
   pauseAfter,
   pauseLeft,
+  wasAwayTooLong,
 } from '../../rules/lock/lockout';
 import {codeMatches, sealCode} from '../../services/lockSecret';
 import type {Biometric} from '../../types/device';
@@ -12,6 +13,7 @@ import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
+import {readClocks} from './lifecycle';
 import {trySaving} from './saving';
 
 const NO_FAILURES = {failedAttempts: 0, lockoutUntil: null};
@@ -52,6 +54,7 @@ export const tryCode =
     if (dispatch(checkPause()) > 0) {
       return false;
     }
+    const entered = readClocks();
     const isRight = await codeMatches(
       device.cryptography,
       code,
@@ -68,6 +71,10 @@ export const tryCode =
     }
     if (isRight) {
       dispatch(settingsChanged(NO_FAILURES));
+    }
+    // A phone that was put down meanwhile may be in other hands.
+    if (wasAwayTooLong(entered, readClocks())) {
+      throw new Error('The answer came too late');
     }
     return isRight;
   };
