@@ -37,6 +37,7 @@ test.each([
   ['overLimit', drawing(points(20_000), stroke)],
   ['overLimit', stickers(...Array(51).fill(sticker))],
   ['overLimit', {text: `a${'\u0301'.repeat(500_000)}`}],
+  ['overLimit', {text: `a${'\u0301'.repeat(2_000_000)}`}],
 ])('fault %s is found (case %#)', (fault, fields) => {
   expect(checkNote(makeNote(fields))).toEqual({fault});
 });

@@ -3,7 +3,7 @@ import type {NoteFault} from '../../types/backup';
 import type {Note} from '../../types/note';
 import {isRecord, parseJson} from '../json';
 import {contentOf, isEmptySheet} from './note';
-import {countPassedBy, isTooHeavy} from './noteLimits';
+import {MAX_NOTE_BYTES, countPassedBy, isTooHeavy} from './noteLimits';
 import {drawingSchema, noteSchema, stickersSchema} from './schemas';
 import {capText} from './text';
 
@@ -21,7 +21,8 @@ export function checkNote(value: unknown): NoteCheck {
     return {fault: fields.issues[0].path?.[0].key as keyof Note};
   }
   const note = fields.output;
-  note.text = capText(note.text);
+  // One character can be endless, and past this length it is too heavy anyway.
+  note.text = capText(note.text.slice(0, MAX_NOTE_BYTES));
   if (isTooHeavy(note)) {
     return {fault: 'overLimit'};
   }

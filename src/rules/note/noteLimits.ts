@@ -5,7 +5,7 @@ import {storedContent} from './note';
 
 export const MAX_POINTS = 20_000;
 const MAX_STICKERS = 50;
-const MAX_NOTE_BYTES = 1_000_000;
+export const MAX_NOTE_BYTES = 1_000_000;
 /** What is left for text, drawing and stickers beside the longest other fields. */
 const CONTENT_BYTES = MAX_NOTE_BYTES - 1_000;
 /** A control character, written as an escape. */
