@@ -4,8 +4,6 @@ import type {Failure} from '../types/failure';
 
 export class DamagedSettingsError extends Error {}
 
-export type {Failure};
-
 const STORAGE_FULL =
   /ENOSPC|SQLITE_FULL|quota|disk is full|no space left|out of space/i;
 
