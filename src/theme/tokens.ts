@@ -18,6 +18,7 @@ const light = {
   glassEdge: '#8fa6ae',
   glassShine: '#ffffff',
   shineStrength: 1,
+  glassStreak: '#ffffff94',
   jarShadow: '#33414a55',
   lid: ['#b98a5a', '#e3bf92', '#d6ad7c', '#a87a4c'],
   lidEdge: '#87603a',
@@ -45,6 +46,7 @@ const dark: Tokens = {
   glassEdge: '#71868f',
   glassShine: '#c5d8e0',
   shineStrength: 0.4,
+  glassStreak: '#e6f3f847',
   jarShadow: '#000000',
   lid: ['#8a653f', '#bd9868', '#ad8657', '#77542f'],
   lidEdge: '#553b20',
@@ -52,6 +54,9 @@ const dark: Tokens = {
 
 export const tokensFor = (scheme: string | null | undefined): Tokens =>
   scheme === 'dark' ? dark : light;
+
+/** What a folded note casts on those under it, in light and dark. */
+export const PAPER_SHADOW = '#2a18204d';
 
 export const TOUCH_TARGET = 44;
 /** Keeps lines and sheets phone-sized in a wide window. */

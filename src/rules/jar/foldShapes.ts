@@ -1,4 +1,4 @@
-import type {Point} from '../../types/note';
+import type {Note, Point} from '../../types/note';
 
 /**
  * In jar units around the note's centre. An outline has eight corners and a
@@ -41,6 +41,10 @@ export const FOLD_EDGE_WIDTH = 0.38;
 
 export const shapeIndexOf = (foldSeed: number): number =>
   Math.abs(foldSeed % FOLD_SHAPES.length);
+
+/** One number for a paper and a fold shape. */
+export const lookOf = (note: Pick<Note, 'paperColor' | 'foldSeed'>): number =>
+  note.paperColor * FOLD_SHAPES.length + shapeIndexOf(note.foldSeed);
 
 export function polygonPath(corners: Point[]): string {
   'worklet';

@@ -1,20 +1,32 @@
 import fc from 'fast-check';
+import {overhang} from '../../../__tests__/support/piles';
 import {fillHeight} from './jar';
 import {fillPieces} from './jarFill';
 import {sum} from '../numbers';
 
-test('the fill starts at nothing, grows with every older note and levels off', () => {
-  expect(fillHeight(0)).toBe(0);
-  expect(fillHeight(1e9) - fillHeight(50_000)).toBeLessThan(1);
-  fc.assert(
-    fc.property(
-      fc.nat(100_000),
-      older => fillHeight(older + 1) > fillHeight(older),
-    ),
+test('the fill grows from nothing, by 30 pt of a 390 pt screen with each fourfold, to 38 at most', () => {
+  const heights = [250, 1000, 4000, 16_000].map(notes =>
+    fillHeight(notes - 60),
   );
+  const rises = heights.slice(1).map((height, i) => height - heights[i]);
+  expect(Math.min(...rises) * (390 / 120)).toBeGreaterThan(30);
+  expect([fillHeight(0), Math.round(heights[0]), fillHeight(1e9)]).toEqual([
+    0, 9, 38,
+  ]);
 });
 
-test('the fill shows the papers in proportion', () => {
+test('one more older note changes little of the fill', () => {
+  const papers = [90, 40, 70, 10, 60, 80, 30, 50];
+  const before = new Set(
+    fillPieces(papers).map(({look, pose}) => `${look} ${pose.cos}`),
+  );
+  const changed = fillPieces([91, ...papers.slice(1)]).filter(
+    ({look, pose}) => !before.has(`${look} ${pose.cos}`),
+  );
+  expect(changed.length).toBeLessThan(9);
+});
+
+test('the fill shows the papers in proportion, inside the glass', () => {
   fc.assert(
     fc.property(
       fc
@@ -23,9 +35,12 @@ test('the fill shows the papers in proportion', () => {
       papers => {
         const pieces = fillPieces(papers);
         expect(pieces.length).toBeGreaterThan(0);
+        expect(
+          Math.max(...pieces.map(({look, pose}) => overhang(look, pose))),
+        ).toBeLessThan(0);
         papers.forEach((count, paper) => {
           const shown = pieces.filter(
-            piece => piece.paperColor === paper,
+            piece => Math.floor(piece.look / 6) === paper,
           ).length;
           expect(
             Math.abs(shown - (count / sum(papers)) * pieces.length),

@@ -1,10 +1,10 @@
-import {JAR_CORNER, JAR_HEIGHT, JAR_WIDTH} from './jar';
+import {JAR_CORNER, JAR_HEIGHT, JAR_WIDTH, floorAt} from './jar';
 
 /** A note is two linked circles: note n has circles 2n and 2n + 1. */
-export const CIRCLE_RADIUS = 4.1;
+export const CIRCLE_RADIUS = 3.95;
 export const LINK_LENGTH = 6;
-/** More than the radius, as a drawn note overhangs its circles. */
-export const WALL_GAP = 5.4;
+/** Half the height of the flattest shapes, which overhang their circles. */
+export const WALL_GAP = 5.2;
 
 export const STEP_SECONDS = 1 / 60;
 const SUBSTEPS = 3;
@@ -27,8 +27,8 @@ export interface Circles {
   lastY: number[];
   gravityX: number;
   gravityY: number;
-  /** The top of the fill. */
-  floor: number;
+  /** The height of the fill under them. */
+  fill: number;
 }
 
 /** A flat list of circle pairs from different notes. */
@@ -128,17 +128,18 @@ function link({x, y}: Circles): void {
 }
 
 /** Runs last in a substep, so that no force can leave a circle outside. */
-function confine({x, y, lastX, lastY, floor}: Circles): void {
+function confine({x, y, lastX, lastY, fill}: Circles): void {
   'worklet';
   const corner = JAR_CORNER;
   const right = JAR_WIDTH - corner;
   const bottom = JAR_HEIGHT - corner;
   const reach = corner - WALL_GAP;
-  const lowest = floor - WALL_GAP;
+  const nearFloor = JAR_HEIGHT - fill - 2 * WALL_GAP;
   for (let i = 0; i < x.length; i++) {
     const wasX = x[i];
     const wasY = y[i];
-    const onFloor = wasY > lowest ? lowest : wasY;
+    const onFloor =
+      wasY > nearFloor ? Math.min(wasY, floorAt(wasX, fill) - WALL_GAP) : wasY;
     const outX =
       wasX < corner ? wasX - corner : wasX > right ? wasX - right : 0;
     const outY =

@@ -12,6 +12,7 @@ import {
   JAR_CORNER,
   JAR_HEIGHT,
   JAR_WIDTH,
+  MOUTH_Y,
 } from '../../rules/jar/jar';
 import type {Tokens} from '../../theme/tokens';
 
@@ -21,7 +22,6 @@ export const INSIDE = {
   ry: JAR_CORNER,
 };
 
-export const MOUTH_Y = -14;
 export const BASE_Y = JAR_HEIGHT + 5;
 const NECK = 17;
 
@@ -49,8 +49,6 @@ const RIGHT_EDGE = {x: JAR_WIDTH, y: 0};
 const FOOT = {x: JAR_WIDTH / 2, y: BASE_Y};
 
 const SHINES = [
-  {path: 'M5.2 24Q5 9.5 15 6', width: 2.2, opacity: 0.9},
-  {path: 'M5.2 31V44', width: 2.2, opacity: 0.75},
   {path: 'M95.4 20V38', width: 1.1, opacity: 0.55},
   {path: `M-1.3 22V${JAR_HEIGHT - 24}`, width: 0.9, opacity: 0.9},
   {path: `M101.3 50V${JAR_HEIGHT - 22}`, width: 0.7, opacity: 0.6},
@@ -61,7 +59,7 @@ const SHINES = [
   },
 ];
 
-/** The glass and its highlights lie behind the notes, so that it never tints them. */
+/** The glass lies behind the notes, so that it never tints them. */
 export const GlassBody = memo(({tokens}: {tokens: Tokens}) => (
   <>
     <Group origin={FOOT} transform={[{scaleY: 0.085}]}>
@@ -95,6 +93,12 @@ export const GlassBody = memo(({tokens}: {tokens: Tokens}) => (
       color={tokens.glassEdge}
       opacity={0.45}
     />
+    <Path
+      path={OUTER}
+      style="stroke"
+      strokeWidth={0.55}
+      color={tokens.glassEdge}
+    />
     {SHINES.map(({path, width, opacity}) => (
       <Path
         key={path}
@@ -109,15 +113,16 @@ export const GlassBody = memo(({tokens}: {tokens: Tokens}) => (
   </>
 ));
 
-/** The outline and the rings of the neck. */
-export const GlassRim = memo(({tokens}: {tokens: Tokens}) => (
+const STREAK =
+  'M17 5.5Q7 8 7 24V106Q7 119 14 125Q9.4 118 9.4 106V24Q9.4 10 17 5.5Z';
+
+/** The one highlight in front of the notes, which puts them inside the glass. */
+export const FrontShine = memo(({tokens}: {tokens: Tokens}) => (
+  <Path path={STREAK} color={tokens.glassStreak} />
+));
+
+export const NeckRings = memo(({tokens}: {tokens: Tokens}) => (
   <>
-    <Path
-      path={OUTER}
-      style="stroke"
-      strokeWidth={0.55}
-      color={tokens.glassEdge}
-    />
     {[MOUTH_Y - 1, MOUTH_Y + 4.4].map(y => {
       const ring = {
         x: NECK - 4.4,

@@ -4,26 +4,29 @@ import {
   useRectBuffer,
 } from '@shopify/react-native-skia';
 import React, {memo} from 'react';
+import {useDerivedValue} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
 import {SMOOTH} from '../../components/sheet/SheetMarks';
 import {JAR_NOTES} from '../../rules/jar/jar';
-import {poseOf} from '../../rules/jar/pile';
+import {posesOf} from '../../rules/jar/pile';
 import type {Pile} from '../../rules/jar/pile';
-import {noteSprites, spriteBox, spritePlacement} from './noteSprites';
+import {NO_SPRITE, noteSprites, spritesOf} from './noteSprites';
 
 /** The newest notes, drawn straight from the pile on the UI thread. */
 export const LooseNotes = memo(({pile}: {pile: SharedValue<Pile>}) => {
-  const boxes = useRectBuffer(JAR_NOTES, (box, note) => {
-    'worklet';
-    box.setXYWH(...spriteBox(pile.value.looks[note] ?? 0));
+  const sprites = useDerivedValue(() => {
+    const {notes} = pile.value;
+    return posesOf(pile.value).flatMap((pose, n) =>
+      spritesOf(notes[n].look, pose),
+    );
   });
-  const placements = useRSXformBuffer(JAR_NOTES, (placement, note) => {
+  const boxes = useRectBuffer(2 * JAR_NOTES, (box, i) => {
     'worklet';
-    if (note < pile.value.looks.length) {
-      placement.set(...spritePlacement(poseOf(pile.value, note), 1));
-    } else {
-      placement.set(0, 0, 0, 0);
-    }
+    box.setXYWH(...(sprites.value[i] ?? NO_SPRITE).box);
+  });
+  const placements = useRSXformBuffer(2 * JAR_NOTES, (placement, i) => {
+    'worklet';
+    placement.set(...(sprites.value[i] ?? NO_SPRITE).placement);
   });
   return (
     <Atlas

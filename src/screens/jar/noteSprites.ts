@@ -1,76 +1,94 @@
-import {Skia} from '@shopify/react-native-skia';
-import type {SkImage} from '@shopify/react-native-skia';
+import {ClipOp, Skia, TileMode} from '@shopify/react-native-skia';
+import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
 import {paintPath} from '../../components/paintPath';
 import {
   FOLD_EDGE_WIDTH,
   FOLD_SHAPES,
   polygonPath,
-  shapeIndexOf,
 } from '../../rules/jar/foldShapes';
-import type {Pose} from '../../rules/jar/pile';
+import type {Pose} from '../../rules/jar/notePose';
 import {PAPERS} from '../../theme/papers';
-import type {IndexEntry} from '../../types/diary';
+import {PAPER_SHADOW} from '../../theme/tokens';
 
 /** Pixels per jar unit: as sharp as the jar is on a 3× screen. */
 const DENSITY = 10;
-const CELL_WIDTH = 224;
-const CELL_HEIGHT = 160;
+const CELL_WIDTH = 240;
+const CELL_HEIGHT = 176;
 const SHAPES = FOLD_SHAPES.length;
+/** A row for each paper, then one of shadows. */
+const SHADOW_ROW = PAPERS.length;
+const SHADOW_BLUR = 0.7;
+const SHADOW_DROP = 0.9;
 
 type Four = [number, number, number, number];
 
-/** One number for a paper and a fold shape: its cell on the sprite sheet. */
-export const lookOf = (
-  note: Pick<IndexEntry, 'paperColor' | 'foldSeed'>,
-): number => note.paperColor * SHAPES + shapeIndexOf(note.foldSeed);
+/** A cell of the sprite sheet, and the rotation, scale and move that put it in the jar. */
+export interface Sprite {
+  box: Four;
+  placement: Four;
+}
 
-export function spriteBox(look: number): Four {
+export const NO_SPRITE: Sprite = {box: [0, 0, 0, 0], placement: [0, 0, 0, 0]};
+
+/** A note's shadow and the note. They are two, so that the shadow falls down however the note is turned. */
+export function spritesOf(look: number, pose: Pose): Sprite[] {
   'worklet';
+  const cos = (pose.cos * pose.size) / DENSITY;
+  const sin = (pose.sin * pose.size) / DENSITY;
+  const x = pose.x - (cos * CELL_WIDTH - sin * CELL_HEIGHT) / 2;
+  const y = pose.y - (sin * CELL_WIDTH + cos * CELL_HEIGHT) / 2;
+  const left = (look % SHAPES) * CELL_WIDTH;
+  const top = Math.floor(look / SHAPES) * CELL_HEIGHT;
   return [
-    (look % SHAPES) * CELL_WIDTH,
-    Math.floor(look / SHAPES) * CELL_HEIGHT,
-    CELL_WIDTH,
-    CELL_HEIGHT,
+    {
+      box: [left, SHADOW_ROW * CELL_HEIGHT, CELL_WIDTH, CELL_HEIGHT],
+      placement: [cos, sin, x, y + SHADOW_DROP * pose.size],
+    },
+    {box: [left, top, CELL_WIDTH, CELL_HEIGHT], placement: [cos, sin, x, y]},
   ];
 }
 
-/** The rotation, scale and move that put a sprite's centre on a pose. */
-export function spritePlacement({x, y, cos, sin}: Pose, size: number): Four {
-  'worklet';
-  const scaledCos = (cos * size) / DENSITY;
-  const scaledSin = (sin * size) / DENSITY;
-  return [
-    scaledCos,
-    scaledSin,
-    x - (scaledCos * CELL_WIDTH - scaledSin * CELL_HEIGHT) / 2,
-    y - (scaledSin * CELL_WIDTH + scaledCos * CELL_HEIGHT) / 2,
-  ];
+function drawRow(
+  canvas: SkCanvas,
+  row: number,
+  draw: (outline: string, flap: string) => void,
+): void {
+  FOLD_SHAPES.forEach(({outline, flap}, column) => {
+    canvas.save();
+    canvas.translate((column + 0.5) * CELL_WIDTH, (row + 0.5) * CELL_HEIGHT);
+    canvas.scale(DENSITY, DENSITY);
+    draw(polygonPath(outline), polygonPath(flap));
+    canvas.restore();
+  });
 }
 
 function drawSprites(): SkImage {
-  const surface = Skia.Surface.Make(
-    SHAPES * CELL_WIDTH,
-    PAPERS.length * CELL_HEIGHT,
-  )!;
+  const width = SHAPES * CELL_WIDTH;
+  const surface = Skia.Surface.Make(width, (SHADOW_ROW + 1) * CELL_HEIGHT)!;
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('transparent'));
-  PAPERS.forEach((paper, row) =>
-    FOLD_SHAPES.forEach((shape, column) => {
-      const outline = polygonPath(shape.outline);
-      const flap = polygonPath(shape.flap);
-      canvas.save();
-      canvas.translate((column + 0.5) * CELL_WIDTH, (row + 0.5) * CELL_HEIGHT);
-      canvas.scale(DENSITY, DENSITY);
-      paintPath(canvas, outline, {color: paper.sheet});
-      paintPath(canvas, outline, {
-        color: paper.edge,
-        lineWidth: FOLD_EDGE_WIDTH,
-      });
-      paintPath(canvas, flap, {color: paper.fold});
-      paintPath(canvas, flap, {color: paper.edge, lineWidth: FOLD_EDGE_WIDTH});
-      canvas.restore();
+  PAPERS.forEach(({sheet, fold, edge}, row) =>
+    drawRow(canvas, row, (outline, flap) => {
+      const line = {color: edge, lineWidth: FOLD_EDGE_WIDTH};
+      paintPath(canvas, outline, {color: sheet});
+      paintPath(canvas, outline, line);
+      paintPath(canvas, flap, {color: fold});
+      paintPath(canvas, flap, line);
     }),
   );
+  const blur = Skia.Paint();
+  const sigma = SHADOW_BLUR * DENSITY;
+  blur.setImageFilter(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal));
+  canvas.clipRect(
+    Skia.XYWHRect(0, SHADOW_ROW * CELL_HEIGHT, width, CELL_HEIGHT),
+    ClipOp.Intersect,
+    false,
+  );
+  canvas.saveLayer(blur);
+  drawRow(canvas, SHADOW_ROW, outline =>
+    paintPath(canvas, outline, {color: PAPER_SHADOW}),
+  );
+  canvas.restore();
   const image = surface.makeImageSnapshot();
   surface.dispose();
   return image;
