@@ -1,38 +1,64 @@
 import {DROP_POINT} from './foldMotion';
-import {JAR_HEIGHT, JAR_NOTES, JAR_WIDTH} from './jar';
-import {clamp, scatter} from '../numbers';
-import {LINK_LENGTH, SUBSTEP_SECONDS, solveStep} from './pileSolver';
+import {JAR_NOTES} from './jar';
+import {keepInsideGlass} from './notePose';
+import type {Pose} from './notePose';
+import {
+  LINK_LENGTH,
+  STEP_SECONDS,
+  SUBSTEP_SECONDS,
+  solveStep,
+} from './pileSolver';
 import type {Circles} from './pileSolver';
 import type {Vector} from './tilt';
+import {clamp, mix, scatter} from '../numbers';
 
 /** Speeds are in jar units a second. */
-const DROP_SPEED = 260;
+const DROP_SPEED = 300;
 const RATTLE_SPEED = 70;
 const RESTING_SPEED = 2.5;
 const STEPS_TO_REST = 8;
 /** Left alone, the pile moves freely at first and is then calmed, so it always comes to rest. */
 const FREE_STEPS = 50;
 const LAST_STEP = 200;
-const START_RISE = 1.42;
-/** Enough for every note to land; the last creep isn't worth a slower launch. */
-const SETTLING_STEPS = 60;
+/** After a stall the pile slows down rather than make the next frame later still. */
+const MOST_STEPS_A_FRAME = 3;
 
-export interface Pile extends Circles {
-  /** What each note looks like, oldest first. The solver doesn't read it. */
-  looks: number[];
-  stepsAwake: number;
-  stepsStill: number;
+export interface LooseNote {
+  id: string;
+  look: number;
 }
 
-export interface Pose extends Vector {
-  cos: number;
-  sin: number;
+export interface Pile extends Circles {
+  /** Oldest first. */
+  notes: LooseNote[];
+  /** The circles one step ago. The screen shows the pile `ahead` of a step back towards them. */
+  fromX: number[];
+  fromY: number[];
+  ahead: number;
+  stepsAwake: number;
+  stepsStill: number;
 }
 
 export function isResting(pile: Pile): boolean {
   'worklet';
   return pile.stepsStill >= STEPS_TO_REST || pile.stepsAwake >= LAST_STEP;
 }
+
+export const emptyPile = (): Pile => ({
+  notes: [],
+  x: [],
+  y: [],
+  lastX: [],
+  lastY: [],
+  fromX: [],
+  fromY: [],
+  ahead: 0,
+  gravityX: 0,
+  gravityY: 1,
+  fill: 0,
+  stepsAwake: LAST_STEP,
+  stepsStill: 0,
+});
 
 function wake(pile: Pile): void {
   'worklet';
@@ -42,9 +68,11 @@ function wake(pile: Pile): void {
 
 export function stepPile(pile: Pile): void {
   'worklet';
+  const {x, y, lastX, lastY} = pile;
+  pile.fromX = x.slice();
+  pile.fromY = y.slice();
   const calm = clamp((pile.stepsAwake++ - FREE_STEPS) / FREE_STEPS, 0, 1);
   solveStep(pile, 0.994 - 0.12 * calm);
-  const {x, y, lastX, lastY} = pile;
   const still = (RESTING_SPEED * SUBSTEP_SECONDS) ** 2;
   let i = 0;
   while (
@@ -56,74 +84,37 @@ export function stepPile(pile: Pile): void {
   pile.stepsStill = i === x.length ? pile.stepsStill + 1 : 0;
 }
 
-function addNote(
-  pile: Pile,
-  look: number,
-  place: Vector & {angle: number},
-  fallSpeed: number,
-): void {
+/** Steps are fixed and a frame falls between two, so motion is even at any refresh rate. */
+export function advancePile(pile: Pile, seconds: number): void {
   'worklet';
-  pile.looks.push(look);
-  for (const end of [-LINK_LENGTH / 2, LINK_LENGTH / 2]) {
-    const x = place.x + end * Math.cos(place.angle);
-    const y = place.y + end * Math.sin(place.angle);
-    pile.x.push(x);
-    pile.y.push(y);
-    pile.lastX.push(x);
-    pile.lastY.push(y - fallSpeed * SUBSTEP_SECONDS);
-  }
-}
-
-/** The notes at rest on a fill of the given height, the oldest lowest. */
-export function settledPile(looks: number[], fill: number): Pile {
-  const pile: Pile = {
-    looks: [],
-    x: [],
-    y: [],
-    lastX: [],
-    lastY: [],
-    gravityX: 0,
-    gravityY: 1,
-    floor: JAR_HEIGHT - fill,
-    stepsAwake: FREE_STEPS / 2,
-    stepsStill: 0,
-  };
-  looks.forEach((look, n) => {
-    const seed = n + look / 64;
-    // The golden ratio spreads notes evenly from the middle, with no columns.
-    const across = ((0.5 + n * 0.618) % 1) - 0.5;
-    const place = {
-      x:
-        JAR_WIDTH / 2 +
-        across * Math.min(84, 30 + 4 * looks.length) +
-        scatter(seed) * 2,
-      y: pile.floor - 8 - n * START_RISE,
-      angle: (scatter(seed + 0.6) * Math.PI) / 2,
-    };
-    addNote(pile, look, place, 0);
-  });
-  for (let step = 0; step < SETTLING_STEPS && !isResting(pile); step++) {
+  pile.ahead -= clamp(seconds / STEP_SECONDS, 0, MOST_STEPS_A_FRAME);
+  for (; pile.ahead < 0; pile.ahead++) {
     stepPile(pile);
   }
-  pile.stepsAwake = LAST_STEP;
-  return pile;
 }
 
 /** A newly folded note falls in. In a full jar the oldest joins the fill. */
-export function dropNote(pile: Pile, look: number, fill: number): void {
+export function dropNote(pile: Pile, note: LooseNote, fill: number): void {
   'worklet';
-  if (pile.looks.length >= JAR_NOTES) {
-    pile.looks.shift();
-    for (const list of [pile.x, pile.y, pile.lastX, pile.lastY]) {
-      list.splice(0, 2);
-    }
+  const {x, y, lastX, lastY, fromX, fromY} = pile;
+  if (pile.notes.length >= JAR_NOTES) {
+    pile.notes.shift();
+    [x, y, lastX, lastY, fromX, fromY].forEach(list => list.splice(0, 2));
   }
-  pile.floor = JAR_HEIGHT - fill;
-  addNote(pile, look, DROP_POINT, DROP_SPEED);
+  pile.notes.push(note);
+  pile.fill = fill;
   // A slight drift, or notes would stack in a tower under the mouth.
-  const drift = scatter(pile.looks.length + look / 64) * 0.3;
-  pile.lastX[pile.x.length - 1] += drift;
-  pile.lastX[pile.x.length - 2] += drift;
+  const drift = scatter(pile.notes.length + note.look / 64) * 0.3;
+  for (const end of [-LINK_LENGTH / 2, LINK_LENGTH / 2]) {
+    const endX = DROP_POINT.x + end * Math.cos(DROP_POINT.angle);
+    const endY = DROP_POINT.y + end * Math.sin(DROP_POINT.angle);
+    x.push(endX);
+    y.push(endY);
+    fromX.push(endX);
+    fromY.push(endY);
+    lastX.push(endX + drift);
+    lastY.push(endY - DROP_SPEED * SUBSTEP_SECONDS);
+  }
   wake(pile);
 }
 
@@ -149,14 +140,23 @@ export function rattlePile(pile: Pile, jolt: Vector): void {
   wake(pile);
 }
 
-export function poseOf({x, y}: Circles, note: number): Pose {
+/** How each note lies on the screen now. */
+export function posesOf({notes, x, y, fromX, fromY, ahead}: Pile): Pose[] {
   'worklet';
-  const i = 2 * note;
-  const angle = Math.atan2(y[i + 1] - y[i], x[i + 1] - x[i]);
-  return {
-    x: (x[i] + x[i + 1]) / 2,
-    y: (y[i] + y[i + 1]) / 2,
-    cos: Math.cos(angle),
-    sin: Math.sin(angle),
-  };
+  return notes.map(({look}, note) => {
+    const i = 2 * note;
+    const tailX = mix(x[i], fromX[i], ahead);
+    const tailY = mix(y[i], fromY[i], ahead);
+    const alongX = mix(x[i + 1], fromX[i + 1], ahead) - tailX;
+    const alongY = mix(y[i + 1], fromY[i + 1], ahead) - tailY;
+    const angle = Math.atan2(alongY, alongX);
+    const pose = {
+      x: tailX + alongX / 2,
+      y: tailY + alongY / 2,
+      cos: Math.cos(angle),
+      sin: Math.sin(angle),
+      size: 1,
+    };
+    return keepInsideGlass(pose, look);
+  });
 }

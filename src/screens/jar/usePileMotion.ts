@@ -1,13 +1,9 @@
 import {useEffect, useMemo} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
-import {isResting, settledPile, stepPile} from '../../rules/jar/pile';
+import {advancePile, isResting} from '../../rules/jar/pile';
 import type {Pile} from '../../rules/jar/pile';
 import {STEP_SECONDS} from '../../rules/jar/pileSolver';
-
-const STEP = STEP_SECONDS * 1000;
-/** After a stall the pile slows down rather than make the next frame later still. */
-const MOST_STEPS_A_FRAME = 3;
 
 export interface PileMotion {
   pile: SharedValue<Pile>;
@@ -15,8 +11,8 @@ export interface PileMotion {
   run(): void;
 }
 
-export function usePileMotion(): PileMotion {
-  const pile = useSharedValue(() => settledPile([], 0));
+export function usePileMotion(lay: () => Pile): PileMotion {
+  const pile = useSharedValue(lay);
   const isRunning = useSharedValue(false);
   const isMounted = useSharedValue(true);
 
@@ -34,23 +30,20 @@ export function usePileMotion(): PileMotion {
         return;
       }
       isRunning.value = true;
-      let simulated = -Infinity;
+      let last: number | undefined;
       const onFrame = (now: number): void => {
-        simulated = Math.max(simulated, now - MOST_STEPS_A_FRAME * STEP);
-        // Half a step of slack, so that jitter in frame times doesn't skip or double a step.
-        for (; simulated + STEP / 2 < now; simulated += STEP) {
-          stepPile(pile.value);
-        }
+        advancePile(
+          pile.value,
+          last === undefined ? STEP_SECONDS : (now - last) / 1000,
+        );
+        last = now;
         pile.modify();
         isRunning.value = isMounted.value && !isResting(pile.value);
         if (isRunning.value) {
           requestAnimationFrame(onFrame);
         }
       };
-      requestAnimationFrame(now => {
-        simulated = now - STEP;
-        onFrame(now);
-      });
+      requestAnimationFrame(onFrame);
     }
     return {pile, run};
   }, [pile, isRunning, isMounted]);
