@@ -113,7 +113,7 @@ test('reduce motion stops tilt, rattle and the fold, but not the shake', async (
   expect(
     screen.queryByTestId('folding', {includeHiddenElements: true}),
   ).toBeNull();
-  expect(pile().looks).toHaveLength(13);
+  expect(pile().notes).toHaveLength(13);
 });
 
 test('without a sensor the lid works, and Another leaves out the last five', async () => {
@@ -146,10 +146,10 @@ test('the pile holds the newest 60 through keeps and deletes', async () => {
     await tap('new-note');
     await type('more');
     await tap(paper, 'keep');
-    await wait(900);
-    counts.push(pile().looks.length);
+    await wait(1500);
+    counts.push(pile().notes.length);
   }
-  expect(Math.floor(pile().looks.at(-1) / 6)).toBe(2);
+  expect(Math.floor(pile().notes.at(-1).look / 6)).toBe(2);
   await tap(
     'tab-calendar',
     'day-2024-07-17',
@@ -159,5 +159,5 @@ test('the pile holds the newest 60 through keeps and deletes', async () => {
     'confirm',
     'tab-jar',
   );
-  expect([...counts, pile().looks.length]).toEqual([60, 60, 59]);
+  expect([...counts, pile().notes.length]).toEqual([60, 60, 59]);
 });
