@@ -1,41 +1,32 @@
 import {Canvas, Group} from '@shopify/react-native-skia';
-import React, {memo, useEffect} from 'react';
-import {
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import React, {memo} from 'react';
+import type {SharedValue} from 'react-native-reanimated';
 import {useTheme} from 'styled-components/native';
 import {Film} from '../../components/layout';
-import {lidOpening} from '../../rules/jar/foldMotion';
-import {FoldingNote} from './FoldingNote';
-import {GlassBody, GlassRim} from './Glass';
+import type {Pile} from '../../rules/jar/pile';
+import {FrontShine, GlassBody, NeckRings} from './Glass';
+import {jarTransform} from './jarView';
 import type {JarView} from './jarView';
 import {Lid} from './Lid';
+import type {LidMotion} from './useLidMotion';
 import {LooseNotes} from './LooseNotes';
 import {OlderNotes} from './OlderNotes';
-import type {JarContents} from './useJarContents';
 
-interface JarCanvasProps extends Omit<JarContents, 'run'> {
+interface JarCanvasProps {
   view: JarView;
-  isLidOpen: boolean;
+  pile: SharedValue<Pile>;
+  /** How many notes of the fill are on each paper. */
+  olderPapers: number[];
+  lid: LidMotion;
 }
 
-/** Covers the whole screen, since the folding note rises above the jar. */
 const Layer = ({
   view,
   children,
 }: React.PropsWithChildren<{view: JarView}>): React.JSX.Element => (
   <Film>
     <Canvas style={CANVAS}>
-      <Group
-        transform={[
-          {translateX: view.x},
-          {translateY: view.y},
-          {scale: view.scale},
-        ]}>
-        {children}
-      </Group>
+      <Group transform={jarTransform(view)}>{children}</Group>
     </Canvas>
   </Film>
 );
@@ -47,39 +38,23 @@ const StillLayer = memo(
     return (
       <Layer view={view}>
         <GlassBody tokens={tokens} />
-        <OlderNotes papers={olderPapers} glass={tokens.glass} />
-        <GlassRim tokens={tokens} />
+        <OlderNotes papers={olderPapers} />
+        <NeckRings tokens={tokens} />
       </Layer>
     );
   },
 );
 
 export const JarCanvas = memo(
-  ({
-    view,
-    isLidOpen,
-    pile,
-    olderPapers,
-    folding,
-    foldProgress,
-  }: JarCanvasProps) => {
+  ({view, pile, olderPapers, lid}: JarCanvasProps) => {
     const tokens = useTheme();
-    const lifted = useSharedValue(0);
-    const opening = useDerivedValue(() =>
-      Math.max(lifted.value, lidOpening(foldProgress.value)),
-    );
-
-    useEffect(() => {
-      lifted.value = withTiming(isLidOpen ? 0.2 : 0, {duration: 180});
-    }, [isLidOpen, lifted]);
-
     return (
       <>
         <StillLayer view={view} olderPapers={olderPapers} />
         <Layer view={view}>
           <LooseNotes pile={pile} />
-          <Lid tokens={tokens} opening={opening} />
-          {folding && <FoldingNote note={folding} progress={foldProgress} />}
+          <FrontShine tokens={tokens} />
+          <Lid tokens={tokens} motion={lid} />
         </Layer>
       </>
     );

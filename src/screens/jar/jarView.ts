@@ -1,7 +1,8 @@
+import type {Transforms3d} from '@shopify/react-native-skia';
 import type {LayoutRectangle} from 'react-native';
 import {JAR_WIDTH} from '../../rules/jar/jar';
+import {HEADROOM, LID, SIDE_ROOM} from '../../rules/jar/lid';
 import {BASE_Y} from './Glass';
-import {LID} from './Lid';
 
 /** Where the jar's origin is on the screen, and the points per jar unit. */
 export interface JarView {
@@ -10,8 +11,8 @@ export interface JarView {
   scale: number;
 }
 
-const WIDTH_WITH_MARGINS = JAR_WIDTH + 20;
-const TOP = LID.y - 5;
+const WIDTH_WITH_MARGINS = JAR_WIDTH + 2 * SIDE_ROOM;
+const TOP = LID.y - HEADROOM;
 const BOTTOM = BASE_Y + 4;
 
 export function fitJar(stage: LayoutRectangle): JarView {
@@ -24,6 +25,11 @@ export function fitJar(stage: LayoutRectangle): JarView {
     x: stage.x + (stage.width - JAR_WIDTH * scale) / 2,
     y: stage.y + (stage.height - (BOTTOM + TOP) * scale) / 2,
   };
+}
+
+export function jarTransform({x, y, scale}: JarView): Transforms3d {
+  'worklet';
+  return [{translateX: x}, {translateY: y}, {scale}];
 }
 
 export const placeOnScreen = (
