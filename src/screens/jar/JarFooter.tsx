@@ -1,34 +1,37 @@
-import {useNavigation} from '@react-navigation/native';
 import {FAB} from '@rneui/themed';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
-import {Row} from '../../components/layout';
-import {useDiaryDispatch} from '../../store/hooks';
-import {openDraft} from '../../store/thunks/draft';
+import {Fill, Row} from '../../components/layout';
+import {useDateLabels} from '../../i18n/useDateLabels';
+import {useDiarySelector} from '../../store/hooks';
 
-export function JarFooter({hasNotes}: {hasNotes: boolean}): React.JSX.Element {
+export function JarFooter({onWrite}: {onWrite(): void}): React.JSX.Element {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const dispatch = useDiaryDispatch();
-
-  function write(): void {
-    dispatch(openDraft());
-    navigation.navigate('Editor');
-  }
-
+  const dates = useDateLabels();
+  const count = useDiarySelector(state => state.diary.tally.count);
+  const firstDay = useDiarySelector(state => state.diary.tally.span?.firstDay);
   return (
     <Footer $gap={16}>
-      <Hint $size={14} $tone="secondText">
-        {hasNotes && t('jar.lidHint')}
-      </Hint>
+      <Fill>
+        {firstDay && (
+          <>
+            <Label testID="total" $size={14}>
+              {t('jar.total', {count, month: dates.day(firstDay, 'month')})}
+            </Label>
+            <Label $size={12} $tone="secondText">
+              {t('jar.lidHint')}
+            </Label>
+          </>
+        )}
+      </Fill>
       <FAB
         testID="new-note"
         aria-label={t('jar.newNote')}
         icon={<Glyph name="add" tone="onAccent" />}
-        onPress={write}
+        onPress={onWrite}
       />
     </Footer>
   );
@@ -36,8 +39,4 @@ export function JarFooter({hasNotes}: {hasNotes: boolean}): React.JSX.Element {
 
 const Footer = styled(Row)`
   padding: 0 20px 20px;
-`;
-
-const Hint = styled(Label)`
-  flex: 1;
 `;
