@@ -54,7 +54,7 @@ test('3. a decorated note folds into the jar and marks today', async () => {
   expect(screen.getByTestId('folding', HIDDEN_TOO)).toHaveTextContent(
     'Warm tea',
   );
-  await wait(900);
+  await wait(1500);
   expect(screen.queryByTestId('folding', HIDDEN_TOO)).toBeNull();
   expect(screen.getByTestId('jar')).toHaveAccessibleName('Jar with 1 note');
   await tap('tab-calendar');
@@ -126,7 +126,7 @@ test('6. a shake finds nothing old, and then an imported note', async () => {
   await tap('tab-jar');
   await shake();
   expect(screen.getByText('from last month')).toBeVisible();
-  expect(screen.getByText('a month ago')).toBeVisible();
+  expect(screen.getByText('A month ago')).toBeVisible();
   expect(screen.getByText('Saturday, June 15, 2024')).toBeVisible();
 });
 

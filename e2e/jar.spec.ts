@@ -86,7 +86,7 @@ test('the jar and the sheets still draw after many canvases have come and gone',
     page,
     Array.from({length: 25}, (_, i) => makeNote({id: `note-${i}`, drawing})),
   );
-  await tap(page, 'tab-calendar', 'open-day');
+  await tap(page, 'tab-calendar', 'day-2024-06-01');
   for (let place = 2; place <= 25; place++) {
     await tap(page, 'next-note');
     await expect(page.getByTestId('note-place')).toHaveText(`${place} / 25`);

@@ -1,7 +1,10 @@
+import * as jarView from '../screens/jar/jarView';
 import * as sprites from '../screens/jar/noteSprites';
 import * as foldMotion from './jar/foldMotion';
 import * as foldShapes from './jar/foldShapes';
+import * as lid from './jar/lid';
 import * as pile from './jar/pile';
+import * as restock from './jar/restock';
 import * as stroke from './note/stroke';
 
 const plainFunctionsIn = worklet =>
@@ -15,19 +18,21 @@ const plainFunctionsIn = worklet =>
 test.each([
   ...[
     'isResting',
-    'stepPile',
+    'advancePile',
     'dropNote',
     'tiltPile',
     'rattlePile',
-    'poseOf',
+    'posesOf',
   ].map(name => [name, pile]),
   ['foldFrame', foldMotion],
-  ['lidOpening', foldMotion],
+  ['firstCrease', foldMotion],
+  ['lidPose', lid],
+  ['restock', restock],
+  ['jarTransform', jarView],
   ['polygonPath', foldShapes],
   ['extendLine', stroke],
   ['smoothPath', stroke],
-  ['spriteBox', sprites],
-  ['spritePlacement', sprites],
+  ['spritesOf', sprites],
 ])('%s and all that it calls can run on the UI thread', (name, module) => {
   expect(plainFunctionsIn(module[name])).toEqual([]);
 });

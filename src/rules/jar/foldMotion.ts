@@ -1,22 +1,24 @@
 import type {Point} from '../../types/note';
+import {creaseOf, foldOver} from './crease';
+import type {Crease} from './crease';
 import type {FoldShape} from './foldShapes';
 import {JAR_WIDTH} from './jar';
 import {clamp, mix} from '../numbers';
 
-export const FOLD_DURATION = 560;
+/** Times are in milliseconds from the keep. Until the first, the sheet lies still while the jar appears. */
+const STILL_UNTIL = 120;
+export const HALVED_BY = 560;
+const QUARTERED_BY = 830;
+const SHAPED_BY = 1040;
+export const FALLS_FROM = 1060;
+export const FOLD_DURATION = 1280;
 
-/** Where the sheet starts, in jar units. */
-export const FOLD_START = {x: JAR_WIDTH / 2, y: 26, side: 104};
 /** Where the folded note is handed to the pile: inside the jar, under its mouth. */
 export const DROP_POINT = {x: JAR_WIDTH / 2, y: 9, angle: 0.5};
-const PEAK_Y = -26;
-const FOLDED_SIDE = 44;
-
-/** The fold lies still until here, so that the written sheet can fade into it. */
-export const WRITING_FADES_BY = 0.1;
-const HALVED_BY = 0.34;
-const QUARTERED_BY = 0.56;
-const SHAPED_BY = 0.82;
+/** It takes its shape above the mouth, nearer the eye than the notes inside. */
+const HOVER = {y: -25, size: 1.6};
+/** The side, in jar units, of the square that is tucked into a shape. */
+const PACKET = 13;
 
 /** A sheet's top left corner and its side. */
 export interface SheetPlace {
@@ -26,95 +28,112 @@ export interface SheetPlace {
 }
 
 export interface FoldFrame extends FoldShape {
-  /** How much of the fold shade lies on the flap. */
+  /** Across a turning flap, from its crease to its tip. */
+  bend: Point[];
+  /** How much that flap is curved, from 0 to 1. */
+  curl: number;
+  /** How much of the fold shade lies on the last flap. */
   shade: number;
 }
 
-function phase(progress: number, from: number, to: number): number {
+function phase(time: number, from: number, to: number): number {
   'worklet';
-  const part = clamp((progress - from) / (to - from), 0, 1);
+  const part = clamp((time - from) / (to - from), 0, 1);
   return part * part * (3 - 2 * part);
 }
 
-function box(left: number, top: number, right: number, low: number): Point[] {
+function box([halfWidth, halfHeight]: Point): Point[] {
   'worklet';
   return [
-    [left, top],
-    [right, top],
-    [right, low],
-    [left, low],
+    [-halfWidth, -halfHeight],
+    [halfWidth, -halfHeight],
+    [halfWidth, halfHeight],
+    [-halfWidth, halfHeight],
   ];
 }
 
 function morph(from: Point[], to: Point[], amount: number): Point[] {
   'worklet';
   return from.map(([x, y], i) => [
-    mix(x, to[i][0], amount),
-    mix(y, to[i][1], amount),
+    mix(x, to[i][0] / PACKET, amount),
+    mix(y, to[i][1] / PACKET, amount),
   ]);
 }
 
-/** The paper around its own centre: halved, quartered, then tucked into its shape. */
-function foldPaper(progress: number, shape: FoldShape): FoldFrame {
+function halve(size: Point, crease: Crease, turn: number): FoldFrame {
   'worklet';
-  const shrunk = phase(progress, WRITING_FADES_BY, QUARTERED_BY);
-  const half = mix(FOLD_START.side, FOLDED_SIDE, shrunk) / 2;
-  const quarter = half / 2;
-  if (progress < QUARTERED_BY) {
-    const isFirst = progress < HALVED_BY;
-    const turn = isFirst
-      ? phase(progress, WRITING_FADES_BY, HALVED_BY)
-      : phase(progress, HALVED_BY, QUARTERED_BY);
-    const shade = Math.sin(Math.PI * turn);
-    const crease = -quarter * turn;
-    const tip = crease - half * Math.cos(Math.PI * turn);
-    const flare = 1 + 0.14 * shade;
-    if (isFirst) {
-      const flap = box(-half, tip, half, crease);
-      flap[0][0] *= flare;
-      flap[1][0] *= flare;
-      return {outline: box(-half, crease, half, crease + half), flap, shade};
-    }
-    const flap = box(tip, -quarter, crease, quarter);
-    flap[0][1] *= flare;
-    flap[3][1] *= flare;
-    return {
-      outline: box(crease, -quarter, crease + half, quarter),
-      flap,
-      shade,
-    };
+  const {outline, flap} = foldOver(box(size), crease);
+  const [cos, sin] = [Math.cos(crease.angle), Math.sin(crease.angle)];
+  const tip = Math.min(...flap.map(([x, y]) => x * cos + y * sin));
+  const bend = [crease.offset, tip].map((at): Point => [at * cos, at * sin]);
+  return {outline, flap, bend, curl: Math.min(1, 4 * (1 - turn)), shade: 0};
+}
+
+/** The bottom comes up first, so that the first words are the last to go. In half sides from the sheet's centre. */
+export function firstCrease(time: number): Crease {
+  'worklet';
+  return creaseOf([1, 1], Math.PI / 2, phase(time, STILL_UNTIL, HALVED_BY));
+}
+
+/** In half sides of the sheet, round the middle of what was left by the fold before. */
+function foldPaper(time: number, shape: FoldShape): FoldFrame {
+  'worklet';
+  if (time < HALVED_BY) {
+    const turn = phase(time, STILL_UNTIL, HALVED_BY);
+    return halve([1, 1], firstCrease(time), turn);
   }
-  const shaped = phase(progress, QUARTERED_BY, SHAPED_BY);
-  const square = box(-quarter, -quarter, quarter, quarter);
-  const withMidpoints = square.flatMap((corner, i) => [
-    corner,
-    ...morph([corner], [square[(i + 1) % 4]], 0.5),
+  if (time < QUARTERED_BY) {
+    const turn = phase(time, HALVED_BY, QUARTERED_BY);
+    return halve([1, 0.5], creaseOf([1, 0.5], Math.PI, turn), turn);
+  }
+  const shaped = phase(time, QUARTERED_BY, SHAPED_BY);
+  const square = box([0.5, 0.5]);
+  const withMidpoints = square.flatMap(([x, y], i): Point[] => [
+    [x, y],
+    [(x + square[(i + 1) % 4][0]) / 2, (y + square[(i + 1) % 4][1]) / 2],
   ]);
   return {
     outline: morph(withMidpoints, shape.outline, shaped),
     flap: morph(square, shape.flap, shaped),
+    bend: square.slice(0, 2),
+    curl: 0,
     shade: shaped,
   };
 }
 
-/** The folding note in jar units, from the flat sheet at 0 to its shape at the drop point at 1. */
-export function foldFrame(progress: number, shape: FoldShape): FoldFrame {
+/** The folding note in jar units, from the flat sheet at `start` to its shape at the drop point. */
+export function foldFrame(
+  time: number,
+  shape: FoldShape,
+  start: SheetPlace,
+): FoldFrame {
   'worklet';
-  const {outline, flap, shade} = foldPaper(progress, shape);
-  const risen = phase(progress, WRITING_FADES_BY, SHAPED_BY);
-  const fallen = clamp((progress - SHAPED_BY) / (1 - SHAPED_BY), 0, 1) ** 2;
-  const centreY = mix(mix(FOLD_START.y, PEAK_Y, risen), DROP_POINT.y, fallen);
-  const angle = DROP_POINT.angle * phase(progress, QUARTERED_BY, 1);
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const paper = foldPaper(time, shape);
+  const carried = phase(time, HALVED_BY, SHAPED_BY);
+  const fallen =
+    clamp((time - FALLS_FROM) / (FOLD_DURATION - FALLS_FROM), 0, 1) ** 2;
+  // The point of the paper that is carried: the middle of the top half, then of its right half.
+  const heldX =
+    time < QUARTERED_BY ? phase(time, HALVED_BY, QUARTERED_BY) / 2 : 0;
+  const heldY = time < HALVED_BY ? -0.5 : 0;
+  const half = start.side / 2;
+  const scale = mix(half, PACKET * mix(HOVER.size, 1, fallen), carried);
+  const atX = mix(start.x + half, DROP_POINT.x, carried);
+  const atY = mix(
+    start.y + half / 2,
+    mix(HOVER.y, DROP_POINT.y, fallen),
+    carried,
+  );
+  const angle = mix(-0.14 * carried, DROP_POINT.angle, fallen);
+  const [cos, sin] = [scale * Math.cos(angle), scale * Math.sin(angle)];
   const place = ([x, y]: Point): Point => [
-    DROP_POINT.x + x * cos - y * sin,
-    centreY + x * sin + y * cos,
+    atX + (x - heldX) * cos - (y - heldY) * sin,
+    atY + (x - heldX) * sin + (y - heldY) * cos,
   ];
-  return {outline: outline.map(place), flap: flap.map(place), shade};
-}
-
-/** From shut at 0 to wide open at 1, and shut again behind the note. */
-export function lidOpening(progress: number): number {
-  'worklet';
-  return phase(progress, 0.3, 0.65) - phase(progress, 0.92, 1);
+  return {
+    ...paper,
+    outline: paper.outline.map(place),
+    flap: paper.flap.map(place),
+    bend: paper.bend.map(place),
+  };
 }

@@ -11,7 +11,7 @@ export function openingLook({
   newest,
   todayCount,
   previousDayEnd,
-}: Overview & {previousDayEnd?: IndexEntry}): Look | undefined {
+}: Overview): Look | undefined {
   if (newest.length === 0) {
     return undefined;
   }

@@ -1,9 +1,38 @@
-import React from 'react';
+import React, {useEffect, useMemo} from 'react';
+import {useSharedValue} from 'react-native-reanimated';
 import {Fill} from '../../components/layout';
+import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
+import {noteLanded} from '../../store/slices/diary';
+import {FoldingSheet} from './FoldingSheet';
+import {FoldSceneContext} from './foldScene';
+import {useReduceMotion} from './useReduceMotion';
 
 /** Goes round the navigator, so that a kept sheet can fold above its screens. */
 export function FoldStage({
   children,
 }: React.PropsWithChildren): React.JSX.Element {
-  return <Fill>{children}</Fill>;
+  const dispatch = useDiaryDispatch();
+  const reduceMotion = useReduceMotion();
+  const arrival = useDiarySelector(state => state.diary.arrival);
+  const isKeeping = useDiarySelector(state => state.session.keeping);
+  const time = useSharedValue(0);
+  const jar = useSharedValue({x: 0, y: 0, scale: 1});
+  const scene = useMemo(() => ({time, jar}), [time, jar]);
+
+  useEffect(() => {
+    if (arrival && reduceMotion) {
+      dispatch(noteLanded());
+    }
+  }, [arrival, reduceMotion, dispatch]);
+
+  return (
+    <FoldSceneContext value={scene}>
+      <Fill>
+        {children}
+        {(isKeeping || arrival) && !reduceMotion && (
+          <FoldingSheet arrival={arrival} />
+        )}
+      </Fill>
+    </FoldSceneContext>
+  );
 }

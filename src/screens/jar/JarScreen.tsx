@@ -1,4 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import React, {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -6,17 +6,19 @@ import {Label} from '../../components/Label';
 import {Fill, TabPage} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {useBox} from '../../components/useBox';
-import {useDateLabels} from '../../i18n/useDateLabels';
 import {JAR_HEIGHT, JAR_WIDTH} from '../../rules/jar/jar';
-import {useDiarySelector} from '../../store/hooks';
-import {FadingSheet} from './FadingSheet';
+import {LID} from '../../rules/jar/lid';
+import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
+import {openDraft} from '../../store/thunks/draft';
 import {JarCanvas} from './JarCanvas';
 import {JarFooter} from './JarFooter';
+import {JarHeading} from './JarHeading';
 import {fitJar, placeOnScreen} from './jarView';
-import {LID} from './Lid';
 import {RediscoverCard} from './RediscoverCard';
+import {useFoldTarget} from './useFoldTarget';
 import {useJarContents} from './useJarContents';
 import {useJarSensor} from './useJarSensor';
+import {useLidMotion} from './useLidMotion';
 import {useReduceMotion} from './useReduceMotion';
 import {useRediscovery} from './useRediscovery';
 
@@ -26,9 +28,9 @@ const LID_AND_NECK = {...LID, y: LID.y - 3, height: 24};
 
 export function JarScreen(): React.JSX.Element {
   const {t} = useTranslation();
-  const dates = useDateLabels();
+  const navigation = useNavigation();
+  const dispatch = useDiaryDispatch();
   const today = useDiarySelector(state => state.diary.today);
-  const todayCount = useDiarySelector(state => state.diary.todayCount);
   const count = useDiarySelector(state => state.diary.tally.count);
   const isUncovered = useDiarySelector(
     state => !state.session.inBackground && state.transfer.step === 'idle',
@@ -37,34 +39,36 @@ export function JarScreen(): React.JSX.Element {
   const reduceMotion = useReduceMotion();
   const [stage, onLayout] = useBox(CHROME_HEIGHT);
   const view = useMemo(() => fitJar(stage), [stage]);
-  const {run, ...contents} = useJarContents(isFocused, reduceMotion);
+  const {pile, run, olderPapers, isAwaiting} = useJarContents(isFocused);
   const {find, draw, close} = useRediscovery();
+  const stageRef = useFoldTarget(stage, isFocused && !find);
+  const lid = useLidMotion(isAwaiting && !reduceMotion, find !== null);
 
   useJarSensor({
     isOn: isFocused && isUncovered,
     movesNotes: !reduceMotion && count > 0,
     onShake: draw,
-    pile: contents.pile,
+    pile,
     run,
   });
+
+  function write(): void {
+    dispatch(openDraft());
+    navigation.navigate('Editor');
+  }
 
   return (
     <TabPage>
       <Fill>
-        <Heading>
-          <Label role="heading" $size={22} $bold $centred>
-            {dates.day(today, 'day')}
-          </Label>
-          <Label testID="today-count" $size={14} $tone="secondText" $centred>
-            {t('jar.today', {count: todayCount})}
-          </Label>
-        </Heading>
-        <Fill onLayout={onLayout} />
-        <JarCanvas {...contents} view={view} isLidOpen={find !== null} />
-        <LidButton
+        <JarHeading />
+        <Fill ref={stageRef} collapsable={false} onLayout={onLayout} />
+        <JarCanvas {...{view, pile, olderPapers, lid}} />
+        <ButtonOverJar
           testID="lid"
           aria-label={t('jar.lid')}
           onPress={draw}
+          onPressIn={() => lid.pressed.set(1)}
+          onPressOut={() => lid.pressed.set(0)}
           style={placeOnScreen(view, LID_AND_NECK)}
         />
         <OverJar
@@ -75,44 +79,30 @@ export function JarScreen(): React.JSX.Element {
           style={placeOnScreen(view, BODY)}
         />
         {count === 0 && (
-          <OverJar style={placeOnScreen(view, BODY)}>
-            <Label $size={18} $tone="secondText" $centred>
+          <ButtonOverJar
+            testID="first-note"
+            onPress={write}
+            style={placeOnScreen(view, BODY)}>
+            <Invitation $size={18} $tone="accentText" $centred>
               {t('jar.empty')}
-            </Label>
-          </OverJar>
+            </Invitation>
+          </ButtonOverJar>
         )}
-        {contents.folding && (
-          <FadingSheet
-            note={contents.folding}
-            progress={contents.foldProgress}
-            view={view}
-          />
-        )}
-        <JarFooter hasNotes={count > 0} />
+        <JarFooter onWrite={write} />
       </Fill>
-      {find && (
-        <RediscoverCard
-          find={find}
-          today={today}
-          onAnother={draw}
-          onClose={close}
-        />
-      )}
+      {find && <RediscoverCard find={find} today={today} onClose={close} />}
     </TabPage>
   );
 }
 
-const Heading = styled.View`
-  gap: 2px;
-  padding: 18px 16px 0;
+const ButtonOverJar = styled(Tappable)`
+  position: absolute;
 `;
 
-const LidButton = styled(Tappable)`
-  position: absolute;
+const Invitation = styled(Label)`
+  padding: 24px;
 `;
 
 const OverJar = styled.View`
   position: absolute;
-  justify-content: center;
-  padding: 24px;
 `;

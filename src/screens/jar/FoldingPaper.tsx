@@ -1,0 +1,105 @@
+import {
+  BlurMask,
+  Canvas,
+  Group,
+  LinearGradient,
+  Path,
+  vec,
+} from '@shopify/react-native-skia';
+import React, {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDerivedValue} from 'react-native-reanimated';
+import {useTheme} from 'styled-components/native';
+import {
+  FALLS_FROM,
+  FOLD_DURATION,
+  HALVED_BY,
+  foldFrame,
+} from '../../rules/jar/foldMotion';
+import type {SheetPlace} from '../../rules/jar/foldMotion';
+import {
+  FOLD_EDGE_WIDTH,
+  FOLD_SHAPES,
+  polygonPath,
+  shapeIndexOf,
+} from '../../rules/jar/foldShapes';
+import {PAPERS} from '../../theme/papers';
+import {PAPER_SHADOW} from '../../theme/tokens';
+import type {Note} from '../../types/note';
+import type {FoldScene} from './foldScene';
+import {NeckRings} from './Glass';
+import {jarTransform} from './jarView';
+
+interface FoldingPaperProps {
+  note: Pick<Note, 'paperColor' | 'foldSeed'>;
+  place: SheetPlace;
+  scene: FoldScene;
+}
+
+/** Clear of the open lid. */
+const WAY_DOWN = {x: 36, y: -20, width: 28, height: 20};
+const SHADOW_DROP = [{translateY: 0.9}];
+
+/** The blank back of the sheet. It is painted as the sprites are, so its last frame is the sprite that takes over. */
+export const FoldingPaper = memo(
+  ({note, place, scene: {time, jar}}: FoldingPaperProps) => {
+    const tokens = useTheme();
+    const {sheet, fold, edge} = PAPERS[note.paperColor];
+    const shape = FOLD_SHAPES[shapeIndexOf(note.foldSeed)];
+    const transform = useDerivedValue(() => jarTransform(jar.value));
+    const frame = useDerivedValue(() => {
+      const {x, y, scale} = jar.value;
+      return foldFrame(time.value, shape, {
+        x: (place.x - x) / scale,
+        y: (place.y - y) / scale,
+        side: place.side / scale,
+      });
+    });
+    const outline = useDerivedValue(() => polygonPath(frame.value.outline));
+    const flap = useDerivedValue(() => polygonPath(frame.value.flap));
+    const crease = useDerivedValue(() => vec(...frame.value.bend[0]));
+    const tip = useDerivedValue(() => vec(...frame.value.bend[1]));
+    const curl = useDerivedValue(() => frame.value.curl);
+    const shade = useDerivedValue(() => frame.value.shade);
+    const inHand = useDerivedValue(() => Number(time.value < FOLD_DURATION));
+    const isHalved = useDerivedValue(() => Number(time.value >= HALVED_BY));
+    const isFalling = useDerivedValue(() => Number(time.value >= FALLS_FROM));
+    const line = {
+      style: 'stroke',
+      strokeJoin: 'round',
+      strokeWidth: FOLD_EDGE_WIDTH,
+      color: edge,
+    } as const;
+    const shadow = {color: PAPER_SHADOW, transform: SHADOW_DROP};
+    return (
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Group transform={transform} opacity={inHand}>
+          <Group opacity={isHalved}>
+            <Path path={outline} {...shadow}>
+              <BlurMask blur={1} />
+            </Path>
+            <Path path={outline} color={sheet} />
+            <Path path={outline} {...line} />
+          </Group>
+          <Path path={flap} {...shadow} opacity={curl}>
+            <BlurMask blur={2} />
+          </Path>
+          <Path path={flap} color={sheet} />
+          <Path path={flap} color={fold} opacity={shade} />
+          <Path path={flap} opacity={curl}>
+            <LinearGradient
+              start={crease}
+              end={tip}
+              colors={[fold, sheet, sheet, fold]}
+              positions={[0, 0.2, 0.35, 1]}
+            />
+          </Path>
+          <Path path={flap} {...line} />
+          <Group clip={WAY_DOWN} opacity={isFalling}>
+            <NeckRings tokens={tokens} />
+          </Group>
+        </Group>
+      </Canvas>
+    );
+  },
+);

@@ -1,0 +1,35 @@
+import {useEffect, useRef} from 'react';
+import type {LayoutRectangle, View} from 'react-native';
+import {useDiaryDispatch} from '../../store/hooks';
+import {noteLanded} from '../../store/slices/diary';
+import {useFoldScene} from './foldScene';
+import {fitJar} from './jarView';
+
+/** Tells the fold where the jar is, and ends it when the jar leaves the view. The ref is for the jar's stage. */
+export function useFoldTarget(
+  stage: LayoutRectangle,
+  isInView: boolean,
+): React.RefObject<View | null> {
+  const dispatch = useDiaryDispatch();
+  const {jar} = useFoldScene();
+  const ref = useRef<View>(null);
+
+  useEffect(() => {
+    if (isInView) {
+      ref.current?.measure((_left, _top, _width, _height, x, y) => {
+        jar.value = fitJar({...stage, x, y});
+      });
+    }
+  }, [stage, isInView, jar]);
+
+  useEffect(
+    () => () => {
+      if (isInView) {
+        dispatch(noteLanded());
+      }
+    },
+    [isInView, dispatch],
+  );
+
+  return ref;
+}
