@@ -1,5 +1,6 @@
 import pinned from '../__tests__/fixtures/release-1.0.0/lines.json';
 import {makeNote} from '../__tests__/support/diaries';
+import {wordBoxes} from '../src/rules/note/wordBoxes';
 import {importNotes, openApp, tap} from './support/actions';
 import {PHONE} from './support/chromium';
 import {layoutOf, readThrough} from './support/lines';
@@ -18,6 +19,8 @@ const notes = pinned.map(({fontId, lines}, place) =>
   }),
 );
 
+const farthest = lines => Math.max(...lines.map(line => line.right));
+
 for (const viewport of [PHONE, NARROW_PHONE]) {
   test(`notes keep the text size and line breaks of release 1.0.0, ${viewport.width} wide`, async ({
     page,
@@ -32,6 +35,10 @@ for (const viewport of [PHONE, NARROW_PHONE]) {
       expect
         .soft(lines.map(line => line.text).join('|'))
         .toBe(pinned[note.id].lines.join('|').replace(/[|\s]+$/, ''));
+      const boxes = wordBoxes(note);
+      const {top, bottom} = boxes.at(-1);
+      expect.soft((top + bottom) / 2).toBeCloseTo(lines.at(-1).middle, 2);
+      expect.soft(farthest(boxes)).toBeCloseTo(farthest(lines), 1);
       expect.soft(size).toBeCloseTo(pinned[note.id].size, 4);
     });
   });
