@@ -1,6 +1,9 @@
 import {createPicture} from '@shopify/react-native-skia';
-import type {SkPicture} from '@shopify/react-native-skia';
+import type {SkPicture, Transforms3d} from '@shopify/react-native-skia';
+import borders from '../../assets/stickerBorders.json';
 import art from '../../assets/stickers.json';
+import {STICKER_SIZE} from '../../rules/note/sticker';
+import type {PlacedSticker} from '../../types/note';
 import {paintPath} from '../paintPath';
 
 export type StickerId = keyof typeof art;
@@ -12,29 +15,22 @@ export const isKnownSticker = (id: string): id is StickerId =>
   (STICKER_IDS as string[]).includes(id);
 
 const GRID = 32;
-const BORDER = 3;
+const SHADOW_DROP = 0.45;
 
 const pictures = new Map<StickerId, SkPicture>();
 
 /** One unit wide around the origin. The white border and the shadow lift it off any paper. */
 export function stickerPicture(id: StickerId): SkPicture {
   if (!pictures.has(id)) {
-    // "M0 0" keeps a path that starts with a relative move in its place.
-    const outlines = art[id].map(({path}) => `M0 0${path}`).join('');
+    const [outerShadow, innerShadow, border] = borders[id];
     const picture = createPicture(
       canvas => {
         canvas.scale(1 / GRID, 1 / GRID);
-        canvas.translate(-GRID / 2, -GRID / 2 + 0.45);
-        paintPath(canvas, outlines, {
-          color: '#00000014',
-          lineWidth: BORDER + 1.5,
-        });
-        paintPath(canvas, outlines, {
-          color: '#00000026',
-          lineWidth: BORDER + 0.5,
-        });
-        canvas.translate(0, -0.45);
-        paintPath(canvas, outlines, {color: '#ffffff', lineWidth: BORDER});
+        canvas.translate(-GRID / 2, -GRID / 2 + SHADOW_DROP);
+        paintPath(canvas, outerShadow, {color: '#00000014'});
+        paintPath(canvas, innerShadow, {color: '#00000026'});
+        canvas.translate(0, -SHADOW_DROP);
+        paintPath(canvas, border, {color: '#ffffff'});
         art[id].forEach(({path, fill}) =>
           paintPath(canvas, path, {color: fill}),
         );
@@ -44,4 +40,20 @@ export function stickerPicture(id: StickerId): SkPicture {
     pictures.set(id, picture);
   }
   return pictures.get(id)!;
+}
+
+/** Takes a sticker's picture to its place, in sheet sides. */
+export function stickerTransform({
+  x,
+  y,
+  scale,
+  rotation,
+}: Omit<PlacedSticker, 'stickerId'>): Transforms3d {
+  'worklet';
+  return [
+    {translateX: x},
+    {translateY: y},
+    {rotate: ((rotation % 360) * Math.PI) / 180},
+    {scale: STICKER_SIZE * scale},
+  ];
 }
