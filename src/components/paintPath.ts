@@ -4,7 +4,11 @@ import {
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
-import type {BlendMode, SkCanvas} from '@shopify/react-native-skia';
+import type {
+  BlendMode,
+  PathCommand,
+  SkCanvas,
+} from '@shopify/react-native-skia';
 
 interface Look {
   color: string;
@@ -13,13 +17,16 @@ interface Look {
   blend?: BlendMode;
 }
 
-/** Draws an SVG path. The browser never frees Skia's objects by itself, so they go at once. */
+/** Draws a path, given as SVG or as commands. The browser never frees Skia's objects by itself, so they go at once. */
 export function paintPath(
   canvas: SkCanvas,
-  svg: string,
+  shape: string | PathCommand[],
   {color, lineWidth, blend}: Look,
 ): void {
-  const path = Skia.Path.MakeFromSVGString(svg)!;
+  const path =
+    typeof shape === 'string'
+      ? Skia.Path.MakeFromSVGString(shape)!
+      : Skia.Path.MakeFromCmds(shape)!;
   const paint = Skia.Paint();
   paint.setAntiAlias(true);
   paint.setColor(Skia.Color(color));

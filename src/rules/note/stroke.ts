@@ -1,6 +1,8 @@
 import type {Point, Stroke} from '../../types/note';
 import {clamp, toThreeDecimals} from '../numbers';
 
+export type Pen = Omit<Stroke, 'points'>;
+
 export const INK_COUNT = 4;
 export const PEN_WIDTHS: readonly number[] = [1, 2];
 
@@ -59,20 +61,32 @@ export function extendLine(
   }
 }
 
-/** The line as an SVG path, curved through the midpoints. One point makes a dot. */
-export function smoothPath(points: Point[]): string {
+/** Skia's path verbs, by their SVG letters. */
+const VERBS = 'MLQ';
+const [MOVE, LINE, CURVE] = [0, 1, 2];
+
+/** The line as Skia's path commands, curved through the midpoints. One point makes a dot. */
+export function smoothCommands(points: Point[]): number[][] {
   'worklet';
   if (points.length === 0) {
-    return 'M0 0';
+    return [[MOVE, 0, 0]];
   }
-  let path = `M${points[0][0]} ${points[0][1]}`;
+  const commands = [[MOVE, points[0][0], points[0][1]]];
   for (let i = 1; i < points.length - 1; i++) {
-    const point = points[i];
+    const x = points[i][0];
+    const y = points[i][1];
     const next = points[i + 1];
-    path += `Q${point[0]} ${point[1]} ${(point[0] + next[0]) / 2} ${
-      (point[1] + next[1]) / 2
-    }`;
+    commands.push([CURVE, x, y, (x + next[0]) / 2, (y + next[1]) / 2]);
   }
   const last = points[points.length - 1];
-  return `${path}L${last[0]} ${last[1]}`;
+  commands.push([LINE, last[0], last[1]]);
+  return commands;
+}
+
+/** The same line as an SVG path. */
+export function smoothPath(points: Point[]): string {
+  'worklet';
+  return smoothCommands(points)
+    .map(command => VERBS[command[0]] + command.slice(1).join(' '))
+    .join('');
 }
