@@ -1,7 +1,10 @@
 import React from 'react';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
-import {Marks} from './Marks';
+import {Ink} from './Ink';
+import {useInkImage} from './inkImage';
+import {SheetMarks} from './SheetMarks';
+import {Sticker} from './Sticker';
 
 interface KeptMarksProps {
   content: SheetContent;
@@ -12,9 +15,15 @@ export function KeptMarks({
   content: {paperColor, drawing, stickers},
   side,
 }: KeptMarksProps): React.ReactNode {
+  const ink = useInkImage(drawing);
   return (
     drawing.length + stickers.length > 0 && (
-      <Marks paper={PAPERS[paperColor]} {...{side, drawing, stickers}} />
+      <SheetMarks side={side}>
+        <Ink image={ink} paper={PAPERS[paperColor]} />
+        {stickers.map((sticker, index) => (
+          <Sticker key={index} sticker={sticker} />
+        ))}
+      </SheetMarks>
     )
   );
 }

@@ -1,30 +1,21 @@
 import {Group, Picture} from '@shopify/react-native-skia';
-import React from 'react';
-import {stickerPicture} from './stickerArt';
-import type {StickerId} from './stickerArt';
+import type {Transforms3d} from '@shopify/react-native-skia';
+import React, {memo} from 'react';
+import type {DerivedValue} from 'react-native-reanimated';
+import type {PlacedSticker} from '../../types/note';
+import {isKnownSticker, stickerPicture, stickerTransform} from './stickerArt';
 
 interface StickerProps {
-  id: StickerId;
-  x: number;
-  y: number;
-  size: number;
-  degrees?: number;
+  sticker: PlacedSticker;
+  /** In place of the sticker's own, while it can move without a React render. */
+  transform?: DerivedValue<Transforms3d>;
 }
 
-export const Sticker = ({
-  id,
-  x,
-  y,
-  size,
-  degrees = 0,
-}: StickerProps): React.JSX.Element => (
-  <Group
-    transform={[
-      {translateX: x},
-      {translateY: y},
-      {rotate: ((degrees % 360) * Math.PI) / 180},
-      {scale: size},
-    ]}>
-    <Picture picture={stickerPicture(id)} />
-  </Group>
+export const Sticker = memo(
+  ({sticker, transform}: StickerProps) =>
+    isKnownSticker(sticker.stickerId) && (
+      <Group transform={transform ?? stickerTransform(sticker)}>
+        <Picture picture={stickerPicture(sticker.stickerId)} />
+      </Group>
+    ),
 );

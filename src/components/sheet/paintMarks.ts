@@ -1,43 +1,22 @@
-import {BlendMode} from '@shopify/react-native-skia';
+import {BlendMode, processTransform3d} from '@shopify/react-native-skia';
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {STICKER_SIZE} from '../../rules/note/sticker';
-import {lineWidthOf, smoothPath} from '../../rules/note/stroke';
+import {lineWidthOf, smoothCommands} from '../../rules/note/stroke';
 import {PAPERS} from '../../theme/papers';
-import type {Paper} from '../../theme/papers';
-import type {PlacedSticker, SheetContent, Stroke} from '../../types/note';
+import type {SheetContent, Stroke} from '../../types/note';
 import {paintPath} from '../paintPath';
-import {isKnownSticker, stickerPicture} from './stickerArt';
+import {isKnownSticker, stickerPicture, stickerTransform} from './stickerArt';
 
 /** On a canvas whose unit is the sheet's side. The eraser clears whatever is there. */
-export function paintInk(
+export function paintStroke(
   canvas: SkCanvas,
-  drawing: Stroke[],
-  paper: Paper,
+  stroke: Stroke,
+  inks: readonly string[],
 ): void {
-  for (const stroke of drawing) {
-    paintPath(canvas, smoothPath(stroke.points), {
-      color: paper.inks[stroke.color],
-      lineWidth: lineWidthOf(stroke),
-      blend: stroke.eraser ? BlendMode.Clear : BlendMode.SrcOver,
-    });
-  }
-}
-
-/** On a canvas whose unit is the sheet's side. */
-export function paintStickers(
-  canvas: SkCanvas,
-  stickers: PlacedSticker[],
-): void {
-  for (const {stickerId, x, y, scale, rotation} of stickers) {
-    if (isKnownSticker(stickerId)) {
-      canvas.save();
-      canvas.translate(x, y);
-      canvas.rotate(rotation % 360, 0, 0);
-      canvas.scale(STICKER_SIZE * scale, STICKER_SIZE * scale);
-      canvas.drawPicture(stickerPicture(stickerId));
-      canvas.restore();
-    }
-  }
+  paintPath(canvas, smoothCommands(stroke.points), {
+    color: inks[stroke.color],
+    lineWidth: lineWidthOf(stroke),
+    blend: stroke.eraser ? BlendMode.Clear : BlendMode.SrcOver,
+  });
 }
 
 /** A note's ink and stickers, `pixels` wide from the origin. The eraser spares what the canvas held. */
@@ -48,7 +27,16 @@ export function paintMarks(
 ): void {
   canvas.saveLayer();
   canvas.scale(pixels, pixels);
-  paintInk(canvas, drawing, PAPERS[paperColor]);
-  paintStickers(canvas, stickers);
+  drawing.forEach(stroke =>
+    paintStroke(canvas, stroke, PAPERS[paperColor].inks),
+  );
+  for (const sticker of stickers) {
+    if (isKnownSticker(sticker.stickerId)) {
+      canvas.save();
+      canvas.concat(processTransform3d(stickerTransform(sticker)));
+      canvas.drawPicture(stickerPicture(sticker.stickerId));
+      canvas.restore();
+    }
+  }
   canvas.restore();
 }

@@ -2,7 +2,7 @@ import {inEveryLanguage} from './inEveryLanguage';
 
 export const editor = inEveryLanguage({
   en: {
-    'editor.title': 'New note',
+    'editor.keeping': 'Keeping…',
     'editor.keep': 'Keep',
     'editor.hideKeyboard': 'Hide keyboard',
     'editor.papers': 'Paper',
@@ -58,7 +58,7 @@ export const editor = inEveryLanguage({
     'sticker.rabbit': 'Rabbit',
   },
   ko: {
-    'editor.title': '새 쪽지',
+    'editor.keeping': '담는 중…',
     'editor.keep': '담기',
     'editor.hideKeyboard': '키보드 숨기기',
     'editor.papers': '종이',
@@ -114,7 +114,7 @@ export const editor = inEveryLanguage({
     'sticker.rabbit': '토끼',
   },
   ja: {
-    'editor.title': '新しいふせん',
+    'editor.keeping': 'しまっています…',
     'editor.keep': 'しまう',
     'editor.hideKeyboard': 'キーボードを閉じる',
     'editor.papers': '紙の色',
@@ -123,7 +123,7 @@ export const editor = inEveryLanguage({
     'editor.discard': '破棄',
     'editor.keepWriting': '書き続ける',
     'mode.text': '文字',
-    'mode.draw': 'ペン',
+    'mode.draw': 'お絵かき',
     'mode.sticker': 'シール',
     'limit.points': 'このふせんにはこれ以上描けません',
     'limit.stickers': 'シールは50枚まで貼れます',
@@ -170,7 +170,7 @@ export const editor = inEveryLanguage({
     'sticker.rabbit': 'うさぎ',
   },
   'zh-Hant': {
-    'editor.title': '新便利貼',
+    'editor.keeping': '正在收好…',
     'editor.keep': '收好',
     'editor.hideKeyboard': '收起鍵盤',
     'editor.papers': '紙張',

@@ -32,29 +32,21 @@ export const changeSticker = (
   rotation: toThreeDecimals((sticker.rotation + turnBy) % 360),
 });
 
-/** New stickers spiral out from below the middle, so that they don't hide each other. */
-export function newSticker(stickerId: string, placed: number): PlacedSticker {
-  const distance = 0.16 * Math.sqrt(placed % 8);
-  const angle = placed * 2.4;
-  return changeSticker(
-    {stickerId, x: 0.5, y: 0.6, scale: 1, rotation: 0},
-    {
-      moveX: distance * Math.cos(angle),
-      moveY: 0.7 * distance * Math.sin(angle),
-    },
-  );
+/** Half the side of the box in which a sticker takes a touch. */
+export function reachOf({scale}: Pick<PlacedSticker, 'scale'>): number {
+  'worklet';
+  return Math.max(SMALLEST_REACH, 0.55 * STICKER_SIZE * scale);
 }
 
-/** How far from its centre a sticker takes a touch. */
-export const reachOf = (sticker: PlacedSticker): number =>
-  Math.max(SMALLEST_REACH, 0.55 * STICKER_SIZE * sticker.scale);
-
-/** The index of the topmost sticker under a point, or -1. */
+/** The index of the topmost sticker whose box holds a point, or -1. */
 export const stickerAt = (
   stickers: PlacedSticker[],
   x: number,
   y: number,
 ): number =>
   stickers
-    .map(each => Math.hypot(each.x - x, each.y - y) <= reachOf(each))
+    .map(
+      each =>
+        Math.max(Math.abs(each.x - x), Math.abs(each.y - y)) <= reachOf(each),
+    )
     .lastIndexOf(true);

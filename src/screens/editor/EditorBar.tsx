@@ -1,59 +1,82 @@
 import React, {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
-import styled from 'styled-components/native';
+import {ActivityIndicator} from 'react-native';
+import styled, {useTheme} from 'styled-components/native';
 import {IconButton} from '../../components/IconButton';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {TextButton} from '../../components/TextButton';
+import {useDateLabels} from '../../i18n/useDateLabels';
+import {useDiarySelector} from '../../store/hooks';
+import {LARGE_TEXT, useIsLargeText} from './useIsLargeText';
 
 interface EditorBarProps {
   canKeep: boolean;
+  isKeeping: boolean;
   onKeep(): void;
   onCancel(): void;
 }
 
-function useKeyboardIsUp(): boolean {
-  const [isUp, setIsUp] = useState(false);
+/** A save that takes less than this many milliseconds needs no sign. */
+const PROMPT_SAVE = 200;
+
+function useIsSlow(isKeeping: boolean): boolean {
+  const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setIsUp(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsUp(false)),
-    ];
-    return () => listeners.forEach(listener => listener.remove());
-  }, []);
-  return isUp;
+    const timer = isKeeping
+      ? setTimeout(() => setIsSlow(true), PROMPT_SAVE)
+      : undefined;
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isKeeping]);
+  return isSlow;
 }
 
-export const EditorBar = memo(({canKeep, onKeep, onCancel}: EditorBarProps) => {
-  const {t} = useTranslation();
-  return (
-    <Bar $gap={4}>
-      <TextButton testID="cancel" title={t('cancel')} onPress={onCancel} />
-      {useKeyboardIsUp() ? (
-        // On a small phone the keyboard covers the tools, and Return only starts a line.
-        <IconButton
-          icon="keyboard-hide"
-          label={t('editor.hideKeyboard')}
-          onPress={Keyboard.dismiss}
+export const EditorBar = memo(
+  ({canKeep, isKeeping, onKeep, onCancel}: EditorBarProps) => {
+    const {t} = useTranslation();
+    const theme = useTheme();
+    const dates = useDateLabels();
+    const today = useDiarySelector(state => state.diary.today);
+    const isSlow = useIsSlow(isKeeping);
+    const cancel = {testID: 'cancel', disabled: isKeeping, onPress: onCancel};
+    return (
+      <Bar $gap={4}>
+        {useIsLargeText() ? (
+          <IconButton {...cancel} icon="close" label={t('cancel')} />
+        ) : (
+          <TextButton {...cancel} title={t('cancel')} />
+        )}
+        <Title $gap={8} aria-live="polite">
+          {isSlow && <ActivityIndicator aria-hidden color={theme.accentText} />}
+          <Label
+            role="heading"
+            $bold
+            $centred
+            numberOfLines={2}
+            maxFontSizeMultiplier={LARGE_TEXT}>
+            {isSlow ? t('editor.keeping') : dates.day(today, 'day')}
+          </Label>
+        </Title>
+        <TextButton
+          testID="keep"
+          kind="primary"
+          title={t('editor.keep')}
+          disabled={!canKeep || isSlow}
+          onPress={onKeep}
         />
-      ) : (
-        <Label role="heading" $bold $centred numberOfLines={1}>
-          {t('editor.title')}
-        </Label>
-      )}
-      <TextButton
-        testID="keep"
-        kind="primary"
-        title={t('editor.keep')}
-        disabled={!canKeep}
-        onPress={onKeep}
-      />
-    </Bar>
-  );
-});
+      </Bar>
+    );
+  },
+);
 
 const Bar = styled(Row)`
-  justify-content: space-between;
   padding: 6px 16px 6px 4px;
+`;
+
+const Title = styled(Row)`
+  flex: 1;
+  justify-content: center;
 `;

@@ -1,7 +1,11 @@
 import {usePreventRemove} from '@react-navigation/native';
 import React, {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, KeyboardAvoidingView} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  useWindowDimensions,
+} from 'react-native';
 import styled from 'styled-components/native';
 import {Confirmation} from '../../components/Confirmation';
 import {Page} from '../../components/layout';
@@ -11,6 +15,9 @@ import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {discardDraft, keepDraft} from '../../store/thunks/draft';
 import {EditorBar} from './EditorBar';
 import {Workbench} from './Workbench';
+
+/** In a window that is wide and low, the tools go beside the sheet. */
+const SIDE_BY_SIDE = {minWidth: 560, maxHeight: 620, pageWidth: 840};
 
 export function EditorScreen({
   navigation,
@@ -24,12 +31,16 @@ export function EditorScreen({
     (shown, next) => shown === next || next.noteId === null,
   );
   const isEmpty = isEmptySheet(draft);
+  const isKeeping = useDiarySelector(state => state.session.keeping);
+  const {width, height} = useWindowDimensions();
+  const isSideBySide =
+    width >= SIDE_BY_SIDE.minWidth && height <= SIDE_BY_SIDE.maxHeight;
   const [isAsking, setIsAsking] = useState(false);
 
   const keep = useCallback(() => dispatch(keepDraft()), [dispatch]);
   const cancel = useCallback(
-    () => (isEmpty ? dispatch(discardDraft()) : setIsAsking(true)),
-    [dispatch, isEmpty],
+    () => (isEmpty ? dispatch(discardDraft()) : setIsAsking(!isKeeping)),
+    [dispatch, isEmpty, isKeeping],
   );
   usePreventRemove(isOpen, cancel);
 
@@ -41,11 +52,17 @@ export function EditorScreen({
   }, [isOpen, navigation]);
 
   return (
-    <AboveKeyboard behavior="padding">
-      <Page>
-        <EditorBar canKeep={!isEmpty} onKeep={keep} onCancel={cancel} />
-        <Workbench content={draft} />
-      </Page>
+    <Page style={isSideBySide && {maxWidth: SIDE_BY_SIDE.pageWidth}}>
+      {/* Inside the safe area, or the home bar's inset would stay as a strip above the keys. */}
+      <AboveKeyboard behavior="padding">
+        <EditorBar
+          canKeep={!isEmpty}
+          isKeeping={isKeeping}
+          onKeep={keep}
+          onCancel={cancel}
+        />
+        <Workbench content={draft} isSideBySide={isSideBySide} />
+      </AboveKeyboard>
       {isAsking && (
         <Confirmation
           title={t('editor.discardTitle')}
@@ -59,7 +76,7 @@ export function EditorScreen({
           }}
         />
       )}
-    </AboveKeyboard>
+    </Page>
   );
 }
 

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
+import {useIsLargeText} from './useIsLargeText';
 
 const MODES = ['text', 'draw', 'sticker'] as const;
 
@@ -17,7 +18,7 @@ interface ModeSwitchProps {
 export const ModeSwitch = memo(({chosen, onChoose}: ModeSwitchProps) => {
   const {t} = useTranslation();
   return (
-    <Pill role="tablist">
+    <Pill role="tablist" $hasOwnLine={useIsLargeText()}>
       {MODES.map(mode => (
         <Segment
           key={mode}
@@ -38,16 +39,21 @@ export const ModeSwitch = memo(({chosen, onChoose}: ModeSwitchProps) => {
   );
 });
 
-const Pill = styled(Row)`
+/** Sized by what it holds, it would take a whole line on a phone, since its segments grow. */
+const Pill = styled(Row)<{$hasOwnLine: boolean}>`
   align-items: stretch;
-  margin: 6px 16px;
+  flex: 1;
+  min-width: ${({$hasOwnLine}) => ($hasOwnLine ? '100%' : '0px')};
   border-radius: 23px;
   border: 1px solid ${({theme}) => theme.line};
   background-color: ${({theme}) => theme.card};
 `;
 
 const Segment = styled(Tappable)`
-  flex: 1;
+  flex-grow: 1;
+  flex-shrink: 1;
+  min-width: 68px;
+  padding: 0 6px;
   border-radius: 22px;
   background-color: ${props =>
     props['aria-selected'] ? props.theme.accent : props.theme.card};

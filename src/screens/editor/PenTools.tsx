@@ -6,11 +6,12 @@ import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {Column, Row} from '../../components/layout';
 import {PaperChip} from '../../components/PaperChip';
-import type {Pen} from '../../components/sheet/SheetMarks';
 import {PEN_WIDTHS} from '../../rules/note/stroke';
+import type {Pen} from '../../rules/note/stroke';
 import {useDiaryDispatch} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
 import type {Paper} from '../../theme/papers';
+import {useIsLargeText} from './useIsLargeText';
 
 interface PenToolsProps {
   pen: Pen;
@@ -20,16 +21,18 @@ interface PenToolsProps {
 }
 
 const INKS = ['black', 'red', 'blue', 'green'] as const;
+const WIDE = {flexGrow: 2};
 
 export const PenTools = memo(
   ({pen, paper, canUndo, onChange}: PenToolsProps) => {
     const {t} = useTranslation();
     const theme = useTheme();
     const dispatch = useDiaryDispatch();
+    const labelled = useIsLargeText() && WIDE;
     const undo = (): boolean =>
       dispatch(editDraft(({drawing}) => ({drawing: drawing.slice(0, -1)})));
     return (
-      <Tools $gap={8}>
+      <Column $gap={8}>
         <Tier $gap={8}>
           {INKS.map((ink, color) => (
             <PenChoice
@@ -61,6 +64,7 @@ export const PenTools = memo(
           ))}
           <PenChoice
             testID="eraser"
+            style={labelled}
             role="switch"
             aria-checked={pen.eraser}
             onPress={() => onChange({...pen, eraser: !pen.eraser})}>
@@ -71,6 +75,7 @@ export const PenTools = memo(
           </PenChoice>
           <PenChoice
             testID="undo"
+            style={labelled}
             role="button"
             disabled={!canUndo}
             onPress={undo}>
@@ -80,14 +85,10 @@ export const PenTools = memo(
             </Label>
           </PenChoice>
         </Tier>
-      </Tools>
+      </Column>
     );
   },
 );
-
-const Tools = styled(Column)`
-  padding: 6px 16px;
-`;
 
 const Tier = styled(Row)`
   align-items: stretch;

@@ -7,29 +7,42 @@ import {MAX_CHARACTERS, countCharacters} from '../../rules/note/text';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 
+export function CharacterCount({text}: {text: string}): React.JSX.Element {
+  const count = countCharacters(text);
+  return (
+    <Count
+      testID="char-count"
+      $size={14}
+      $tone={count < MAX_CHARACTERS ? 'secondText' : 'danger'}>
+      {`${count}/${MAX_CHARACTERS}`}
+    </Count>
+  );
+}
+
 export function SheetCaption({
   content,
 }: {
   content: SheetContent;
 }): React.JSX.Element {
   const {t} = useTranslation();
-  const count = countCharacters(content.text);
   return (
     <Line>
       <Label testID="paper-name" $size={14} $bold aria-live="polite">
         {t(`paper.${PAPERS[content.paperColor].name}`)}
       </Label>
-      <Label
-        testID="char-count"
-        $size={14}
-        $tone={count < MAX_CHARACTERS ? 'secondText' : 'danger'}>
-        {`${count}/${MAX_CHARACTERS}`}
-      </Label>
+      <CharacterCount text={content.text} />
     </Line>
   );
 }
 
 const Line = styled(Row)`
   justify-content: space-between;
-  padding: 8px 16px 2px;
+  min-height: 22px;
+`;
+
+/** Wide enough for three digits, so that nothing beside it moves as it grows. */
+const Count = styled(Label)`
+  min-width: 62px;
+  flex-shrink: 0;
+  text-align: right;
 `;

@@ -1,10 +1,12 @@
 import {Canvas} from '@shopify/react-native-skia';
 import React, {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {useTheme} from 'styled-components/native';
+import {Film, Row} from '../../components/layout';
 import {Sticker} from '../../components/sheet/Sticker';
 import {STICKER_IDS} from '../../components/sheet/stickerArt';
-import {Tappable} from '../../components/Tappable';
+import {STICKER_SIZE} from '../../rules/note/sticker';
 import {TOUCH_TARGET} from '../../theme/tokens';
 
 interface StickerTrayProps {
@@ -13,23 +15,32 @@ interface StickerTrayProps {
 }
 
 const COLUMNS = 8;
-const HEIGHT = (STICKER_IDS.length / COLUMNS) * TOUCH_TARGET;
+const PICTURE_SIZE = 33;
+/** Rows of its own, since Yoga's rounding wraps a full row early on some screens. */
+const ROWS = Array.from({length: STICKER_IDS.length / COLUMNS}, (_, row) =>
+  STICKER_IDS.slice(row * COLUMNS, (row + 1) * COLUMNS),
+);
 
 /** One canvas for all, as a browser allows only a few. */
 const Pictures = memo(({width}: {width: number}) => (
-  <View style={styles.pictures}>
-    <Canvas style={{width, height: HEIGHT}}>
-      {STICKER_IDS.map((id, index) => (
-        <Sticker
-          key={id}
-          id={id}
-          x={(((index % COLUMNS) + 0.5) * width) / COLUMNS}
-          y={(Math.floor(index / COLUMNS) + 0.5) * TOUCH_TARGET}
-          size={33}
-        />
-      ))}
+  <Film>
+    <Canvas style={{width, height: ROWS.length * TOUCH_TARGET}}>
+      {ROWS.flatMap((ids, row) =>
+        ids.map((stickerId, column) => (
+          <Sticker
+            key={stickerId}
+            sticker={{
+              stickerId,
+              x: ((column + 0.5) * width) / COLUMNS,
+              y: (row + 0.5) * TOUCH_TARGET,
+              scale: PICTURE_SIZE / STICKER_SIZE,
+              rotation: 0,
+            }}
+          />
+        )),
+      )}
     </Canvas>
-  </View>
+  </Film>
 ));
 
 export function StickerTray({
@@ -37,24 +48,31 @@ export function StickerTray({
   onPick,
 }: StickerTrayProps): React.JSX.Element {
   const {t} = useTranslation();
+  const {line} = useTheme();
   return (
-    <View style={styles.tray}>
-      <Pictures width={width} />
-      {STICKER_IDS.map(id => (
-        <Tappable
-          key={id}
-          testID={`sticker-${id}`}
-          aria-label={t(`sticker.${id}`)}
-          onPress={() => onPick(id)}
-          style={styles.cell}
-        />
+    <View style={{width}}>
+      {ROWS.map(ids => (
+        <Row key={ids[0]}>
+          {ids.map(id => (
+            <Pressable
+              key={id}
+              testID={`sticker-${id}`}
+              role="button"
+              aria-label={t(`sticker.${id}`)}
+              onPress={() => onPick(id)}
+              style={({pressed}) => [
+                styles.cell,
+                pressed && {backgroundColor: line},
+              ]}
+            />
+          ))}
+        </Row>
       ))}
+      <Pictures width={width} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tray: {flexDirection: 'row', flexWrap: 'wrap'},
-  pictures: {position: 'absolute', pointerEvents: 'none'},
-  cell: {width: `${100 / COLUMNS}%`, minWidth: 0},
+  cell: {flex: 1, height: TOUCH_TARGET, borderRadius: 8},
 });

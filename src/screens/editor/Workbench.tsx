@@ -1,109 +1,99 @@
 import React, {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
 import {Fill} from '../../components/layout';
-import {Marks} from '../../components/sheet/Marks';
-import {NoteSheet} from '../../components/sheet/NoteSheet';
-import type {Pen} from '../../components/sheet/SheetMarks';
 import {useBox} from '../../components/useBox';
+import type {Pen} from '../../rules/note/stroke';
+import {fittedTextSize} from '../../rules/note/textFit';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
+import {CONTROLS_HEIGHT, benchLayout} from './benchLayout';
+import {DraftSheet} from './DraftSheet';
 import {FontPicker} from './FontPicker';
-import {ModeSwitch} from './ModeSwitch';
 import type {Mode} from './ModeSwitch';
-import {PaperRow} from './PaperRow';
 import {PenTools} from './PenTools';
-import {SheetCaption} from './SheetCaption';
-import {StickerLayer} from './StickerLayer';
+import {SheetControls} from './SheetControls';
+import {Stage} from './Stage';
 import {StickerTools} from './StickerTools';
 import {StickerTray} from './StickerTray';
-import {TextField} from './TextField';
-import {usePenLine} from './usePenLine';
+import {useKeyboardIsUp} from './useKeyboardIsUp';
 import {useStickers} from './useStickers';
 
-const BAR_HEIGHT = 56;
-const PAPERS_HEIGHT = 78;
-const TOOLS_HEIGHT = 236;
-const COMFORTABLE_SIDE = 250;
-const MARGIN = 16;
-
-/** With the keyboard up the tools give way first, then the sheet shrinks; the papers stay. */
-function sheetSide(width: number, height: number): number {
-  const room = height - PAPERS_HEIGHT;
-  const side = Math.max(room - TOOLS_HEIGHT, Math.min(room, COMFORTABLE_SIDE));
-  return Math.floor(Math.min(width - 2 * MARGIN, side));
+interface WorkbenchProps {
+  content: SheetContent;
+  isSideBySide: boolean;
 }
 
-/** The sheet with the tools of the chosen mode. Only that mode takes touches. */
+const BAR_HEIGHT = 56;
+
+/** The sheet with the tools of the chosen mode. */
 export function Workbench({
   content,
-}: {
-  content: SheetContent;
-}): React.JSX.Element {
-  const [box, onLayout] = useBox(BAR_HEIGHT);
-  const side = sheetSide(box.width, box.height);
-  const paper = PAPERS[content.paperColor];
+  isSideBySide,
+}: WorkbenchProps): React.JSX.Element {
+  const [{width, height}, onLayout] = useBox(BAR_HEIGHT);
+  const [controlsHeight, setControlsHeight] = useState(CONTROLS_HEIGHT);
   const [mode, setMode] = useState<Mode>('text');
   const [pen, setPen] = useState<Pen>({color: 0, width: 1, eraser: false});
-  const {gesture, liveLine} = usePenLine(pen, content.drawing, side);
-  const stickers = useStickers(content.stickers);
+  const [caret, setCaret] = useState(0);
+  const editing = useStickers();
+  const isKeyboardUp = useKeyboardIsUp();
+  const layout = benchLayout({
+    ...{width, height, controlsHeight, isSideBySide, isKeyboardUp},
+    isTyping: mode === 'text',
+    textSize: fittedTextSize(content),
+  });
 
   return (
-    <Fill onLayout={onLayout}>
-      <View style={styles.stage}>
-        <NoteSheet
-          content={{...content, stickers: stickers.shown}}
-          side={side}
-          field={
-            <TextField
-              content={content}
-              side={side}
-              isActive={mode === 'text'}
-            />
+    <Fill onLayout={onLayout} style={isSideBySide && styles.sideBySide}>
+      <Stage layout={layout} caret={caret}>
+        <DraftSheet
+          {...{content, mode, pen, editing}}
+          side={layout.side}
+          onCaretMove={setCaret}
+        />
+      </Stage>
+      <ScrollView
+        style={styles.panel}
+        contentContainerStyle={styles.centred}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="always">
+        <View
+          style={styles.centred}
+          onLayout={({nativeEvent}) =>
+            setControlsHeight(Math.round(nativeEvent.layout.height))
           }>
-          {(mode === 'draw' ||
-            content.drawing.length + stickers.shown.length > 0) && (
-            <Marks
-              {...{side, paper}}
-              drawing={content.drawing}
-              stickers={stickers.shown}
-              liveLine={mode === 'draw' ? liveLine : undefined}
-            />
-          )}
+          <SheetControls
+            {...{content, layout, mode, isKeyboardUp}}
+            onChooseMode={setMode}
+          />
+        </View>
+        <View
+          style={{
+            width: mode === 'sticker' ? layout.gridWidth : layout.rowWidth,
+          }}>
+          {mode === 'text' && <FontPicker chosen={content.fontId} />}
           {mode === 'draw' && (
-            <GestureDetector gesture={gesture}>
-              <View collapsable={false} style={StyleSheet.absoluteFill} />
-            </GestureDetector>
+            <PenTools
+              pen={pen}
+              paper={PAPERS[content.paperColor]}
+              canUndo={content.drawing.length > 0}
+              onChange={setPen}
+            />
           )}
           {mode === 'sticker' && (
-            <StickerLayer stickers={stickers} paper={paper} side={side} />
+            <>
+              <StickerTray width={layout.gridWidth} onPick={editing.place} />
+              <StickerTools stickers={editing} />
+            </>
           )}
-        </NoteSheet>
-      </View>
-      <SheetCaption content={content} />
-      <PaperRow chosen={content.paperColor} />
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <ModeSwitch chosen={mode} onChoose={setMode} />
-        {mode === 'text' && <FontPicker chosen={content.fontId} />}
-        {mode === 'draw' && (
-          <PenTools
-            pen={pen}
-            paper={paper}
-            canUndo={content.drawing.length > 0}
-            onChange={setPen}
-          />
-        )}
-        {mode === 'sticker' && (
-          <>
-            <StickerTray width={box.width} onPick={stickers.place} />
-            <StickerTools stickers={stickers} />
-          </>
-        )}
+        </View>
       </ScrollView>
     </Fill>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {alignItems: 'center', paddingTop: 4},
+  sideBySide: {flexDirection: 'row'},
+  panel: {flex: 1},
+  centred: {alignItems: 'center'},
 });

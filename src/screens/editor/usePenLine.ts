@@ -1,88 +1,75 @@
-import {useCallback, useEffect, useMemo} from 'react';
-import {usePanGesture} from 'react-native-gesture-handler';
-import type {PanGesture} from 'react-native-gesture-handler';
+import {useCallback, useMemo, useState} from 'react';
+import type {ManualGesture} from 'react-native-gesture-handler';
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
+import type {DerivedValue} from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
-import type {LiveLine, Pen} from '../../components/sheet/SheetMarks';
 import {MAX_POINTS, countPoints} from '../../rules/note/noteLimits';
-import {extendLine, smoothPath} from '../../rules/note/stroke';
+import {lineOf} from '../../rules/note/penHand';
+import type {Hand} from '../../rules/note/penHand';
+import {smoothPath} from '../../rules/note/stroke';
+import type {Pen} from '../../rules/note/stroke';
 import {useDiaryDispatch} from '../../store/hooks';
 import {noticeShown} from '../../store/slices/notice';
 import {editDraft} from '../../store/thunks/draft';
 import type {Point, Stroke} from '../../types/note';
+import {usePenGesture} from './usePenGesture';
 
-/** Follows the finger on the UI thread, and hands each finished stroke to the draft. */
-export function usePenLine(
-  pen: Pen,
-  drawing: Stroke[],
-  side: number,
-): {gesture: PanGesture; liveLine: LiveLine} {
+interface PenLine {
+  gesture: ManualGesture;
+  /** The line under the finger, and lifted ones that the ink image doesn't show yet. */
+  path: DerivedValue<string>;
+  /** To be called once the canvas has this render's ink. */
+  onInkShown(): void;
+}
+
+/** Hands each finished line to the draft, and keeps it up until the draft's ink is on screen. */
+export function usePenLine(pen: Pen, drawing: Stroke[], side: number): PenLine {
   const dispatch = useDiaryDispatch();
-  const points = useSharedValue<Point[]>([]);
-  const isDown = useSharedValue(false);
-  const path = useDerivedValue(() => smoothPath(points.value));
+  const hand = useSharedValue<Hand>([]);
+  const lifted = useSharedValue<{serial: number; path: string}[]>([]);
+  const lastLifted = useSharedValue(0);
+  const [lastAnswered, setLastAnswered] = useState(0);
   const room = useMemo(() => MAX_POINTS - countPoints(drawing), [drawing]);
 
-  const clearLine = useCallback(
-    () =>
-      scheduleOnUI(() => {
-        'worklet';
-        if (!isDown.value) {
-          points.value = [];
-        }
-      }),
-    [isDown, points],
-  );
-  // The line stays up until the draft's ink has it, or it would blink.
-  useEffect(clearLine, [drawing, clearLine]);
-
   const finish = useCallback(
-    (line: Point[]) => {
-      const isAdded =
-        line.length > 0 &&
+    (points: Point[], serial: number) => {
+      if (points.length > 0) {
         dispatch(
-          editDraft(sheet => ({
-            drawing: [...sheet.drawing, {points: line, ...pen}],
-          })),
+          editDraft(sheet => ({drawing: [...sheet.drawing, {points, ...pen}]})),
         );
-      if (!isAdded) {
-        clearLine();
       }
-      if (line.length >= room) {
+      setLastAnswered(serial);
+      if (points.length >= room) {
         dispatch(noticeShown({text: 'limit.points'}));
       }
     },
-    [dispatch, pen, room, clearLine],
+    [dispatch, pen, room],
   );
 
-  const follow = ({x, y}: {x: number; y: number}): void => {
+  const onLift = (line: Point[]): void => {
     'worklet';
-    points.modify(line => {
-      extendLine(line, x / side, y / side, room);
-      return line;
-    });
+    const serial = lastLifted.value + 1;
+    lastLifted.value = serial;
+    lifted.value = [...lifted.value, {serial, path: smoothPath(line)}];
+    scheduleOnRN(finish, line, serial);
   };
 
-  const gesture = usePanGesture({
-    testID: 'pen',
-    minDistance: 0,
-    maxPointers: 1,
-    onBegin: touch => {
-      'worklet';
-      isDown.value = true;
-      points.value = [];
-      follow(touch);
-    },
-    onActivate: follow,
-    onUpdate: follow,
-    onFinalize: () => {
-      'worklet';
-      if (isDown.value) {
-        isDown.value = false;
-        scheduleOnRN(finish, points.value.slice());
-      }
-    },
-  });
-
-  return {gesture, liveLine: useMemo(() => ({pen, path}), [pen, path])};
+  return {
+    gesture: usePenGesture({hand, side, room, onLift}),
+    path: useDerivedValue(
+      () =>
+        lifted.value.map(({path}) => path).join('') +
+        smoothPath(lineOf(hand.value) ?? []),
+    ),
+    onInkShown: useCallback(
+      () =>
+        scheduleOnUI(() => {
+          'worklet';
+          lifted.value = lifted.value.filter(
+            ({serial}) => serial > lastAnswered,
+          );
+        }),
+      [lifted, lastAnswered],
+    ),
+  };
 }

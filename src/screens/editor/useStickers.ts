@@ -1,70 +1,87 @@
 import {useMemo, useRef, useState} from 'react';
-import {changeSticker, newSticker} from '../../rules/note/sticker';
+import {useSharedValue} from 'react-native-reanimated';
+import type {SharedValue} from 'react-native-reanimated';
+import {changeSticker} from '../../rules/note/sticker';
 import type {StickerChange} from '../../rules/note/sticker';
-import {useDiaryDispatch} from '../../store/hooks';
+import {newSticker} from '../../rules/note/stickerSpot';
+import {wordBoxes} from '../../rules/note/wordBoxes';
+import {useDiaryDispatch, useDiaryStore} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
-import type {PlacedSticker} from '../../types/note';
+import type {PlacedSticker, SheetContent} from '../../types/note';
+
+interface Moved {
+  index: number;
+  sticker: PlacedSticker;
+}
 
 export interface StickerEditing {
-  /** The draft's stickers, with the one in hand where the fingers have it. */
-  shown: PlacedSticker[];
   /** -1 for none. */
   selected: number;
+  /** Where the fingers last had a sticker. It outlasts the release, as a canvas gets the draft late. */
+  moved: SharedValue<Moved | null>;
+  /** Also puts back a sticker that was held and not released. */
   select(index: number): void;
   place(stickerId: string): void;
-  /** Changes the selected sticker on screen only, until `release`. */
+  /** Changes the selected sticker on screen only, with no React render, until `release`. */
   hold(change: StickerChange): void;
   release(): void;
   remove(index: number): void;
 }
 
-export function useStickers(stickers: PlacedSticker[]): StickerEditing {
+export function useStickers(): StickerEditing {
   const dispatch = useDiaryDispatch();
+  const store = useDiaryStore();
+  const [selected, setSelected] = useState(-1);
+  const moved = useSharedValue<Moved | null>(null);
   // Gesture events can come faster than renders, so they work on the ref.
   const hand = useRef<{index: number; held?: PlacedSticker}>({index: -1});
-  const [{index: selected, held}, setHand] = useState(hand.current);
 
-  function update(next: typeof hand.current): void {
-    hand.current = next;
-    setHand(next);
-  }
-  const edit = (change: (all: PlacedSticker[]) => PlacedSticker[]): boolean =>
-    dispatch(editDraft(sheet => ({stickers: change(sheet.stickers)})));
-  const current = (): PlacedSticker[] =>
-    dispatch((_, getState) => getState().draft.stickers);
-
-  return {
-    selected,
-    shown: useMemo(
-      () =>
-        held
-          ? stickers.map((each, i) => (i === selected ? held : each))
-          : stickers,
-      [stickers, selected, held],
-    ),
-    select: index => update({index}),
-    place(stickerId) {
-      if (edit(all => [...all, newSticker(stickerId, all.length)])) {
-        update({index: current().length - 1});
-      }
-    },
-    hold(change) {
-      const {index} = hand.current;
-      const sticker = hand.current.held ?? current()[index];
-      if (sticker) {
-        update({index, held: changeSticker(sticker, change)});
-      }
-    },
-    release() {
-      const {index, held: moved} = hand.current;
-      if (moved) {
-        edit(all => all.map((each, i) => (i === index ? moved : each)));
-        update({index});
-      }
-    },
-    remove(index) {
-      edit(all => all.filter((_, i) => i !== index));
-      update({index: -1});
-    },
-  };
+  return useMemo(() => {
+    const current = (): PlacedSticker[] => store.getState().draft.stickers;
+    const edit = (change: (sheet: SheetContent) => PlacedSticker[]): boolean =>
+      dispatch(editDraft(sheet => ({stickers: change(sheet)})));
+    function select(index: number): void {
+      hand.current = {index};
+      moved.value = null;
+      setSelected(index);
+    }
+    return {
+      selected,
+      moved,
+      select,
+      place(stickerId) {
+        const isPlaced = edit(sheet => [
+          ...sheet.stickers,
+          newSticker(stickerId, sheet, wordBoxes(sheet)),
+        ]);
+        if (isPlaced) {
+          select(current().length - 1);
+        }
+      },
+      hold(change) {
+        const {index, held = current()[index]} = hand.current;
+        if (held) {
+          const sticker = changeSticker(held, change);
+          hand.current = {index, held: sticker};
+          moved.value = {index, sticker};
+        }
+      },
+      release() {
+        const {index, held} = hand.current;
+        hand.current = {index};
+        if (
+          held &&
+          !edit(({stickers}) =>
+            stickers.map((each, i) => (i === index ? held : each)),
+          )
+        ) {
+          moved.value = null;
+        }
+      },
+      remove(index) {
+        edit(({stickers}) => stickers.filter((_, i) => i !== index));
+        select(-1);
+      },
+    };
+  }, [dispatch, store, moved, selected]);
 }

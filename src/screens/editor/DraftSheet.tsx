@@ -1,0 +1,58 @@
+import React from 'react';
+import {NoteSheet} from '../../components/sheet/NoteSheet';
+import type {Pen} from '../../rules/note/stroke';
+import {PAPERS} from '../../theme/papers';
+import type {SheetContent} from '../../types/note';
+import {FoldOrigin} from './FoldOrigin';
+import {InkLayer} from './InkLayer';
+import type {Mode} from './ModeSwitch';
+import {StickerHandles} from './StickerHandles';
+import {StickerLayer} from './StickerLayer';
+import {TextField} from './TextField';
+import type {StickerEditing} from './useStickers';
+
+interface DraftSheetProps {
+  content: SheetContent;
+  side: number;
+  mode: Mode;
+  pen: Pen;
+  editing: StickerEditing;
+  onCaretMove(y: number): void;
+}
+
+/** The sheet being written. Only the chosen mode takes touches. */
+export function DraftSheet({
+  content,
+  side,
+  mode,
+  pen,
+  editing,
+  onCaretMove,
+}: DraftSheetProps): React.JSX.Element {
+  const {drawing, stickers} = content;
+  const paper = PAPERS[content.paperColor];
+  return (
+    <FoldOrigin>
+      <NoteSheet
+        content={content}
+        side={side}
+        field={
+          <TextField
+            {...{content, side, onCaretMove}}
+            isActive={mode === 'text'}
+          />
+        }>
+        {(mode === 'draw' || drawing.length > 0) && (
+          <InkLayer
+            {...{drawing, pen, paper, side}}
+            isActive={mode === 'draw'}
+          />
+        )}
+        {stickers.length > 0 && <StickerLayer {...{stickers, editing, side}} />}
+        {mode === 'sticker' && (
+          <StickerHandles {...{stickers, editing, paper, side}} />
+        )}
+      </NoteSheet>
+    </FoldOrigin>
+  );
+}

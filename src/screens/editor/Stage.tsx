@@ -1,0 +1,70 @@
+import React, {useEffect, useRef} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {clamp} from '../../rules/numbers';
+import {STAGE_PADDING} from './benchLayout';
+import type {BenchLayout} from './benchLayout';
+
+interface StageProps extends React.PropsWithChildren {
+  layout: BenchLayout;
+  /** The middle of the caret's line, in sheet sides. */
+  caret: number;
+}
+
+/** In sheet sides: the caret stays a line clear of either edge. */
+const CARET_CLEARANCE = 0.1;
+
+/** The window onto the sheet. Where it is too low for all of it, the sheet scrolls as a whole. */
+export function Stage({
+  layout: {side, shown},
+  caret,
+  children,
+}: StageProps): React.JSX.Element {
+  const scroller = useRef<React.ComponentRef<typeof ScrollView>>(null);
+  const offset = useRef(0);
+  const height = shown + STAGE_PADDING.top + STAGE_PADDING.bottom;
+
+  // Android would look for the caret where it lies before the text is scaled.
+  function showCaret(): void {
+    const clearance = Math.min(CARET_CLEARANCE * side, height / 2);
+    const y = STAGE_PADDING.top + caret * side;
+    const nearest = clamp(
+      offset.current,
+      y + clearance - height,
+      y - clearance,
+    );
+    scroller.current?.scrollTo({
+      y: clamp(nearest, 0, side - shown),
+      animated: false,
+    });
+  }
+  useEffect(showCaret, [caret, side, shown, height]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      testID="stage"
+      style={[styles.stage, {height}]}
+      contentContainerStyle={styles.content}
+      scrollEnabled={side > shown}
+      bounces={false}
+      keyboardShouldPersistTaps="always"
+      scrollEventThrottle={16}
+      onScroll={({nativeEvent}) =>
+        (offset.current = nativeEvent.contentOffset.y)
+      }
+      onLayout={showCaret}
+      onContentSizeChange={showCaret}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {flexGrow: 0, flexShrink: 0},
+  content: {
+    alignItems: 'center',
+    paddingHorizontal: 16,
+    paddingTop: STAGE_PADDING.top,
+    paddingBottom: STAGE_PADDING.bottom,
+  },
+});

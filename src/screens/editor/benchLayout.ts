@@ -1,0 +1,79 @@
+import {clamp} from '../../rules/numbers';
+import {TOUCH_TARGET} from '../../theme/tokens';
+
+/** Above and below the sheet, which leaves room for its shadow. */
+export const STAGE_PADDING = {top: 4, bottom: 8};
+/** The caption, the papers and the modes, at the usual text size. */
+export const CONTROLS_HEIGHT = 122;
+/** The tallest tools, the stickers'. Every mode leaves this much, so that the sheet keeps its size. */
+const TOOLS_HEIGHT = 4 * TOUCH_TARGET;
+const MARGIN = 16;
+const NARROWEST_ROW = 328;
+const EIGHT_TARGETS = 8 * TOUCH_TARGET;
+const CHIP = 32;
+/** The tools scroll rather than squeeze the sheet below this. */
+const SMALLEST_SIDE = 180;
+const SMALLEST_TYPED_TEXT = 13;
+
+interface Room {
+  width: number;
+  height: number;
+  isSideBySide: boolean;
+  isTyping: boolean;
+  isKeyboardUp: boolean;
+  /** As measured. */
+  controlsHeight: number;
+  /** In sheet sides. */
+  textSize: number;
+}
+
+export interface BenchLayout {
+  side: number;
+  /** How much of the sheet's height shows. Where that is less than all, it scrolls. */
+  shown: number;
+  /** True when the sheet takes the tools' room. */
+  isTight: boolean;
+  rowWidth: number;
+  /** For rows of eight, whose outer pictures line up with the other rows. */
+  gridWidth: number;
+}
+
+function rowsFor(
+  side: number,
+  width: number,
+): Pick<BenchLayout, 'rowWidth' | 'gridWidth'> {
+  const rowWidth = Math.min(width - 2 * MARGIN, Math.max(side, NARROWEST_ROW));
+  const gridWidth = clamp(
+    ((rowWidth - CHIP) * 8) / 7,
+    Math.min(width, EIGHT_TARGETS),
+    width,
+  );
+  return {rowWidth, gridWidth: Math.floor(gridWidth)};
+}
+
+export function benchLayout(room: Room): BenchLayout {
+  const {width, isTyping} = room;
+  const height = room.height - STAGE_PADDING.top - STAGE_PADDING.bottom;
+  const panelWidth = NARROWEST_ROW + 2 * MARGIN;
+  const widest = Math.floor(
+    (room.isSideBySide ? width - panelWidth : width) - 2 * MARGIN,
+  );
+  const free = height - (room.isSideBySide ? 0 : room.controlsHeight);
+  // A browser reports no keyboard, so a low window counts as one.
+  const isLow = height - CONTROLS_HEIGHT - TOOLS_HEIGHT < SMALLEST_SIDE;
+  const isTight =
+    !room.isSideBySide && isTyping && (room.isKeyboardUp || isLow);
+  const tallest =
+    isTight || room.isSideBySide
+      ? free
+      : Math.max(free - TOOLS_HEIGHT, Math.min(free, SMALLEST_SIDE));
+  const shown = Math.floor(clamp(tallest, TOUCH_TARGET, widest));
+  const isTooSmall = isTight && shown * room.textSize < SMALLEST_TYPED_TEXT;
+  const side = isTooSmall ? widest : shown;
+  return {
+    side,
+    shown,
+    isTight,
+    ...(room.isSideBySide ? rowsFor(0, panelWidth) : rowsFor(side, width)),
+  };
+}

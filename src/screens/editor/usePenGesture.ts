@@ -1,0 +1,90 @@
+import {
+  GestureStateManager,
+  useManualGesture,
+} from 'react-native-gesture-handler';
+import type {
+  GestureTouchEvent,
+  ManualGesture,
+} from 'react-native-gesture-handler';
+import type {SharedValue} from 'react-native-reanimated';
+import {
+  landTouch,
+  liftTouch,
+  lineOf,
+  moveTouch,
+} from '../../rules/note/penHand';
+import type {Hand, SheetTouch} from '../../rules/note/penHand';
+import type {Point} from '../../types/note';
+
+interface PenGestureOptions {
+  hand: SharedValue<Hand>;
+  side: number;
+  /** How many more points the note holds. */
+  room: number;
+  /** A worklet. */
+  onLift(line: Point[]): void;
+}
+
+/** Follows each touch on the UI thread. A pan would merge the finger with a palm. */
+export function usePenGesture({
+  hand,
+  side,
+  room,
+  onLift,
+}: PenGestureOptions): ManualGesture {
+  const forEachTouch = (
+    {changedTouches}: GestureTouchEvent,
+    follow: (contacts: Hand, touch: SheetTouch) => void,
+  ): void => {
+    'worklet';
+    hand.modify(contacts => {
+      changedTouches.forEach(({id, x, y}) =>
+        follow(contacts, {id, x: x / side, y: y / side}),
+      );
+      return contacts;
+    });
+  };
+
+  /** A line that the system cuts short is kept as far as it came. */
+  const letGo = (): void => {
+    'worklet';
+    const line = lineOf(hand.value);
+    hand.value = [];
+    if (line) {
+      onLift(line);
+    }
+  };
+
+  return useManualGesture({
+    testID: 'pen',
+    onTouchesDown: event => {
+      'worklet';
+      if (event.numberOfTouches === event.changedTouches.length) {
+        letGo();
+        GestureStateManager.activate(event.handlerTag);
+      }
+      forEachTouch(event, (contacts, touch) =>
+        landTouch(contacts, touch, room, Date.now()),
+      );
+    },
+    onTouchesMove: event => {
+      'worklet';
+      forEachTouch(event, (contacts, touch) =>
+        moveTouch(contacts, touch, room),
+      );
+    },
+    onTouchesUp: event => {
+      'worklet';
+      forEachTouch(event, (contacts, touch) => {
+        const line = liftTouch(contacts, touch, room, Date.now());
+        if (line) {
+          onLift(line);
+        }
+      });
+      if (event.numberOfTouches === 0) {
+        GestureStateManager.deactivate(event.handlerTag);
+      }
+    },
+    onTouchesCancel: letGo,
+  });
+}
