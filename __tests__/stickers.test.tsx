@@ -1,0 +1,38 @@
+import {screen} from '@testing-library/react-native';
+import {STICKER_SIZE} from '../src/rules/note/sticker';
+import {wordBoxes} from '../src/rules/note/wordBoxes';
+import {gesture, tap, type} from './support/app';
+import {keptNote, openEditor, resumeWith, sheetSide} from './support/editor';
+
+test('a sticker lands below five lines of words', async () => {
+  await openEditor();
+  await type(Array(5).fill('Warm tea and rain').join('\n'));
+  await tap('mode-sticker', 'sticker-cat');
+  const note = await keptNote();
+  expect(note.stickers[0].y - STICKER_SIZE / 2).toBeGreaterThan(
+    wordBoxes(note).at(-1).bottom,
+  );
+});
+
+test('after a delete, the next sticker takes a free spot', async () => {
+  await openEditor('mode-sticker', 'sticker-cat', 'sticker-dog');
+  await tap('placed-0', 'placed-delete', 'sticker-sun');
+  const [dog, sun] = (await keptNote()).stickers;
+  expect(
+    Math.max(Math.abs(dog.x - sun.x), Math.abs(dog.y - sun.y)),
+  ).toBeGreaterThan(STICKER_SIZE);
+});
+
+test('a large sticker is dragged by a corner of its box', async () => {
+  await resumeWith({
+    stickers: [{stickerId: 'cat', x: 0.5, y: 0.5, scale: 2, rotation: 0}],
+  });
+  await tap('mode-sticker');
+  const side = sheetSide();
+  await gesture('sticker-drag', [
+    {x: 0.3 * side, y: 0.3 * side},
+    {translationX: 0.1 * side, translationY: 0},
+  ]);
+  expect(screen.getByTestId('placed-0')).toBeChecked();
+  expect((await keptNote()).stickers).toMatchObject([{x: 0.6, y: 0.5}]);
+});
