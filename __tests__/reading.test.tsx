@@ -89,7 +89,10 @@ describe('the Day viewer', () => {
       const plain = screen.queryByTestId('plain-text', {
         includeHiddenElements: true,
       });
-      expect(plain?.props.children).toBe(isRepeated ? text : undefined);
+      const blocks = plain
+        ?.findAllByType('Text')
+        .map(block => block.props.children);
+      expect(blocks?.join('\n')).toBe(isRepeated ? text : undefined);
       kill();
       Dimensions.set({window: {...rest, width, height}});
     },

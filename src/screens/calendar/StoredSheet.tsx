@@ -1,15 +1,13 @@
 import React, {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
-import styled from 'styled-components/native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Label} from '../../components/Label';
 import {Centred} from '../../components/layout';
 import {ReadFailure} from '../../components/ReadFailure';
 import {KeptSheet} from '../../components/sheet/KeptSheet';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {drawableText} from '../../rules/note/text';
-import {fittedTextSize} from '../../rules/note/textFit';
 import type {IndexEntry} from '../../types/diary';
+import {PlainWords} from './PlainWords';
 import {useStoredNote} from './useStoredNote';
 
 interface StoredSheetProps {
@@ -21,7 +19,6 @@ interface StoredSheetProps {
 
 const TIME_HEIGHT = 64;
 const MARGIN = 16;
-const BODY_TEXT = 16;
 
 /** One page of the Day viewer: a note with its time, read when it comes near. */
 export const StoredSheet = memo(
@@ -30,12 +27,6 @@ export const StoredSheet = memo(
     const dates = useDateLabels();
     const {value: note, failure, retry} = useStoredNote(entry);
     const side = Math.floor(Math.min(width - 2 * MARGIN, height - TIME_HEIGHT));
-    const {fontScale} = useWindowDimensions();
-    const words = note ? drawableText(note.text).trim() : '';
-    const isHardToRead =
-      note &&
-      words !== '' &&
-      fittedTextSize(note) * side < BODY_TEXT * fontScale;
     return (
       <ScrollView
         alwaysBounceVertical={false}
@@ -54,25 +45,11 @@ export const StoredSheet = memo(
         <Label testID="note-time" $tone="secondText" $centred>
           {note ? dates.time(note.createdAt, has24HourClock) : ' '}
         </Label>
-        {isHardToRead && (
-          <PlainText
-            testID="plain-text"
-            aria-hidden
-            $size={BODY_TEXT}
-            style={{width: side}}>
-            {words}
-          </PlainText>
-        )}
+        {note && <PlainWords note={note} side={side} />}
       </ScrollView>
     );
   },
 );
-
-/** Hidden from screen readers, to which the sheet has read it out. */
-const PlainText = styled(Label)`
-  flex-shrink: 0;
-  text-align: auto;
-`;
 
 const styles = StyleSheet.create({
   page: {
