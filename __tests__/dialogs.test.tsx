@@ -37,7 +37,7 @@ beforeEach(() => launch(notes));
 describe('a dialog', () => {
   test('is drawn in the app, and hides the screen and its tabs from a screen reader', async () => {
     await tap('lid');
-    expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+    expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0);
     expect(['rediscover', 'lid', 'tab-jar'].filter(isShown)).toEqual([
       'rediscover',
     ]);

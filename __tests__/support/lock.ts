@@ -12,12 +12,14 @@ export const problem = () => screen.getByTestId('code-problem');
 export function expectShut() {
   const everything = {includeHiddenElements: true};
   expect(
-    screen.queryAllByTestId(
-      /^(jar|sheet|confirm|rediscover|tab-jar|toast|export)$/,
-      everything,
-    ),
+    screen
+      .queryAllByTestId(
+        /^(jar|sheet|confirm|rediscover|tab-jar|toast|export)$/,
+        everything,
+      )
+      .map(({props}) => props.testID),
   ).toEqual([]);
-  expect(screen.queryAllByText(/secret/, everything)).toEqual([]);
+  expect(screen.queryAllByText(/secret/, everything).length).toBe(0);
 }
 
 export async function launchWithPasscode() {
