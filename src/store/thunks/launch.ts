@@ -9,6 +9,9 @@ import {dropKeptDraft} from './draft';
 import {tidyDiary} from './recovery';
 import {createSaveListener} from './saving';
 
+/** Milliseconds from the first frame, which only measures the room for the jar. */
+const JAR_PAINTED_AFTER = 100;
+
 /** For the screens that show in place of a diary that hasn't opened. */
 const speakChosenLanguage =
   (): Thunk<Promise<void>> =>
@@ -38,7 +41,9 @@ export const openDiary =
       await dispatch(dropKeptDraft());
       const locked = getState().settings.lockType !== 'off';
       dispatch(sessionChanged({phase: 'ready', locked}));
-      requestAnimationFrame(() => dispatch(tidyDiary()));
+      requestAnimationFrame(() =>
+        setTimeout(() => dispatch(tidyDiary()), JAR_PAINTED_AFTER),
+      );
       // The last export's receiver has had time to read it. A failure leaves it to the next launch.
       device.files.clear().catch(() => undefined);
     } catch (error) {
