@@ -13,7 +13,7 @@ import {
 import {fixturePath} from './support/fixtures';
 import {byId} from './support/storage';
 
-describe.each(['release-1.0.0'])('%s', release => {
+describe.each(['release-1.0.0', 'release-1.1.0'])('%s', release => {
   const [stored, backup] = ['storage', 'backup'].map(name =>
     readFileSync(fixturePath(`${release}/${name}.json`), 'utf8'),
   );
