@@ -13,7 +13,9 @@ import {noteKey, notePrefix, pageKey, pagePrefix} from './keys';
 import type {LiveIndex} from './liveIndex';
 
 /** Up to this many notes, listing the keys and searching them is too short to be felt. */
-const QUICKLY_SEARCHED = 2000;
+const QUICKLY_SEARCHED = 500;
+/** The screen gets a turn between two reads. */
+const PAGES_PER_TURN = 10;
 const EMPTY_PAGE = encodePage([]);
 
 const under = (prefix: string, keys: string[]): string[] =>
@@ -55,8 +57,10 @@ async function lostEntries(
 ): Promise<IndexEntry[]> {
   const {generation, catalogue} = index;
   const unlisted = new Set(under(notePrefix(generation), keys));
-  for (const {id} of await index.readEntries(catalogue)) {
-    unlisted.delete(noteKey(generation, id));
+  for (const pages of inBatches(catalogue, PAGES_PER_TURN)) {
+    for (const {id} of await index.readEntries(pages)) {
+      unlisted.delete(noteKey(generation, id));
+    }
   }
   const entries: IndexEntry[] = [];
   for (const batch of inBatches([...unlisted], NOTES_PER_CALL)) {
