@@ -56,7 +56,7 @@ export const tokensFor = (scheme: string | null | undefined): Tokens =>
   scheme === 'dark' ? dark : light;
 
 /** What a folded note casts on those under it, in light and dark. */
-export const PAPER_SHADOW = '#2a18204d';
+export const PAPER_SHADOW = '#221c1452';
 
 export const TOUCH_TARGET = 44;
 /** Keeps lines and sheets phone-sized in a wide window. */

@@ -7,10 +7,11 @@ import {noteSprites, spritesOf} from './noteSprites';
 
 /** The fill, given how many older notes are on each paper. Size and shadow make it recede. */
 export const OlderNotes = memo(({papers}: {papers: number[]}) => {
-  const sprites = fillPieces(papers).flatMap(({look, pose}) => {
-    const [shadow, piece] = spritesOf(look, pose);
-    return [shadow, shadow, piece];
-  });
+  const pieces = fillPieces(papers).map(({look, pose}) =>
+    spritesOf(look, pose),
+  );
+  // Every shadow also lies under all the pieces, which darkens the gaps between them.
+  const sprites = [...pieces.map(([shadow]) => shadow), ...pieces.flat()];
   return (
     sprites.length > 0 && (
       <Group clip={INSIDE}>
