@@ -1,16 +1,13 @@
-import React, {useEffect, useState} from 'react';
-import {Easing, cancelAnimation, withTiming} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
+import React, {useState} from 'react';
 import styled from 'styled-components/native';
 import {Film} from '../../components/layout';
-import {FOLD_DURATION} from '../../rules/jar/foldMotion';
 import {contentOf} from '../../rules/note/note';
-import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {noteLanded} from '../../store/slices/diary';
+import {useDiarySelector} from '../../store/hooks';
 import type {Note} from '../../types/note';
 import {CreasedSheet} from './CreasedSheet';
 import {FoldingPaper} from './FoldingPaper';
 import {useFoldScene} from './foldScene';
+import {useFoldClock} from './useFoldClock';
 
 /**
  * Mounted unseen while the note is being saved, since a canvas takes a few frames
@@ -21,7 +18,6 @@ export function FoldingSheet({
 }: {
   arrival: Note | null;
 }): React.JSX.Element {
-  const dispatch = useDiaryDispatch();
   const scene = useFoldScene();
   const place = useDiarySelector(state => state.diary.sheetPlace);
   const draft = useDiarySelector(state => state.draft);
@@ -30,27 +26,7 @@ export function FoldingSheet({
   );
   const isKept = arrival !== null;
 
-  useEffect(() => {
-    const {time} = scene;
-    time.value = 0;
-    if (!isKept) {
-      return;
-    }
-    const land = (): void => {
-      dispatch(noteLanded());
-    };
-    time.value = withTiming(
-      FOLD_DURATION,
-      {duration: FOLD_DURATION, easing: Easing.linear},
-      finished => {
-        'worklet';
-        if (finished) {
-          scheduleOnRN(land);
-        }
-      },
-    );
-    return () => cancelAnimation(time);
-  }, [isKept, scene, dispatch]);
+  useFoldClock(scene.time, isKept);
 
   return (
     <Layer testID={isKept ? 'folding' : undefined} aria-hidden $shown={isKept}>
