@@ -114,6 +114,23 @@ test('undo brings back the words that a long composition replaced', async ({
   await expect(field(page)).toHaveValue(`${start}梅。`);
 });
 
+test('leaving the field in a composition past the limit keeps what fits', async ({
+  page,
+}) => {
+  const start = 'あ'.repeat(195);
+  await field(page).fill(start);
+  await page.keyboard.type('abc');
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Input.imeSetComposition', {
+    text: 'えきまえ',
+    selectionStart: 4,
+    selectionEnd: 4,
+  });
+  await tap(page, 'paper-2');
+  await expect(field(page)).toHaveValue(`${start}abcえき`);
+  await expect(page.getByTestId('char-count')).toHaveText('200/200');
+});
+
 test('a letter with 100,000 marks never reaches the page, and an imported one stays whole', async ({
   page,
 }) => {
@@ -168,14 +185,12 @@ test('the five fonts share one row, with their whole names, in every language', 
     await tap(page, 'cancel');
     await setLanguage(page, language);
     await tap(page, 'tab-jar', 'new-note');
-    const fonts = await page
-      .getByTestId(/^font-\d$/)
-      .evaluateAll(nodes =>
-        nodes.map(({offsetTop, firstChild: name}) => ({
-          offsetTop,
-          isCut: name.scrollWidth > name.clientWidth,
-        })),
-      );
+    const fonts = await page.getByTestId(/^font-\d$/).evaluateAll(nodes =>
+      nodes.map(({offsetTop, firstChild: name}) => ({
+        offsetTop,
+        isCut: name.scrollWidth > name.clientWidth,
+      })),
+    );
     expect(fonts).toEqual(
       Array(5).fill({offsetTop: fonts[0].offsetTop, isCut: false}),
     );
