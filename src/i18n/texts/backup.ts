@@ -72,7 +72,7 @@ export const backup = inEveryLanguage({
   ko: {
     'backup.title': '백업',
     'backup.span': '{{notes}}, {{first}} ~ {{last}}',
-    'backup.day': '{{notes}}, {{first}}',
+    'backup.day': '{{notes}} ({{first}})',
     'backup.deviceNote':
       '휴대폰의 클라우드 또는 컴퓨터 백업에 일기와 잠금이 포함될 수 있어요. 다만 내보내기를 대신할 수는 없어요. Android는 25MB까지만 백업해요.',
     'export.title': '백업 내보내기',
