@@ -69,7 +69,7 @@ onHermes('on the Hermes VM, where it is built for this system', () => {
   test('kept notes come back whole from their export', () => {
     const [first, second, third] = trip.notes;
     expect(trip.names).toEqual(['sticky-note-diary-2024-01-01.json']);
-    expect(JSON.parse(trip.file).notes).toEqual([second, first, third]);
+    expect(JSON.parse(trip.file).notes).toStrictEqual([second, first, third]);
     expect(first).toMatchObject({
       ...draftOf(WRITTEN[0][0]),
       drawing: JSON.stringify(drawing),

@@ -1,7 +1,7 @@
 // Runs on the Hermes VM: writes, keeps, exports, and imports into another diary.
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {noteFromDraft} from '../../src/rules/note/note';
-import {countCharacters, limitEdit} from '../../src/rules/note/text';
+import {capText, countCharacters} from '../../src/rules/note/text';
 import {readBackup} from '../../src/services/backupReader';
 import {writeBackup} from '../../src/services/backupWriter';
 import {createMemoryStore} from '../fakes/memoryStore';
@@ -14,7 +14,7 @@ const PIECE_BYTES = 7;
 export async function main({drafts, moments, strangeFiles}) {
   const diary = diaryOn(createMemoryStore());
   for (const [i, draft] of drafts.entries()) {
-    const text = limitEdit('', draft.text, {start: 0, end: 0});
+    const text = capText(draft.text);
     await diary.add(noteFromDraft({...draft, text}, `note-${i}`, moments[i]));
   }
 

@@ -86,7 +86,9 @@ test.each([
   `[${head}1]}]`,
   `]${head}1]}[`,
 ])('%j is judged as JSON.parse judges it', text => {
-  expect(parsedInPieces(text, 7)).toEqual(parsedWhole(text));
+  for (const length of [1, 7, text.length]) {
+    expect(parsedInPieces(text, length)).toEqual(parsedWhole(text));
+  }
 });
 
 describe('the limit on entries', () => {

@@ -35,8 +35,9 @@ function createValueCount(): (mark: string) => boolean {
 }
 
 /**
- * Gives `JSON.parse` one note at a time. On Hermes, a file's whole text and the
- * copies made of it take seven times the file, and its parse can't be cancelled.
+ * Gives `JSON.parse` the notes that each piece completes. On Hermes, a file's
+ * whole text and its copies take seven times the file, and one long parse
+ * can't be cancelled.
  */
 export function createBackupParser(): BackupParser {
   const findMarks = createMarkFinder();
@@ -49,17 +50,18 @@ export function createBackupParser(): BackupParser {
   let depth = 0;
   let refusal: Refusal | null = null;
 
-  function addEntry(list: unknown[], text: string, isLast: boolean): void {
-    const isEmptyList = isLast && list.length === 0 && !/[^ \t\n\r]/.test(text);
-    if (!isEmptyList) {
-      const entry = parseJson(text);
-      list.push(entry);
-      refusal = entry === undefined ? 'notJson' : null;
+  function addEntries(list: unknown[], text: string, mayBeNone: boolean): void {
+    const entries = parseJson(`[${text}]`);
+    if (Array.isArray(entries) && (entries.length > 0 || mayBeNone)) {
+      entries.forEach(entry => list.push(entry));
+    } else {
+      refusal = 'notJson';
     }
   }
 
   function take(piece: string): Refusal | null {
     let from = 0;
+    let lastComma = -1;
     function cutAt(at: number): string {
       const text = uncut + piece.slice(from, at);
       uncut = '';
@@ -67,27 +69,24 @@ export function createBackupParser(): BackupParser {
       return text;
     }
     findMarks(piece, (mark, at) => {
-      refusal ??= passesLimit(mark) ? 'tooManyEntries' : null;
-      if (refusal) {
-        return;
-      }
-      if (mark === '{' || mark === '[') {
+      if (refusal || passesLimit(mark)) {
+        refusal ??= 'tooManyEntries';
+      } else if (mark === ',') {
+        lastComma = depth === LIST_DEPTH ? at : lastComma;
+      } else if (mark === '{' || mark === '[') {
         if (++depth === LIST_DEPTH && mark === '[') {
           frame += `${cutAt(at)}[${lists.length}`;
           lists.push((openList = []));
         }
-        return;
+      } else if (depth-- === LIST_DEPTH && openList) {
+        addEntries(openList, cutAt(at), openList.length === 0);
+        frame += mark;
+        openList = null;
       }
-      const closes = mark !== ',';
-      if (openList && depth === LIST_DEPTH) {
-        addEntry(openList, cutAt(at), closes);
-        if (closes) {
-          frame += mark;
-          openList = null;
-        }
-      }
-      depth -= Number(closes);
     });
+    if (openList && lastComma >= from && !refusal) {
+      addEntries(openList, cutAt(lastComma), false);
+    }
     uncut += piece.slice(from);
     return refusal;
   }

@@ -1,40 +1,43 @@
-export type OnMark = (mark: string, at: number) => void;
-
-const MARKS = '{}[],';
+type OnMark = (mark: string, at: number) => void;
 
 /** Finds the brackets and commas outside strings, in JSON that is fed to it in pieces. */
 export function createMarkFinder(): (piece: string, onMark: OnMark) => void {
-  let inString = false;
-  /** Whether the last piece ended on the backslash of an escape. */
-  let inEscape = false;
+  /** Where the last piece's unfinished string goes on: 1 skips an escaped character. */
+  let resumeAt: number | null = null;
 
-  /** Goes to the next quote or the piece's end, and gives the place after it. */
-  function readString(piece: string, start: number): number {
-    const from = inEscape ? start + 1 : start;
-    const quote = piece.indexOf('"', from);
-    const end = quote < 0 ? piece.length : quote;
-    let isEscaped = false;
-    for (let at = end - 1; at >= from && piece[at] === '\\'; at--) {
-      isEscaped = !isEscaped;
+  /** The place after the closing quote, or after the piece. */
+  function skipString(piece: string, start: number): number {
+    for (let from = start; ; ) {
+      const quote = piece.indexOf('"', from);
+      const end = quote < 0 ? piece.length : quote;
+      let escaped = 0;
+      for (let at = end - 1; at >= from && piece[at] === '\\'; at--) {
+        escaped = 1 - escaped;
+      }
+      from = end + 1;
+      if (quote < 0 || escaped === 0) {
+        resumeAt = quote < 0 ? escaped : null;
+        return from;
+      }
     }
-    inEscape = quote < 0 && isEscaped;
-    inString = quote < 0 || isEscaped;
-    return end + 1;
   }
 
   return (piece, onMark) => {
-    for (let at = 0; at < piece.length; ) {
-      if (inString) {
-        at = readString(piece, at);
-        continue;
+    const {length} = piece;
+    let at = resumeAt !== null && length > 0 ? skipString(piece, resumeAt) : 0;
+    while (at < length) {
+      const character = piece[at++];
+      switch (character) {
+        case '"':
+          at = skipString(piece, at);
+          break;
+        case ',':
+        case '{':
+        case '}':
+        case '[':
+        case ']':
+          onMark(character, at - 1);
       }
-      const character = piece[at];
-      if (character === '"') {
-        inString = true;
-      } else if (character > ' ' && MARKS.includes(character)) {
-        onMark(character, at);
-      }
-      at++;
     }
   };
 }
