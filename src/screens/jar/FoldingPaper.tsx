@@ -1,5 +1,4 @@
 import {
-  BlurMask,
   Canvas,
   Group,
   LinearGradient,
@@ -9,6 +8,7 @@ import {
 import React, {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
+import type {DerivedValue} from 'react-native-reanimated';
 import {useTheme} from 'styled-components/native';
 import {
   FALLS_FROM,
@@ -29,6 +29,7 @@ import type {Note} from '../../types/note';
 import type {FoldScene} from './foldScene';
 import {NeckRings} from './Glass';
 import {jarTransform} from './jarView';
+import {SHADOW_DROP} from './noteSprites';
 
 interface FoldingPaperProps {
   note: Pick<Note, 'paperColor' | 'foldSeed'>;
@@ -38,7 +39,22 @@ interface FoldingPaperProps {
 
 /** Clear of the open lid. */
 const WAY_DOWN = {x: 36, y: -20, width: 28, height: 20};
-const SHADOW_DROP = [{translateY: 0.9}];
+const DROPPED = [{translateY: SHADOW_DROP}];
+
+/** Rings of thin shade, since a blur would be worked out anew for every frame. */
+const Shadow = ({path}: {path: DerivedValue<string>}): React.ReactNode =>
+  [0.6, 1.6, 2.8].map(width => (
+    <Path
+      key={width}
+      path={path}
+      transform={DROPPED}
+      style="stroke"
+      strokeJoin="round"
+      strokeWidth={width}
+      color={PAPER_SHADOW}
+      opacity={0.24}
+    />
+  ));
 
 /** The blank back of the sheet. It is painted as the sprites are, so its last frame is the sprite that takes over. */
 export const FoldingPaper = memo(
@@ -70,20 +86,17 @@ export const FoldingPaper = memo(
       strokeWidth: FOLD_EDGE_WIDTH,
       color: edge,
     } as const;
-    const shadow = {color: PAPER_SHADOW, transform: SHADOW_DROP};
     return (
       <Canvas style={StyleSheet.absoluteFill}>
         <Group transform={transform} opacity={inHand}>
           <Group opacity={isHalved}>
-            <Path path={outline} {...shadow}>
-              <BlurMask blur={1} />
-            </Path>
+            <Shadow path={outline} />
             <Path path={outline} color={sheet} />
             <Path path={outline} {...line} />
           </Group>
-          <Path path={flap} {...shadow} opacity={curl}>
-            <BlurMask blur={2} />
-          </Path>
+          <Group opacity={curl}>
+            <Shadow path={flap} />
+          </Group>
           <Path path={flap} color={sheet} />
           <Path path={flap} color={fold} opacity={shade} />
           <Path path={flap} opacity={curl}>

@@ -6,11 +6,15 @@ import {
 import React, {memo} from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
-import {SMOOTH} from '../../components/sheet/SheetMarks';
 import {JAR_NOTES} from '../../rules/jar/jar';
 import {posesOf} from '../../rules/jar/pile';
 import type {Pile} from '../../rules/jar/pile';
-import {NO_SPRITE, noteSprites, spritesOf} from './noteSprites';
+import {
+  NO_SPRITE,
+  SPRITE_SAMPLING,
+  noteSprites,
+  spritesOf,
+} from './noteSprites';
 
 /** The newest notes, drawn straight from the pile on the UI thread. */
 export const LooseNotes = memo(({pile}: {pile: SharedValue<Pile>}) => {
@@ -33,7 +37,7 @@ export const LooseNotes = memo(({pile}: {pile: SharedValue<Pile>}) => {
       image={noteSprites()}
       sprites={boxes}
       transforms={placements}
-      sampling={SMOOTH}
+      sampling={SPRITE_SAMPLING}
     />
   );
 });

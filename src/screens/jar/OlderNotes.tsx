@@ -1,9 +1,8 @@
 import {Atlas, Group, Skia} from '@shopify/react-native-skia';
 import React, {memo} from 'react';
-import {SMOOTH} from '../../components/sheet/SheetMarks';
 import {fillPieces} from '../../rules/jar/jarFill';
 import {INSIDE} from './Glass';
-import {noteSprites, spritesOf} from './noteSprites';
+import {SPRITE_SAMPLING, noteSprites, spritesOf} from './noteSprites';
 
 /** The fill, given how many older notes are on each paper. Size and shadow make it recede. */
 export const OlderNotes = memo(({papers}: {papers: number[]}) => {
@@ -19,7 +18,7 @@ export const OlderNotes = memo(({papers}: {papers: number[]}) => {
           image={noteSprites()}
           sprites={sprites.map(({box}) => Skia.XYWHRect(...box))}
           transforms={sprites.map(({placement}) => Skia.RSXform(...placement))}
-          sampling={SMOOTH}
+          sampling={SPRITE_SAMPLING}
         />
       </Group>
     )

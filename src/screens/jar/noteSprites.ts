@@ -1,4 +1,10 @@
-import {ClipOp, Skia, TileMode} from '@shopify/react-native-skia';
+import {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+} from '@shopify/react-native-skia';
 import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
 import {paintPath} from '../../components/paintPath';
 import {
@@ -18,7 +24,12 @@ const SHAPES = FOLD_SHAPES.length;
 /** A row for each paper, then one of shadows. */
 const SHADOW_ROW = PAPERS.length;
 const SHADOW_BLUR = 0.7;
-const SHADOW_DROP = 0.9;
+export const SHADOW_DROP = 0.9;
+
+export const SPRITE_SAMPLING = {
+  filter: FilterMode.Linear,
+  mipmap: MipmapMode.Nearest,
+};
 
 type Four = [number, number, number, number];
 
@@ -30,21 +41,48 @@ export interface Sprite {
 
 export const NO_SPRITE: Sprite = {box: [0, 0, 0, 0], placement: [0, 0, 0, 0]};
 
+/** Half the width and height of each shape. Drawing only that much of a cell saves half the pixels. */
+const EXTENTS = FOLD_SHAPES.map(({outline}) =>
+  [0, 1].map(axis =>
+    Math.max(...outline.map(corner => Math.abs(corner[axis]))),
+  ),
+);
+
+function spriteOf(
+  cell: number,
+  margin: number,
+  pose: Pose,
+  drop: number,
+): Sprite {
+  'worklet';
+  const extent = EXTENTS[cell % SHAPES];
+  const halfWidth = (extent[0] + margin) * DENSITY;
+  const halfHeight = (extent[1] + margin) * DENSITY;
+  const cos = (pose.cos * pose.size) / DENSITY;
+  const sin = (pose.sin * pose.size) / DENSITY;
+  return {
+    box: [
+      ((cell % SHAPES) + 0.5) * CELL_WIDTH - halfWidth,
+      (Math.floor(cell / SHAPES) + 0.5) * CELL_HEIGHT - halfHeight,
+      2 * halfWidth,
+      2 * halfHeight,
+    ],
+    placement: [
+      cos,
+      sin,
+      pose.x - cos * halfWidth + sin * halfHeight,
+      pose.y - sin * halfWidth - cos * halfHeight + drop * pose.size,
+    ],
+  };
+}
+
 /** A note's shadow and the note. They are two, so that the shadow falls down however the note is turned. */
 export function spritesOf(look: number, pose: Pose): Sprite[] {
   'worklet';
-  const cos = (pose.cos * pose.size) / DENSITY;
-  const sin = (pose.sin * pose.size) / DENSITY;
-  const x = pose.x - (cos * CELL_WIDTH - sin * CELL_HEIGHT) / 2;
-  const y = pose.y - (sin * CELL_WIDTH + cos * CELL_HEIGHT) / 2;
-  const left = (look % SHAPES) * CELL_WIDTH;
-  const top = Math.floor(look / SHAPES) * CELL_HEIGHT;
+  const shadowCell = SHADOW_ROW * SHAPES + (look % SHAPES);
   return [
-    {
-      box: [left, SHADOW_ROW * CELL_HEIGHT, CELL_WIDTH, CELL_HEIGHT],
-      placement: [cos, sin, x, y + SHADOW_DROP * pose.size],
-    },
-    {box: [left, top, CELL_WIDTH, CELL_HEIGHT], placement: [cos, sin, x, y]},
+    spriteOf(shadowCell, 2 * SHADOW_BLUR, pose, SHADOW_DROP),
+    spriteOf(look, 0.6, pose, 0),
   ];
 }
 
