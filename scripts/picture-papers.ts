@@ -1,18 +1,22 @@
 // The eight papers in the editor, the jar, the dots and the import summary, as the app draws them.
 import {VISIONS} from '../__tests__/support/colours';
-import {backupOf, makeNote} from '../__tests__/support/diaries';
+import {backupOf, makeDiary, makeNote} from '../__tests__/support/diaries';
 import {chooseFile, dragOver, openApp, tap} from '../e2e/support/actions';
 import {PAPERS} from '../src/theme/papers';
 import {tokensFor} from '../src/theme/tokens';
 
-const notes = Array.from({length: 48}, (_, i) =>
-  makeNote({
-    id: `note-${i}`,
-    dayKey: `2024-06-0${1 + (i % 8)}`,
-    paperColor: i % 8,
-    foldSeed: i % 7,
-  }),
-);
+/** A fill of older notes, a week and a day with one paper each, and another with two a day. */
+const notes = [
+  ...makeDiary(600, {lastDay: '2024-05-20', drawings: 0}),
+  ...Array.from({length: 24}, (_, i) =>
+    makeNote({
+      id: `note-${100 + i}`,
+      dayKey: `2024-06-${i < 8 ? `0${2 + i}` : 16 + (i % 8)}`,
+      paperColor: i < 16 ? i % 8 : (i + 3) % 8,
+      foldSeed: i % 7,
+    }),
+  ),
+];
 
 async function band(page, colorScheme) {
   const picture = async (testId, height) => {
@@ -22,7 +26,7 @@ async function band(page, colorScheme) {
       'base64',
     )}">`;
   };
-  await page.clock.setSystemTime(new Date('2024-06-08T22:00:00'));
+  await page.clock.setSystemTime(new Date('2024-06-30T22:00:00'));
   await openApp(page);
   await tap(page, 'new-note');
   await page
