@@ -2,8 +2,10 @@ import {
   Canvas,
   FilterMode,
   Group,
+  Image,
   MipmapMode,
 } from '@shopify/react-native-skia';
+import type {SkImage} from '@shopify/react-native-skia';
 import React from 'react';
 import {Film} from '../layout';
 
@@ -20,4 +22,19 @@ export const SheetMarks = ({
       <Group transform={[{scale: side}]}>{children}</Group>
     </Canvas>
   </Film>
+);
+
+/** An image that fills the sheet. Its children are filters. */
+export const SheetImage = (
+  props: React.PropsWithChildren<{image: SkImage | null}>,
+): React.JSX.Element => (
+  <Image
+    {...props}
+    x={0}
+    y={0}
+    width={1}
+    height={1}
+    fit="fill"
+    sampling={SMOOTH}
+  />
 );

@@ -1,6 +1,7 @@
 import {ClipOp, Skia} from '@shopify/react-native-skia';
 import type {SkImage, SkRect, SkSurface} from '@shopify/react-native-skia';
 import {lineWidthOf} from '../../rules/note/stroke';
+import type {Paper} from '../../theme/papers';
 import type {Stroke} from '../../types/note';
 import {paintStroke} from './paintMarks';
 
@@ -76,12 +77,12 @@ function takeBack(pad: SkSurface, drawing: Stroke[]): void {
   painted = painted.slice(0, firstGone);
 }
 
-/** All sheets share one surface, and only what differs from the last drawing is painted. */
-export function snapshotInk(drawing: Stroke[], canUndo: boolean): SkImage {
+/** A draft's ink as one image. Only what differs from the last drawing is painted. */
+export function snapshotInk(drawing: Stroke[]): SkImage {
   surface ??= Skia.Surface.Make(PIXELS, PIXELS)!;
   takeBack(surface, drawing);
   const canvas = surface.getCanvas();
-  const firstSaved = canUndo ? firstUndoable(drawing) : drawing.length;
+  const firstSaved = firstUndoable(drawing);
   for (let index = painted.length; index < drawing.length; index++) {
     if (index >= firstSaved) {
       const box = boxOf(drawing[index]);
@@ -95,4 +96,15 @@ export function snapshotInk(drawing: Stroke[], canUndo: boolean): SkImage {
   painted = drawing;
   forgetOldest(patches.length - (drawing.length - firstSaved));
   return surface.makeImageSnapshot();
+}
+
+/** Turns an ink image's black, red, green and blue into a paper's four inks. */
+export function inkMatrix(paper: Paper): number[] {
+  const [first, ...others] = paper.inks.map(ink => Skia.Color(ink));
+  const rowFor = (channel: number): number[] => [
+    ...others.map(ink => ink[channel] - first[channel]),
+    0,
+    first[channel],
+  ];
+  return [...[0, 1, 2].flatMap(rowFor), 0, 0, 0, 1, 0];
 }

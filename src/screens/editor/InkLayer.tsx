@@ -1,10 +1,10 @@
-import {Path} from '@shopify/react-native-skia';
-import React, {memo, useEffect} from 'react';
+import {ColorMatrix, Path} from '@shopify/react-native-skia';
+import React, {memo, useCallback, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {Ink} from '../../components/sheet/Ink';
-import {useInkImage} from '../../components/sheet/inkImage';
-import {SheetMarks} from '../../components/sheet/SheetMarks';
+import {inkMatrix, snapshotInk} from '../../components/sheet/inkSurface';
+import {SheetImage, SheetMarks} from '../../components/sheet/SheetMarks';
+import {useSnapshot} from '../../components/sheet/useSnapshot';
 import {lineWidthOf} from '../../rules/note/stroke';
 import type {Pen} from '../../rules/note/stroke';
 import type {Paper} from '../../theme/papers';
@@ -28,12 +28,19 @@ function AfterDrawing({run}: {run(): void}): null {
 /** The draft's ink, on a canvas of its own so that a pen point redraws no stickers. */
 export const InkLayer = memo(
   ({drawing, pen, paper, side, isActive}: InkLayerProps) => {
-    const image = useInkImage(drawing, {canUndo: true});
+    const image = useSnapshot(
+      useCallback(
+        () => (drawing.length > 0 ? snapshotInk(drawing) : null),
+        [drawing],
+      ),
+    );
     const {gesture, path, onInkShown} = usePenLine(pen, drawing, side);
     return (
       <>
         <SheetMarks side={side}>
-          <Ink image={image} paper={paper} />
+          <SheetImage image={image}>
+            <ColorMatrix matrix={inkMatrix(paper)} />
+          </SheetImage>
           <Path
             path={path}
             style="stroke"

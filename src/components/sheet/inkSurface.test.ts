@@ -5,8 +5,7 @@ import {scribble, seededRandom} from '../../../__tests__/support/diaries';
 import {lineWidthOf, smoothPath} from '../../rules/note/stroke';
 import {PAPERS} from '../../theme/papers';
 import {paintPath} from '../paintPath';
-import {inkMatrix} from './inkImage';
-import {snapshotInk} from './inkSurface';
+import {inkMatrix, snapshotInk} from './inkSurface';
 
 const PIXELS = 1080;
 const random = seededRandom(7);
@@ -26,7 +25,7 @@ const cornerToCorner = color => ({
 });
 
 function shown(drawing, paper) {
-  const image = snapshotInk(drawing, true);
+  const image = snapshotInk(drawing);
   const paint = Skia.Paint();
   paint.setColorFilter(Skia.ColorFilter.MakeMatrix(inkMatrix(paper)));
   const pixels = pixelsOf(
@@ -79,9 +78,9 @@ test('after any strokes and undos, the ink is what painting afresh gives', () =>
       let drawing = [];
       for (const {undone, added} of steps) {
         drawing = [...drawing, ...added];
-        snapshotInk(drawing, true).dispose();
+        snapshotInk(drawing).dispose();
         drawing = drawing.slice(0, Math.max(1, drawing.length - undone));
-        snapshotInk(drawing, true).dispose();
+        snapshotInk(drawing).dispose();
       }
       expect(
         bytesApart(
@@ -97,12 +96,12 @@ test('after any strokes and undos, the ink is what painting afresh gives', () =>
 
 test('an undo paints no stroke again', () => {
   const drawing = strokes(60);
-  snapshotInk(drawing, true).dispose();
+  snapshotInk(drawing).dispose();
   const makePath = jest.spyOn(Skia.Path, 'MakeFromCmds');
   for (let length = 59; length >= 40; length--) {
-    snapshotInk(drawing.slice(0, length), true).dispose();
+    snapshotInk(drawing.slice(0, length)).dispose();
   }
   expect(makePath).not.toHaveBeenCalled();
-  snapshotInk([...drawing.slice(0, 40), drawing[50]], true).dispose();
+  snapshotInk([...drawing.slice(0, 40), drawing[50]]).dispose();
   expect(makePath).toHaveBeenCalledTimes(1);
 });
