@@ -86,6 +86,7 @@ test('text too small to type makes the sheet wide, and it scrolls to the caret',
   const place = await raiseKeyboard(SMALL_ANDROID, 350);
   expect(sheetSide()).toBe(328);
   expect(place('mode-draw').bottom).toBeLessThanOrEqual(350);
+  expect(screen.getByTestId('stage')).toHaveProp('scrollsChildToFocus', false);
   function offsetWithCaretAt(start) {
     fireEvent(screen.getByTestId('note-text'), 'selectionChange', {
       nativeEvent: {selection: {start, end: start}},

@@ -8,6 +8,8 @@ interface StageProps extends React.PropsWithChildren {
   layout: BenchLayout;
   /** The middle of the caret's line, in sheet sides. */
   caret: number;
+  /** Typing brings the caret back into view. */
+  text: string;
 }
 
 /** In sheet sides: the caret stays a line clear of either edge. */
@@ -17,13 +19,13 @@ const CARET_CLEARANCE = 0.1;
 export function Stage({
   layout: {side, shown},
   caret,
+  text,
   children,
 }: StageProps): React.JSX.Element {
   const scroller = useRef<React.ComponentRef<typeof ScrollView>>(null);
   const offset = useRef(0);
   const height = shown + STAGE_PADDING.top + STAGE_PADDING.bottom;
 
-  // Android would look for the caret where it lies before the text is scaled.
   function showCaret(): void {
     const clearance = Math.min(CARET_CLEARANCE * side, height / 2);
     const y = STAGE_PADDING.top + caret * side;
@@ -37,7 +39,7 @@ export function Stage({
       animated: false,
     });
   }
-  useEffect(showCaret, [caret, side, shown, height]);
+  useEffect(showCaret, [caret, text, side, shown, height]);
 
   return (
     <ScrollView
@@ -47,6 +49,8 @@ export function Stage({
       contentContainerStyle={styles.content}
       scrollEnabled={side > shown}
       bounces={false}
+      // Android would scroll to where the caret lies before the text is scaled.
+      scrollsChildToFocus={false}
       keyboardShouldPersistTaps="always"
       scrollEventThrottle={16}
       onScroll={({nativeEvent}) =>

@@ -45,7 +45,7 @@ export function Workbench({
 
   return (
     <Fill onLayout={onLayout} style={isSideBySide && styles.sideBySide}>
-      <Stage layout={layout} caret={caret}>
+      <Stage layout={layout} caret={caret} text={content.text}>
         <DraftSheet
           {...{content, mode, pen, editing}}
           side={layout.side}
