@@ -36,3 +36,16 @@ test('a large sticker is dragged by a corner of its box', async () => {
   expect(screen.getByTestId('placed-0')).toBeChecked();
   expect((await keptNote()).stickers).toMatchObject([{x: 0.6, y: 0.5}]);
 });
+
+test('a sticker stays where it was dropped, and its place passes to no other', async () => {
+  await openEditor('mode-sticker', 'sticker-cat', 'placed-up', 'placed-0');
+  const drawnAt = () =>
+    screen
+      .getByTestId('sheet')
+      .find(
+        ({type: name, props}) => name === 'skGroup' && props.transform?.value,
+      ).props.transform.value[1].translateY;
+  expect(drawnAt()).toBe(0.55);
+  await tap('placed-delete', 'sticker-dog');
+  expect(drawnAt()).toBe(0.6);
+});

@@ -41,8 +41,10 @@ export function useStickers(): StickerEditing {
     const edit = (change: (sheet: SheetContent) => PlacedSticker[]): boolean =>
       dispatch(editDraft(sheet => ({stickers: change(sheet)})));
     function select(index: number): void {
+      if (hand.current.held) {
+        moved.value = null;
+      }
       hand.current = {index};
-      moved.value = null;
       setSelected(index);
     }
     return {
@@ -80,6 +82,7 @@ export function useStickers(): StickerEditing {
       },
       remove(index) {
         edit(({stickers}) => stickers.filter((_, i) => i !== index));
+        moved.value = null;
         select(-1);
       },
     };
