@@ -5,7 +5,7 @@ import type {BackupContents, Refusal} from '../types/backup';
 import type {OnProgress} from '../types/diary';
 import type {PickedFile} from '../types/files';
 
-const PIECE_BYTES = 256 * 1024;
+export const PIECE_BYTES = 256 * 1024;
 const READING_SHARE = 0.5;
 /** How long checking may hold the thread before the screen gets a turn, in milliseconds. */
 const LONGEST_TURN = 50;
