@@ -1,6 +1,6 @@
 import iconFont from '@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf?inline';
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
-import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import wasmUrl from 'canvaskit-wasm/bin/canvaskit.wasm?url';
 import type {ComponentType} from 'react';
 import {FONTS} from '../src/theme/fonts';
 
