@@ -42,6 +42,7 @@ describe('a dialog', () => {
       'rediscover',
     ]);
     fireEvent(screen.getByTestId('rediscover'), 'accessibilityEscape');
+    await wait();
     expect(['rediscover', 'lid', 'tab-jar'].filter(isShown)).toEqual([
       'lid',
       'tab-jar',
@@ -112,6 +113,7 @@ test('half a second is enough to wait', async () => {
   await wait(0);
   await wait(500);
   press('dismiss');
+  await wait();
   expect(isShown('rediscover')).toBe(false);
 });
 

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {i18n} from '../src/i18n';
 import {phoneStore} from './fakes/memoryStore';
 import {
   fakeBiometrics,
@@ -270,7 +271,7 @@ test.each([
     expectShut();
     await enterPasscode('1234');
     expect(fakeShare.timesOpened()).toBe(0);
-    expect(screen.getByTestId('toast')).toHaveTextContent(/export/i);
+    expect(screen.getByText(i18n.t('export.interrupted'))).toBeVisible();
   },
 );
 
