@@ -1,3 +1,4 @@
+import * as stickerArt from '../components/sheet/stickerArt';
 import * as jarView from '../screens/jar/jarView';
 import * as sprites from '../screens/jar/noteSprites';
 import * as foldMotion from './jar/foldMotion';
@@ -5,6 +6,8 @@ import * as foldShapes from './jar/foldShapes';
 import * as lid from './jar/lid';
 import * as pile from './jar/pile';
 import * as restock from './jar/restock';
+import * as penHand from './note/penHand';
+import * as sticker from './note/sticker';
 import * as stroke from './note/stroke';
 
 const plainFunctionsIn = worklet =>
@@ -30,6 +33,10 @@ test.each([
   ['restock', restock],
   ['jarTransform', jarView],
   ['polygonPath', foldShapes],
+  ['landTouch', penHand],
+  ['liftTouch', penHand],
+  ['reachOf', sticker],
+  ['stickerTransform', stickerArt],
   ['extendLine', stroke],
   ['smoothPath', stroke],
   ['spritesOf', sprites],
