@@ -27,7 +27,7 @@ export const jar = inEveryLanguage({
     'jar.today_other': '今日のふせん {{count, number}}枚',
     'jar.total_other': '{{month}}から{{count, number}}枚',
     'jar.empty': '最初のふせんを書いてみましょう',
-    'jar.lidHint': 'ふたをタップするか振ると、昔のふせんに出会えます',
+    'jar.lidHint': 'ふたを押すか振ると、昔のふせんが出ます',
     'jar.lid': 'ふたを開ける',
     'jar.newNote': 'ふせんを書く',
   },
