@@ -76,7 +76,6 @@ export function lowPlace(skyline: Skyline, seed: number): Ends {
       best = [x - alongX, y - alongY, x + alongX, y + alongY];
     }
   }
-  return scatter(seed + 0.01) > 0.5
-    ? [best[2], best[3], best[0], best[1]]
-    : best;
+  // Some lie upside down.
+  return seed % 4 === 3 ? [best[2], best[3], best[0], best[1]] : best;
 }
