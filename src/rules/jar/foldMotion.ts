@@ -6,7 +6,7 @@ import {JAR_WIDTH} from './jar';
 import {clamp, mix} from '../numbers';
 
 /** Times are in milliseconds from the keep. Until the first, the sheet lies still while the jar appears. */
-const STILL_UNTIL = 120;
+export const STILL_UNTIL = 120;
 export const HALVED_BY = 560;
 const QUARTERED_BY = 830;
 const SHAPED_BY = 1040;
@@ -66,7 +66,13 @@ function halve(size: Point, crease: Crease, turn: number): FoldFrame {
   const [cos, sin] = [Math.cos(crease.angle), Math.sin(crease.angle)];
   const tip = Math.min(...flap.map(([x, y]) => x * cos + y * sin));
   const bend = [crease.offset, tip].map((at): Point => [at * cos, at * sin]);
-  return {outline, flap, bend, curl: Math.min(1, 4 * (1 - turn)), shade: 0};
+  return {
+    outline,
+    flap,
+    bend,
+    curl: Math.min(1, 12 * turn, 4 * (1 - turn)),
+    shade: 0,
+  };
 }
 
 /** The bottom comes up first, so that the first words are the last to go. In half sides from the sheet's centre. */

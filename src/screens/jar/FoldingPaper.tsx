@@ -14,6 +14,7 @@ import {
   FALLS_FROM,
   FOLD_DURATION,
   HALVED_BY,
+  STILL_UNTIL,
   foldFrame,
 } from '../../rules/jar/foldMotion';
 import type {SheetPlace} from '../../rules/jar/foldMotion';
@@ -77,7 +78,9 @@ export const FoldingPaper = memo(
     const tip = useDerivedValue(() => vec(...frame.value.bend[1]));
     const curl = useDerivedValue(() => frame.value.curl);
     const shade = useDerivedValue(() => frame.value.shade);
-    const inHand = useDerivedValue(() => Number(time.value < FOLD_DURATION));
+    const inHand = useDerivedValue(() =>
+      Number(time.value > STILL_UNTIL && time.value < FOLD_DURATION),
+    );
     const isHalved = useDerivedValue(() => Number(time.value >= HALVED_BY));
     const isFalling = useDerivedValue(() => Number(time.value >= FALLS_FROM));
     const line = {
