@@ -15,6 +15,7 @@ import {
   setPasscode,
   shake,
   tap,
+  waitForFonts,
   writeNote,
 } from './support/actions';
 import {expect, test} from './support/test';
@@ -174,6 +175,7 @@ test('12. Japanese changes every label and date, and all works offline', async (
   page,
   context,
 }) => {
+  await waitForFonts(page);
   await context.setOffline(true);
   await tap(page, 'tab-calendar');
   await setLanguage(page, 'ja');
