@@ -90,10 +90,12 @@ test("a toast leaves the note's first line clear", async ({page}) => {
   for (const size of [SMALL_PHONE, ABOVE_KEYBOARD]) {
     await page.setViewportSize(size);
     await tap(page, 'keep');
-    const [toast, sheet] = [
-      await boxOf(page, 'toast'),
-      await boxOf(page, 'sheet'),
-    ];
-    expect(toast.y).toBeGreaterThan(sheet.y + 0.2 * sheet.height);
+    // One toast can replace another while it is being measured.
+    await expect(async () => {
+      const sheet = await boxOf(page, 'sheet');
+      expect((await boxOf(page, 'toast')).y).toBeGreaterThan(
+        sheet.y + 0.2 * sheet.height,
+      );
+    }).toPass({timeout: 15_000});
   }
 });
