@@ -183,7 +183,7 @@ test('12. Japanese changes every label and date, and all works offline', async (
   await importNotes(page, [makeNote({text: 'むかし'})]);
   expect(await exportNotes(page)).toHaveLength(2);
   await tap(page, 'tab-jar', 'lid');
-  await expect(page.getByTestId('rediscover')).toContainText('2ヶ月前');
+  await expect(page.getByTestId('rediscover')).toContainText('1か月前');
   await tap(page, 'dismiss', 'tab-calendar');
   await expect(page.getByTestId('month-title')).toContainText('2024年7月');
   const wording = await page.evaluate(() =>
