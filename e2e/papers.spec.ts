@@ -105,8 +105,8 @@ for (const colorScheme of ['light', 'dark']) {
           Object.keys(VISIONS).map(vision => nearestPaper(withinRim, vision)),
         ).toEqual([index, index, index, index]);
       }
-      await expect(page.getByTestId(/^dot-behind-/)).toHaveCount(1);
-      const pair = await pictureOf(page.getByTestId('dot-behind-2024-06-20'));
+      await expect(page.getByTestId(/^second-dot-/)).toHaveCount(1);
+      const pair = await pictureOf(page.getByTestId('second-dot-2024-06-20'));
       expect([colourAt(pair, 0.15, 0.3), colourAt(pair, 0.65, 0.25)]).toEqual([
         PAPERS[2].sheet,
         PAPERS[4].sheet,

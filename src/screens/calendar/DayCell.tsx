@@ -55,7 +55,7 @@ export function DayCell({date}: {date?: DateData}): React.JSX.Element {
         {mark?.previous && (
           <Behind>
             <PaperDot
-              testID={`dot-behind-${dayKey}`}
+              testID={`second-dot-${dayKey}`}
               paper={PAPERS[mark.previous.paperColor]}
             />
           </Behind>
