@@ -117,3 +117,32 @@ test('ranks follow day and time, also across pages that overlap', async () => {
     {examples: [[-2], [0], [all.length - 1], [all.length]]},
   );
 });
+
+test('the overview finds how the day before ended, under any number of newer notes', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.integer({min: 1, max: 700}),
+      fc.integer({min: 1, max: 4}),
+      fc.nat(),
+      async (count, days, seed) => {
+        const diary = diaryOn(createMemoryStore());
+        for (const go of [seed, seed + 1]) {
+          await diary.merge(
+            makeDiary(count, {
+              lastDay: '2024-07-02',
+              days,
+              seed: go,
+              drawings: 0,
+            }),
+            ignore,
+          );
+        }
+        const all = await diary.allEntries();
+        expect((await diary.overview(TODAY)).previousDayEnd).toEqual(
+          all.filter(({dayKey}) => dayKey < all.at(-1).dayKey).at(-1),
+        );
+      },
+    ),
+    {numRuns: 25},
+  );
+});

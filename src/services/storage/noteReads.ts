@@ -13,6 +13,8 @@ import type {LiveIndex} from './liveIndex';
 import {
   entriesBetween,
   entriesRanked,
+  lastBefore,
+  lastOf,
   notesBefore,
   sizeOf,
 } from './readingOrder';
@@ -58,13 +60,7 @@ async function previousDayEnd(
 ): Promise<IndexEntry | undefined> {
   const dayKey = newest[newest.length - 1]?.dayKey ?? '';
   const atHand = newest.filter(entry => entry.dayKey < dayKey);
-  if (atHand.length > 0) {
-    return atHand.sort(byDayThenTime).pop();
-  }
-  const {count} = await notesBefore(index, dayKey);
-  return count > 0
-    ? (await entriesRanked(index, count - 1, count - 1))[0].entry
-    : undefined;
+  return atHand.length > 0 ? lastOf(atHand) : lastBefore(index, dayKey);
 }
 
 export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {

@@ -29,6 +29,30 @@ export async function notesBefore(
   return {pages, entries, count: sum(pages.map(sizeOf)) + entries.length};
 }
 
+export const lastOf = (entries: IndexEntry[]): IndexEntry | undefined =>
+  entries.reduce(
+    (last, entry) => (byDayThenTime(entry, last) > 0 ? entry : last),
+    entries[0],
+  );
+
+export async function lastBefore(
+  index: LiveIndex,
+  dayKey: string,
+): Promise<IndexEntry | undefined> {
+  const {pages, entries} = await notesBefore(index, dayKey);
+  const last = lastOf(entries);
+  const lastDay = pages.reduce(
+    (day, page) => (page.lastDay > day ? page.lastDay : day),
+    last?.dayKey ?? '',
+  );
+  const rivals = pages.filter(
+    page =>
+      page.lastDay === lastDay &&
+      (last?.dayKey !== lastDay || page.newestAt >= last.at),
+  );
+  return lastOf((await index.readEntries(rivals)).concat(last ?? []));
+}
+
 /** The notes of these ranks, from the few pages that can hold them. */
 export async function entriesRanked(
   index: LiveIndex,
