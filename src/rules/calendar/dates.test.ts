@@ -4,6 +4,7 @@ import {
   dayKeyOf,
   instantOf,
   isRealDay,
+  isTimestamp,
   localTimestamp,
   untilMidnight,
 } from './dates';
@@ -36,6 +37,7 @@ test.each([
   ['2024-06-30T22:14:05', '2024-06-30T22:14:05Z'],
 ])('%s is %s', (timestamp, utc) => {
   expect(instantOf(timestamp)).toBe(Date.parse(utc));
+  expect(isTimestamp(timestamp)).toBe(true);
 });
 
 test.each([
@@ -46,6 +48,7 @@ test.each([
   '',
 ])('"%s" is no timestamp', text => {
   expect(instantOf(text)).toBeNaN();
+  expect(isTimestamp(text)).toBe(false);
 });
 
 test('a day must be on the calendar', () => {

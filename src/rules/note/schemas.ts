@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {instantOf, isRealDay} from '../calendar/dates';
+import {isRealDay, isTimestamp} from '../calendar/dates';
 import {FONT_COUNT, PAPER_COUNT, SCHEMA_VERSION} from './note';
 import {MAX_STICKER_SCALE, MIN_STICKER_SCALE} from './sticker';
 import {INK_COUNT, PEN_WIDTHS} from './stroke';
@@ -45,7 +45,7 @@ const isId = (id: string): boolean =>
   (id.length <= MAX_ID_LENGTH ||
     (id.length <= 2 * MAX_ID_LENGTH && [...id].length <= MAX_ID_LENGTH));
 
-export const timestampSchema = textThat(text => !Number.isNaN(instantOf(text)));
+export const timestampSchema = textThat(isTimestamp);
 
 export const drawingSchema = v.array(
   v.object({
