@@ -11,18 +11,6 @@ export type NoteCheck = {note: Note; shortened: boolean} | {fault: NoteFault};
 
 const FIRST_FAULT_ONLY = {abortEarly: true};
 
-/** Null for JSON that isn't such a list. Most are empty, and need no parsing. */
-function listIn<Item>(
-  json: string,
-  schema: v.GenericSchema<Item[]>,
-): Item[] | null {
-  if (json === '[]') {
-    return [];
-  }
-  const list = parseJson(json);
-  return v.is(schema, list) ? list : null;
-}
-
 /** Judges a note from outside. A valid one comes back with the spec's fields only. */
 export function checkNote(value: unknown): NoteCheck {
   if (!isRecord(value)) {
@@ -38,12 +26,12 @@ export function checkNote(value: unknown): NoteCheck {
   if (isTooHeavy(note)) {
     return {fault: 'overLimit'};
   }
-  const drawing = listIn(note.drawing, drawingSchema);
-  if (!drawing) {
+  const drawing = parseJson(note.drawing);
+  if (!v.is(drawingSchema, drawing)) {
     return {fault: 'drawing'};
   }
-  const stickers = listIn(note.stickers, stickersSchema);
-  if (!stickers) {
+  const stickers = parseJson(note.stickers);
+  if (!v.is(stickersSchema, stickers)) {
     return {fault: 'stickers'};
   }
   const parsed = {text: note.text, drawing, stickers};
