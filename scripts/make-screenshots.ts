@@ -10,8 +10,8 @@ import {picturePapers} from './picture-papers';
 
 const PORT = 5187;
 const SCREENS = {
-  light: ['stickers', 'jar', 'month'],
-  dark: ['jar', 'rediscover'],
+  light: ['stickers', 'jar', 'week'],
+  dark: ['jar', 'month'],
 };
 
 async function run() {

@@ -48,19 +48,13 @@ export async function tour(page, visit, {language = 'en', notes = 140} = {}) {
     'placed-larger',
     'placed-larger',
     ...Array(4).fill('placed-left'),
-    'placed-up',
-    'placed-up',
   );
-  await stopAt(
-    'stickers',
-    'sticker-coffee',
-    'placed-larger',
-    ...Array(6).fill('placed-right'),
-  );
+  await stopAt('stickers', 'sticker-coffee', 'placed-larger');
   await stopAt('discard', 'cancel');
   await tap(page, 'dismiss');
   await keep(page);
-  await page.waitForTimeout(1500);
+  await page.getByTestId('folding').waitFor({state: 'detached'});
+  await page.waitForTimeout(2500);
   await stopAt('jar');
   await stopAt('rediscover', 'lid');
   await stopAt('week', 'dismiss', 'tab-calendar');
