@@ -12,7 +12,6 @@ dayjs.extend(utc);
 
 type DayFormat =
   | 'day'
-  | 'date'
   | 'fullDate'
   | 'shortDay'
   | 'shortDate'

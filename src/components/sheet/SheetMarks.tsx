@@ -9,7 +9,7 @@ import type {SkImage} from '@shopify/react-native-skia';
 import React from 'react';
 import {Film} from '../layout';
 
-export const SMOOTH = {filter: FilterMode.Linear, mipmap: MipmapMode.Linear};
+const SMOOTH = {filter: FilterMode.Linear, mipmap: MipmapMode.Linear};
 
 /** A clear canvas over the paper and the text, so that erasing takes ink only. Its unit is the sheet's side. */
 export const SheetMarks = ({

@@ -3,7 +3,6 @@ import {inEveryLanguage} from './inEveryLanguage';
 export const browsing = inEveryLanguage({
   en: {
     'format.day': 'dddd, MMMM D',
-    'format.date': 'MMMM D, YYYY',
     'format.fullDate': 'dddd, MMMM D, YYYY',
     'format.shortDate': 'YYYY-MM-DD',
     'format.month': 'MMMM YYYY',
@@ -46,7 +45,6 @@ export const browsing = inEveryLanguage({
   },
   ko: {
     'format.day': 'M월 D일 dddd',
-    'format.date': 'YYYY년 M월 D일',
     'format.fullDate': 'YYYY년 M월 D일 dddd',
     'format.shortDate': 'YYYY.MM.DD',
     'format.month': 'YYYY년 M월',
@@ -86,7 +84,6 @@ export const browsing = inEveryLanguage({
   },
   ja: {
     'format.day': 'M月D日 dddd',
-    'format.date': 'YYYY年M月D日',
     'format.fullDate': 'YYYY年M月D日 dddd',
     'format.shortDate': 'YYYY/MM/DD',
     'format.month': 'YYYY年M月',
@@ -126,7 +123,6 @@ export const browsing = inEveryLanguage({
   },
   'zh-Hant': {
     'format.day': 'M月D日 dddd',
-    'format.date': 'YYYY年M月D日',
     'format.fullDate': 'YYYY年M月D日 dddd',
     'format.shortDate': 'YYYY/M/D',
     'format.month': 'YYYY年M月',

@@ -15,7 +15,7 @@ const keyAt = (at: number): string =>
 
 export const yearOf = (dayKey: string): number => Number(dayKey.slice(0, 4));
 
-export const dayOfMonth = (dayKey: string): number => Number(dayKey.slice(8));
+const dayOfMonth = (dayKey: string): number => Number(dayKey.slice(8));
 
 /** 0 is Sunday. */
 export const weekdayOf = (dayKey: string): number =>
