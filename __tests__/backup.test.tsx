@@ -162,6 +162,16 @@ test('an export that cannot be written shows a toast and leaves nothing behind',
   ]).toEqual([0, [], before]);
 });
 
+test('the toast of a failed export goes when the next one succeeds', async () => {
+  await launch(eight);
+  fakeDisk.fill(100);
+  await exportFile();
+  expect(screen.getByTestId('toast')).toBeVisible();
+  fakeDisk.fill(Infinity);
+  expect(JSON.parse(await exportFile()).notes).toEqual(eight);
+  expect(screen.queryAllByTestId('toast')).toHaveLength(0);
+});
+
 test('an export counts the notes that it cannot read, and the next launch deletes its file', async () => {
   await launch(eight);
   phoneStore.values.set(`g1/note/${eight[0].id}`, '{}');

@@ -5,7 +5,7 @@ import {writeBackup} from '../../services/backupWriter';
 import {UnconfirmedWriteError} from '../../services/storage/confirmedWrite';
 import type {PickedFile} from '../../types/files';
 import {failureOf} from '../failure';
-import {noticeShown} from '../slices/notice';
+import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {transferMoved} from '../slices/transfer';
 import type {Stop, Transfer} from '../slices/transfer';
 import type {Thunk} from '../types';
@@ -54,6 +54,7 @@ export const exportDiary =
         device.readClock(),
         onProgress,
       );
+      dispatch(noticeWithdrawn('export.failed'));
       const {session, settings} = getState();
       // A share sheet that opened over the lock would hand the diary to anyone.
       if (
