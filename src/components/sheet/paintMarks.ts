@@ -1,5 +1,5 @@
-import {BlendMode, processTransform3d} from '@shopify/react-native-skia';
-import type {SkCanvas} from '@shopify/react-native-skia';
+import {BlendMode, Skia, processTransform3d} from '@shopify/react-native-skia';
+import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
 import {lineWidthOf, smoothCommands} from '../../rules/note/stroke';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent, Stroke} from '../../types/note';
@@ -39,4 +39,13 @@ export function paintMarks(
     }
   }
   canvas.restore();
+}
+
+/** The caller frees the image. */
+export function snapshotMarks(content: SheetContent, pixels: number): SkImage {
+  const surface = Skia.Surface.Make(pixels, pixels)!;
+  paintMarks(surface.getCanvas(), content, pixels);
+  const image = surface.makeImageSnapshot();
+  surface.dispose();
+  return image;
 }

@@ -1,7 +1,6 @@
-import {Skia} from '@shopify/react-native-skia';
 import {LRUCache} from 'lru-cache';
 import {useState} from 'react';
-import {paintMarks} from '../../../components/sheet/paintMarks';
+import {snapshotMarks} from '../../../components/sheet/paintMarks';
 import type {Note, SheetContent} from '../../../types/note';
 
 interface Order {
@@ -29,12 +28,9 @@ const keyOf = ({note, pixels}: Order): string =>
   [pixels, note.paperColor, note.drawing, note.stickers].join();
 
 function pictureOf({content, pixels}: Order): string {
-  const surface = Skia.Surface.Make(pixels, pixels)!;
-  paintMarks(surface.getCanvas(), content, pixels);
-  const image = surface.makeImageSnapshot();
+  const image = snapshotMarks(content, pixels);
   const png = image.encodeToBase64();
   image.dispose();
-  surface.dispose();
   return `data:image/png;base64,${png}`;
 }
 
