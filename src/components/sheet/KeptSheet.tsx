@@ -1,4 +1,4 @@
-import React, {memo, useMemo} from 'react';
+import React, {memo} from 'react';
 import {contentOf} from '../../rules/note/note';
 import type {Note} from '../../types/note';
 import {KeptMarks} from './KeptMarks';
@@ -10,7 +10,7 @@ interface KeptSheetProps {
 }
 
 export const KeptSheet = memo(({note, side}: KeptSheetProps) => {
-  const content = useMemo(() => contentOf(note), [note]);
+  const content = contentOf(note);
   return (
     <NoteSheet content={content} side={side}>
       <KeptMarks content={content} side={side} />

@@ -1,4 +1,4 @@
-import React, {memo, useEffect, useMemo} from 'react';
+import React, {memo, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
@@ -37,7 +37,7 @@ export const WallNote = memo(
     const {t} = useTranslation();
     const dates = useDateLabels();
     const {value: note, failure} = useStoredNote(entry);
-    const content = useMemo(() => note && contentOf(note), [note]);
+    const content = note && contentOf(note);
     const time = note && dates.time(note.createdAt, has24HourClock);
     const spoken = [
       dates.day(entry.dayKey, 'fullDate'),
