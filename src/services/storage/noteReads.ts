@@ -10,6 +10,7 @@ import type {Note} from '../../types/note';
 import type {IndexAccess} from './indexAccess';
 import {noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
+import {BLANK} from './noteChanges';
 import {
   entriesBetween,
   entriesRanked,
@@ -105,7 +106,7 @@ export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
     wasDeleted: id =>
       withIndex(
         async index =>
-          (await storage.getItem(noteKey(index.generation, id))) === '',
+          (await storage.getItem(noteKey(index.generation, id))) === BLANK,
       ),
 
     randomOlder: (today, recentIds, random, shownId) =>
