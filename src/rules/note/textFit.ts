@@ -45,7 +45,7 @@ function shrunkToFit(paragraphs: Paragraph[]): TextFit {
  * The largest step that the estimate allows and at which no word passes the
  * sheet's bottom edge. Nothing is measured on screen, so every screen agrees.
  */
-export function fitText({text, fontId}: Writing): TextFit {
+function largestFit({text, fontId}: Writing): TextFit {
   const drawable = drawableText(text);
   const seemsToFit = estimateFit(drawable);
   const paragraphs = measureParagraphs({text: drawable.trimEnd(), fontId});
@@ -58,6 +58,16 @@ export function fitText({text, fontId}: Writing): TextFit {
       step => (step === LAST_STEP || seemsToFit(step.size)) && isInSight(step),
     ) ?? shrunkToFit(paragraphs)
   );
+}
+
+let last: (Writing & {fit: TextFit}) | undefined;
+
+/** Remembered, since the editor's layout, sheet and caret all ask about each new letter. */
+export function fitText({text, fontId}: Writing): TextFit {
+  if (last?.text !== text || last.fontId !== fontId) {
+    last = {text, fontId, fit: largestFit({text, fontId})};
+  }
+  return last.fit;
 }
 
 /** In sheet sides. */
