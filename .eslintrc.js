@@ -1,7 +1,7 @@
 /** The diagram in docs/architecture.md: what each folder of `src` may import beside itself. */
 const SHARED = ['types', 'rules', 'assets'];
-const LOOK = [...SHARED, 'theme', 'i18n'];
-const SCREEN = [...LOOK, 'components', 'store', 'navigation/types.ts'];
+const DISPLAY = [...SHARED, 'theme', 'i18n'];
+const SCREEN = [...DISPLAY, 'components', 'store', 'navigation/types.ts'];
 const LAYERS = {
   types: ['rules', 'i18n'],
   rules: SHARED,
@@ -10,7 +10,7 @@ const LAYERS = {
   device: SHARED,
   services: SHARED,
   store: [...SHARED, 'services'],
-  components: LOOK,
+  components: DISPLAY,
   'screens/calendar': SCREEN,
   'screens/editor': SCREEN,
   'screens/jar': SCREEN,

@@ -16,7 +16,7 @@ import {DAY, makeDiary, makeNote} from './support/diaries';
 
 const canvas = () => screen.UNSAFE_getByType(JarCanvas.type).props;
 const papersInPile = () =>
-  canvas().pile.value.notes.map(({look}) => Math.floor(look / 6));
+  canvas().pile.value.notes.map(({spriteIndex}) => Math.floor(spriteIndex / 6));
 const isFolding = () =>
   screen.queryByTestId('folding', {includeHiddenElements: true}) !== null;
 

@@ -149,7 +149,7 @@ test('the pile holds the newest 60 through keeps and deletes', async () => {
     await wait(1500);
     counts.push(pile().notes.length);
   }
-  expect(Math.floor(pile().notes.at(-1).look / 6)).toBe(2);
+  expect(Math.floor(pile().notes.at(-1).spriteIndex / 6)).toBe(2);
   await tap(
     'tab-calendar',
     'day-2024-07-17',

@@ -3,7 +3,7 @@ import {difference, nearestPaper} from '../__tests__/support/colours';
 import {makeDiary} from '../__tests__/support/diaries';
 import {pastWall, posed, shapeOf} from '../__tests__/support/piles';
 import {tallyOf} from '../src/rules/calendar/dayIndex';
-import {lookOf} from '../src/rules/jar/foldShapes';
+import {spriteIndexOf} from '../src/rules/jar/foldShapes';
 import {JAR_HEIGHT, JAR_WIDTH, fillHeight} from '../src/rules/jar/jar';
 import {fillPieces} from '../src/rules/jar/jarFill';
 import {posesOf} from '../src/rules/jar/pile';
@@ -55,16 +55,16 @@ const around = ([x, y], radius) =>
 function piecesOf(diary) {
   const loose = diary
     .slice(-60)
-    .map(note => ({id: note.id, look: lookOf(note)}));
+    .map(note => ({id: note.id, spriteIndex: spriteIndexOf(note)}));
   const pile = laidPile(loose, fillHeight(diary.length - 60));
   const pieces = [
     ...fillPieces(tallyOf(diary.slice(0, -60)).papers),
     ...posesOf(pile).map((pose, n) => ({...loose[n], pose})),
-  ].map(({id, look, pose}) => ({
+  ].map(({id, spriteIndex, pose}) => ({
     isLoose: id !== undefined,
-    paper: Math.floor(look / 6),
-    outline: posed(shapeOf(look).outline, pose),
-    flap: posed(shapeOf(look).flap, pose),
+    paper: Math.floor(spriteIndex / 6),
+    outline: posed(shapeOf(spriteIndex).outline, pose),
+    flap: posed(shapeOf(spriteIndex).flap, pose),
     seen: [],
   }));
   for (const point of GRID) {

@@ -35,7 +35,7 @@ const SHARPNESS = 2;
 test.use({deviceScaleFactor: SHARPNESS, reducedMotion: 'reduce'});
 
 /** A screenshot reaches out to whole points, so the sheet is cut out of it. */
-async function lookOf(sheet) {
+async function appearanceOf(sheet) {
   const picture = await pictureOf(sheet);
   const {x, y, width} = await sheet.boundingBox();
   const [left, top, side] = [x % 1, y % 1, width].map(points =>
@@ -80,22 +80,24 @@ async function writeAndKeep(page, {text, fontId, paperColor}, random) {
   await dragOver(page, sheet, line(), 3);
   await tap(page, 'eraser');
   await dragOver(page, sheet, line(), 3);
-  let look;
+  let appearance;
   await expect
     .poll(async () => {
-      const earlier = look;
-      look = await lookOf(sheet);
-      return earlier && distance(earlier, look);
+      const earlier = appearance;
+      appearance = await appearanceOf(sheet);
+      return earlier && distance(earlier, appearance);
     })
     .toBe(0);
   await keep(page);
-  return look;
+  return appearance;
 }
 
-async function expectAsWritten(within, {text, look}) {
+async function expectAsWritten(within, {text, appearance}) {
   const sheet = sheetWith(within, text);
   await expect
-    .poll(async () => distance(await lookOf(sheet), look), {message: text})
+    .poll(async () => distance(await appearanceOf(sheet), appearance), {
+      message: text,
+    })
     .toBeLessThan(4);
   const {size, lines} = await layoutOf(sheet);
   expect(lines.at(-1).middle + size / 2, text).toBeLessThan(1);
@@ -124,7 +126,7 @@ for (const [fontId, family] of FONTS.entries()) {
     await openApp(page);
     await waitForFonts(page);
     for (const note of notes) {
-      note.look = await writeAndKeep(page, note, random);
+      note.appearance = await writeAndKeep(page, note, random);
     }
 
     await tap(page, 'tab-calendar');

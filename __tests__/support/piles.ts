@@ -4,7 +4,7 @@ import {JAR_CORNER, JAR_HEIGHT, JAR_WIDTH} from '../../src/rules/jar/jar';
 export const looseNotes = (count, first = 0) =>
   Array.from({length: count}, (_, i) => ({
     id: `note-${first + i}`,
-    look: ((first + i) * 7) % 48,
+    spriteIndex: ((first + i) * 7) % 48,
   }));
 
 /** Points of a shape, placed in the jar. */
@@ -14,7 +14,8 @@ export const posed = (points, {x, y, cos, sin, size}) =>
     y + size * (a * sin + b * cos),
   ]);
 
-export const shapeOf = look => FOLD_SHAPES[look % FOLD_SHAPES.length];
+export const shapeOf = spriteIndex =>
+  FOLD_SHAPES[spriteIndex % FOLD_SHAPES.length];
 
 /** How far a point is past the glass's inner wall; negative inside. */
 export function pastWall([x, y]) {
@@ -23,5 +24,5 @@ export function pastWall([x, y]) {
   return Math.hypot(Math.max(outX, 0), Math.max(outY, 0)) - JAR_CORNER;
 }
 
-export const overhang = (look, pose) =>
-  Math.max(...posed(shapeOf(look).outline, pose).map(pastWall));
+export const overhang = (spriteIndex, pose) =>
+  Math.max(...posed(shapeOf(spriteIndex).outline, pose).map(pastWall));

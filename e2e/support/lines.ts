@@ -32,15 +32,15 @@ export const layoutOf = sheet =>
     return {size, lines};
   });
 
-/** Calls `look` with each of a day's notes in turn, in the open Day viewer. */
-export async function readThrough(page, notes, look) {
+/** Calls `visit` with each of a day's notes in turn, in the open Day viewer. */
+export async function readThrough(page, notes, visit) {
   const viewer = page.getByTestId('day-viewer');
   for (const [place, note] of notes.entries()) {
     if (place > 0) {
       await page.getByTestId('next-note').click();
     }
     await viewer.getByText(`${place + 1} / ${notes.length}`).waitFor();
-    await look(sheetWith(viewer, note.text), note);
+    await visit(sheetWith(viewer, note.text), note);
   }
 }
 

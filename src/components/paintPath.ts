@@ -10,7 +10,7 @@ import type {
   SkCanvas,
 } from '@shopify/react-native-skia';
 
-interface Look {
+interface PathStyle {
   color: string;
   /** Draws the outline this wide, in place of the fill. */
   lineWidth?: number;
@@ -21,7 +21,7 @@ interface Look {
 export function paintPath(
   canvas: SkCanvas,
   shape: string | PathCommand[],
-  {color, lineWidth, blend}: Look,
+  {color, lineWidth, blend}: PathStyle,
 ): void {
   const path =
     typeof shape === 'string'

@@ -54,7 +54,7 @@ export function NoteSheet({
 }: NoteSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const paper = PAPERS[content.paperColor];
-  const look = paperStyles(paper, side);
+  const paperStyle = paperStyles(paper, side);
   const isKept = !field;
   return (
     <View
@@ -62,10 +62,10 @@ export function NoteSheet({
       accessible={isKept}
       role={isKept ? 'img' : 'group'}
       aria-label={describeSheet(isKept ? content : {...content, text: ''}, t)}
-      style={look.face}>
+      style={paperStyle.face}>
       {field ?? <KeptText content={content} side={side} />}
-      <Film style={look.edge} />
-      <View style={[styles.corner, look.corner]} />
+      <Film style={paperStyle.edge} />
+      <View style={[styles.corner, paperStyle.corner]} />
       {children}
     </View>
   );

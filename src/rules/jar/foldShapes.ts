@@ -43,8 +43,9 @@ export const shapeIndexOf = (foldSeed: number): number =>
   Math.abs(foldSeed % FOLD_SHAPES.length);
 
 /** One number for a paper and a fold shape. */
-export const lookOf = (note: Pick<Note, 'paperColor' | 'foldSeed'>): number =>
-  note.paperColor * FOLD_SHAPES.length + shapeIndexOf(note.foldSeed);
+export const spriteIndexOf = (
+  note: Pick<Note, 'paperColor' | 'foldSeed'>,
+): number => note.paperColor * FOLD_SHAPES.length + shapeIndexOf(note.foldSeed);
 
 export function polygonPath(corners: Point[]): string {
   'worklet';

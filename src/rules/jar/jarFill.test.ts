@@ -18,10 +18,12 @@ test('the fill grows from nothing, by 30 pt of a 390 pt screen with each fourfol
 test('one more older note changes little of the fill', () => {
   const papers = [90, 40, 70, 10, 60, 80, 30, 50];
   const before = new Set(
-    fillPieces(papers).map(({look, pose}) => `${look} ${pose.cos}`),
+    fillPieces(papers).map(
+      ({spriteIndex, pose}) => `${spriteIndex} ${pose.cos}`,
+    ),
   );
   const changed = fillPieces([91, ...papers.slice(1)]).filter(
-    ({look, pose}) => !before.has(`${look} ${pose.cos}`),
+    ({spriteIndex, pose}) => !before.has(`${spriteIndex} ${pose.cos}`),
   );
   expect(changed.length).toBeLessThan(9);
 });
@@ -36,11 +38,13 @@ test('the fill shows the papers in proportion, inside the glass', () => {
         const pieces = fillPieces(papers);
         expect(pieces.length).toBeGreaterThan(0);
         expect(
-          Math.max(...pieces.map(({look, pose}) => overhang(look, pose))),
+          Math.max(
+            ...pieces.map(({spriteIndex, pose}) => overhang(spriteIndex, pose)),
+          ),
         ).toBeLessThan(0);
         papers.forEach((count, paper) => {
           const shown = pieces.filter(
-            piece => Math.floor(piece.look / 6) === paper,
+            piece => Math.floor(piece.spriteIndex / 6) === paper,
           ).length;
           expect(
             Math.abs(shown - (count / sum(papers)) * pieces.length),

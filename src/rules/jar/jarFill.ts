@@ -1,4 +1,4 @@
-import {FOLD_SHAPES, lookOf} from './foldShapes';
+import {FOLD_SHAPES, spriteIndexOf} from './foldShapes';
 import {JAR_HEIGHT, JAR_WIDTH, fillHeight, floorAt, hilliness} from './jar';
 import {keepInsideGlass} from './notePose';
 import type {Pose} from './notePose';
@@ -13,7 +13,7 @@ const DEEP_SIZE = 0.56;
 const DEEP_FROM = 26;
 
 export interface FillPiece {
-  look: number;
+  spriteIndex: number;
   pose: Pose;
 }
 
@@ -64,14 +64,14 @@ export function fillPieces(olderPapers: number[]): FillPiece[] {
   return spots
     .map(({seed, x, y}, i) => {
       const foldSeed = Math.floor(scatter(seed + 0.7) * FOLD_SHAPES.length);
-      const look = lookOf({paperColor: papers[i], foldSeed});
+      const spriteIndex = spriteIndexOf({paperColor: papers[i], foldSeed});
       const angle = scatter(seed + 0.6) * 1.2;
       const depth = clamp((y - topAt(x, fill)) / DEEP_FROM, 0, 1);
       const size = mix(TOP_SIZE, DEEP_SIZE, depth);
       const pose = {x, y, cos: Math.cos(angle), sin: Math.sin(angle), size};
       return {
-        look,
-        pose: keepInsideGlass(pose, look),
+        spriteIndex,
+        pose: keepInsideGlass(pose, spriteIndex),
         layer: 5 * scatter(seed + 0.9) - y,
       };
     })

@@ -25,9 +25,9 @@ function wayIn(x: number, y: number, gap: number): Vector | null {
 }
 
 /** Moves a pose just enough that no corner of its shape cuts into the glass. */
-export function keepInsideGlass(pose: Pose, look: number): Pose {
+export function keepInsideGlass(pose: Pose, spriteIndex: number): Pose {
   'worklet';
-  const {outline} = FOLD_SHAPES[look % FOLD_SHAPES.length];
+  const {outline} = FOLD_SHAPES[spriteIndex % FOLD_SHAPES.length];
   const cos = pose.cos * pose.size;
   const sin = pose.sin * pose.size;
   let isClear = !wayIn(pose.x, pose.y, REACH);

@@ -15,7 +15,7 @@ import {
 import {CIRCLE_RADIUS, STEP_SECONDS, WALL_GAP} from './pileSolver';
 import {laidPile} from './restock';
 
-const NEW_NOTE = {id: 'new', look: 3};
+const NEW_NOTE = {id: 'new', spriteIndex: 3};
 
 function runToRest(pile) {
   let steps = 0;
@@ -49,7 +49,7 @@ test('no note cuts into the glass under any input, and the pile then rests', () 
           for (let frame = 0; frame < frames; frame++) {
             advancePile(pile, 1 / 50);
             const overhangs = posesOf(pile).map((pose, n) =>
-              overhang(pile.notes[n].look, pose),
+              overhang(pile.notes[n].spriteIndex, pose),
             );
             expect(Math.max(...overhangs)).toBeLessThan(-FOLD_EDGE_WIDTH / 2);
           }

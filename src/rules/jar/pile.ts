@@ -25,7 +25,7 @@ const MOST_STEPS_A_FRAME = 3;
 
 export interface LooseNote {
   id: string;
-  look: number;
+  spriteIndex: number;
 }
 
 export interface Pile extends Circles {
@@ -104,7 +104,7 @@ export function dropNote(pile: Pile, note: LooseNote, fill: number): void {
   pile.notes.push(note);
   pile.fill = fill;
   // A slight drift, or notes would stack in a tower under the mouth.
-  const drift = scatter(pile.notes.length + note.look / 64) * 0.3;
+  const drift = scatter(pile.notes.length + note.spriteIndex / 64) * 0.3;
   for (const end of [-LINK_LENGTH / 2, LINK_LENGTH / 2]) {
     const endX = DROP_POINT.x + end * Math.cos(DROP_POINT.angle);
     const endY = DROP_POINT.y + end * Math.sin(DROP_POINT.angle);
@@ -143,7 +143,7 @@ export function rattlePile(pile: Pile, jolt: Vector): void {
 /** How each note lies on the screen now. */
 export function posesOf({notes, x, y, fromX, fromY, ahead}: Pile): Pose[] {
   'worklet';
-  return notes.map(({look}, note) => {
+  return notes.map(({spriteIndex}, note) => {
     const i = 2 * note;
     const tailX = mix(x[i], fromX[i], ahead);
     const tailY = mix(y[i], fromY[i], ahead);
@@ -157,6 +157,6 @@ export function posesOf({notes, x, y, fromX, fromY, ahead}: Pile): Pose[] {
       sin: Math.sin(angle),
       size: 1,
     };
-    return keepInsideGlass(pose, look);
+    return keepInsideGlass(pose, spriteIndex);
   });
 }

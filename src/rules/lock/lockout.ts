@@ -21,18 +21,18 @@ export const pauseAfter = (failedAttempts: number): number =>
       );
 
 /**
- * What is left of a pause. It never exceeds what was left at the last look,
+ * What is left of a pause. It never exceeds what was left at the last check,
  * so setting the clock back doesn't lengthen it.
  */
 export const pauseLeft = (
   deadline: number,
   failedAttempts: number,
   now: number,
-  lastLook: number,
+  lastCheck: number,
 ): number =>
   Math.max(
     0,
-    Math.min(deadline - Math.max(now, lastLook), pauseAfter(failedAttempts)),
+    Math.min(deadline - Math.max(now, lastCheck), pauseAfter(failedAttempts)),
   );
 
 export const wasAwayTooLong = (left: Clocks, back: Clocks): boolean =>

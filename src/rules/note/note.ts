@@ -50,7 +50,7 @@ export const contentOf = remembered(
   }),
 );
 
-export const looksTheSame = (a: Note, b: Note): boolean =>
+export const hasSameContent = (a: Note, b: Note): boolean =>
   (['paperColor', 'fontId', 'text', 'drawing', 'stickers'] as const).every(
     field => a[field] === b[field],
   );

@@ -104,11 +104,11 @@ export function TextField({side, ...props}: TextFieldProps): React.JSX.Element {
   const selected = useRef({start: end, end});
   const hasFocus = useRef(isEmptySheet(props.content));
   // iOS doesn't restyle Korean or emoji in a field, so a new field takes over its focus and caret.
-  const look = Platform.OS === 'ios' ? `${fontId} ${paperColor}` : null;
+  const fieldKey = Platform.OS === 'ios' ? `${fontId} ${paperColor}` : null;
   return (
     <TextLayer text={text} fontId={fontId} side={side}>
       {layer => (
-        <Input key={look} {...props} {...{layer, selected, hasFocus}} />
+        <Input key={fieldKey} {...props} {...{layer, selected, hasFocus}} />
       )}
     </TextLayer>
   );

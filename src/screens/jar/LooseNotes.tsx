@@ -21,7 +21,7 @@ export const LooseNotes = memo(({pile}: {pile: SharedValue<Pile>}) => {
   const sprites = useDerivedValue(() => {
     const {notes} = pile.value;
     return posesOf(pile.value).flatMap((pose, n) =>
-      spritesOf(notes[n].look, pose),
+      spritesOf(notes[n].spriteIndex, pose),
     );
   });
   const boxes = useRectBuffer(2 * JAR_NOTES, (box, i) => {

@@ -6,8 +6,8 @@ import {SPRITE_SAMPLING, noteSprites, spritesOf} from './noteSprites';
 
 /** The fill, given how many older notes are on each paper. Size and shadow make it recede. */
 export const OlderNotes = memo(({papers}: {papers: number[]}) => {
-  const pieces = fillPieces(papers).map(({look, pose}) =>
-    spritesOf(look, pose),
+  const pieces = fillPieces(papers).map(({spriteIndex, pose}) =>
+    spritesOf(spriteIndex, pose),
   );
   // Every shadow also lies under all the pieces, which darkens the gaps between them.
   const sprites = [...pieces.map(([shadow]) => shadow), ...pieces.flat()];

@@ -77,12 +77,12 @@ function spriteOf(
 }
 
 /** A note's shadow and the note. They are two, so that the shadow falls down however the note is turned. */
-export function spritesOf(look: number, pose: Pose): Sprite[] {
+export function spritesOf(spriteIndex: number, pose: Pose): Sprite[] {
   'worklet';
-  const shadowCell = SHADOW_ROW * SHAPES + (look % SHAPES);
+  const shadowCell = SHADOW_ROW * SHAPES + (spriteIndex % SHAPES);
   return [
     spriteOf(shadowCell, 2 * SHADOW_BLUR, pose, SHADOW_DROP),
-    spriteOf(look, 0.6, pose, 0),
+    spriteOf(spriteIndex, 0.6, pose, 0),
   ];
 }
 

@@ -3,7 +3,7 @@ import {startMapper, stopMapper} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
 import {FOLD_DURATION} from '../../rules/jar/foldMotion';
-import {lookOf} from '../../rules/jar/foldShapes';
+import {spriteIndexOf} from '../../rules/jar/foldShapes';
 import {fillHeight} from '../../rules/jar/jar';
 import {dropNote} from '../../rules/jar/pile';
 import {laidPile, restock} from '../../rules/jar/restock';
@@ -29,7 +29,8 @@ export function useJarContents(isFocused: boolean): JarContents {
   const {time} = useFoldScene();
   const fill = fillHeight(tally.count - newest.length);
   const notes = useMemo(
-    () => newest.map(entry => ({id: entry.id, look: lookOf(entry)})),
+    () =>
+      newest.map(entry => ({id: entry.id, spriteIndex: spriteIndexOf(entry)})),
     [newest],
   );
   const {pile, run} = usePileMotion(() => laidPile(notes, fill));

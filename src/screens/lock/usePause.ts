@@ -16,13 +16,13 @@ export function usePause(): number {
     if (!isPaused) {
       return;
     }
-    let lastLook = 0;
-    function look(): void {
-      setSeconds(Math.ceil(dispatch(checkPause(lastLook)) / 1000));
-      lastLook = Date.now();
+    let lastCheck = 0;
+    function check(): void {
+      setSeconds(Math.ceil(dispatch(checkPause(lastCheck)) / 1000));
+      lastCheck = Date.now();
     }
-    look();
-    const timer = setInterval(look, TICK);
+    check();
+    const timer = setInterval(check, TICK);
     return () => clearInterval(timer);
   }, [isPaused, dispatch]);
 

@@ -1,8 +1,12 @@
 import {instantOf} from '../../rules/calendar/dates';
 import {entryOf} from '../../rules/calendar/dayIndex';
-import {isEmptySheet, looksTheSame, noteFromDraft} from '../../rules/note/note';
+import {
+  isEmptySheet,
+  hasSameContent,
+  noteFromDraft,
+} from '../../rules/note/note';
 import {limitPassedBySheet} from '../../rules/note/noteLimits';
-import {openingLook} from '../../rules/note/openingLook';
+import {startingChoices} from '../../rules/note/startingChoices';
 import type {Note, SheetContent} from '../../types/note';
 import {failureOf} from '../failure';
 import {draftChanged, draftClosed} from '../slices/draft';
@@ -21,7 +25,7 @@ export const openDraft =
   (dispatch, getState, {device}) => {
     const {draft, diary} = getState();
     if (draft.noteId === null) {
-      const {paperColor, fontId} = openingLook(diary) ?? draft;
+      const {paperColor, fontId} = startingChoices(diary) ?? draft;
       dispatch(
         draftChanged({
           noteId: device.cryptography.randomUuid(),
@@ -72,7 +76,7 @@ const storeDraftAsNote =
   async (dispatch, getState, {device, diary}) => {
     const note = noteFromDraft(getState().draft, noteId, device.readClock());
     const [twin] = await diary.notes([noteId]);
-    if (twin && looksTheSame(twin, note)) {
+    if (twin && hasSameContent(twin, note)) {
       return twin;
     }
     if (twin) {
@@ -124,8 +128,10 @@ export const dropKeptDraft =
     }
     const [note] = await diary.notes([draft.noteId]);
     const wasKept = note
-      ? looksTheSame(note, noteFromDraft(draft, note.id, device.readClock())) ||
-        instantOf(draft.updatedAt) <= instantOf(note.createdAt)
+      ? hasSameContent(
+          note,
+          noteFromDraft(draft, note.id, device.readClock()),
+        ) || instantOf(draft.updatedAt) <= instantOf(note.createdAt)
       : await diary.wasDeleted(draft.noteId);
     if (wasKept) {
       dispatch(draftClosed());

@@ -32,14 +32,14 @@ export const watchDate =
   (): Thunk<() => void> =>
   (dispatch, _getState, {device}) => {
     let timer: ReturnType<typeof setTimeout>;
-    function look(): void {
+    function check(): void {
       dispatch(followToday());
       timer = setTimeout(
-        look,
+        check,
         Math.min(untilMidnight(device.readClock()), LONGEST_WAIT),
       );
     }
-    look();
+    check();
     return () => clearTimeout(timer);
   };
 

@@ -29,7 +29,7 @@ const deadlineIn = (pause: number): string | null =>
 
 /** The milliseconds left of the pause. Pulls the deadline in if the clock was set back. */
 export const checkPause =
-  (lastLook = 0): Thunk<number> =>
+  (lastCheck = 0): Thunk<number> =>
   (dispatch, getState) => {
     const {lockoutUntil, failedAttempts} = getState().settings;
     if (lockoutUntil === null) {
@@ -37,7 +37,7 @@ export const checkPause =
     }
     const now = Date.now();
     const deadline = Date.parse(lockoutUntil);
-    const left = pauseLeft(deadline, failedAttempts, now, lastLook);
+    const left = pauseLeft(deadline, failedAttempts, now, lastCheck);
     if (left === 0 || now + left < deadline) {
       dispatch(settingsChanged({lockoutUntil: deadlineIn(left)}));
     }

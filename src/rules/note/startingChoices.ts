@@ -1,17 +1,17 @@
 import type {IndexEntry, Overview} from '../../types/diary';
 import {PAPER_COUNT} from './note';
 
-type Look = Pick<IndexEntry, 'paperColor' | 'fontId'>;
+type PaperAndFont = Pick<IndexEntry, 'paperColor' | 'fontId'>;
 
 /**
- * A new note starts as the newest one looks. A day's first moves on to the next paper,
+ * A new note takes the paper and font of the newest. A day's first moves on to the next paper,
  * unless two days running ended on this one. Undefined in an empty diary.
  */
-export function openingLook({
+export function startingChoices({
   newest,
   todayCount,
   previousDayEnd,
-}: Overview): Look | undefined {
+}: Overview): PaperAndFont | undefined {
   if (newest.length === 0) {
     return undefined;
   }
