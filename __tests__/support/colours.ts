@@ -98,7 +98,7 @@ export const paperFigures = () => [
     worst(({inks, sheet}) => inks.map(ink => wcagContrast(ink, sheet))),
     3,
   ],
-  ['Contrast of a swatch', standsOut(['page', 'card', 'dialog']), 3],
+  ['Contrast of a swatch', standsOut(['background', 'card', 'dialog']), 3],
   ['Contrast of a shape in the jar', standsOut(['glass', 'glassCurve']), 3],
   ['Contrast of a dot', standsOut(['card']), 3],
 ];

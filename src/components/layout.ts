@@ -2,7 +2,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {WIDEST_CONTENT} from '../theme/tokens';
 
-export const Page = styled(SafeAreaView)`
+export const SafeScreen = styled(SafeAreaView)`
   flex: 1;
   width: 100%;
   max-width: ${WIDEST_CONTENT}px;
@@ -10,7 +10,9 @@ export const Page = styled(SafeAreaView)`
 `;
 
 /** The tab bar keeps clear of the home bar itself. */
-export const TabPage = styled(Page).attrs({edges: ['top', 'left', 'right']})``;
+export const TabScreen = styled(SafeScreen).attrs({
+  edges: ['top', 'left', 'right'],
+})``;
 
 const gap = ({$gap}: {$gap?: number}): string =>
   $gap === undefined ? '' : `gap: ${$gap}px;`;

@@ -2,7 +2,7 @@ import React from 'react';
 import type {FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Page} from '../components/layout';
+import {SafeScreen} from '../components/layout';
 import {ReadFailure} from '../components/ReadFailure';
 import {ExportRow} from '../screens/settings/ExportRow';
 import {Section} from '../screens/settings/Section';
@@ -16,14 +16,14 @@ export function FailureScreen({
   React.ComponentProps<typeof ReadFailure>
 >): React.JSX.Element {
   return (
-    <Page testID="failure-screen">
+    <SafeScreen testID="failure-screen">
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
         <ReadFailure {...failed} />
         {children}
       </ScrollView>
-    </Page>
+    </SafeScreen>
   );
 }
 

@@ -87,9 +87,9 @@ export function Gate({children}: React.PropsWithChildren): React.JSX.Element {
 
 const Ground = styled.View`
   flex: 1;
-  background-color: ${({theme}) => theme.page};
+  background-color: ${({theme}) => theme.background};
 `;
 
 const Cover = styled(Film)`
-  background-color: ${({theme}) => theme.page};
+  background-color: ${({theme}) => theme.background};
 `;

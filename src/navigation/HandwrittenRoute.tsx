@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import React, {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HandwritingContext, Handwritten} from '../components/Handwritten';
-import {Page} from '../components/layout';
+import {SafeScreen} from '../components/layout';
 import {TitleBar} from '../components/TitleBar';
 
 /** A screen that is all about a sheet waits for the fonts, with a way back. */
@@ -14,9 +14,9 @@ export function HandwrittenRoute({
   return useContext(HandwritingContext) === 'ready' ? (
     children
   ) : (
-    <Page>
+    <SafeScreen>
       <TitleBar title={t('appName')} onBack={navigation.goBack} />
       <Handwritten />
-    </Page>
+    </SafeScreen>
   );
 }

@@ -29,7 +29,7 @@ const onceHandwritten = ({
 );
 
 export const RootRoutes = memo(() => {
-  const {dark, page, card, text, line, accentText} = useTheme();
+  const {dark, background, card, text, line, accentText} = useTheme();
   const raiseGuard = useTapGuard();
   const theme = useMemo<Theme>(
     () => ({
@@ -37,14 +37,14 @@ export const RootRoutes = memo(() => {
       dark,
       colors: {
         ...DefaultTheme.colors,
-        background: page,
+        background,
         card,
         text,
         border: line,
         primary: accentText,
       },
     }),
-    [dark, page, card, text, line, accentText],
+    [dark, background, card, text, line, accentText],
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>

@@ -1,6 +1,6 @@
 const light = {
   dark: false,
-  page: '#f5f5f5',
+  background: '#f5f5f5',
   card: '#ffffff',
   dialog: '#ffffff',
   text: '#333333',
@@ -28,7 +28,7 @@ export type Tokens = typeof light;
 
 const dark: Tokens = {
   dark: true,
-  page: '#121212',
+  background: '#121212',
   card: '#1e1e1e',
   dialog: '#2c2c2c',
   text: '#e0e0e0',

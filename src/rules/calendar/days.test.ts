@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {isOnPage, pageAround, turnPage} from './calendarPages';
+import {isInPeriod, periodAround, dayBeyond} from './periods';
 import {isRealDay} from './dates';
 import {
   FIRST_DAY,
@@ -28,25 +28,29 @@ test.each([
   expect(ageOf(dayKey, today)).toEqual({count, unit});
 });
 
-test('pages hold their day and follow each other with no gap, in any year', () => {
+test('periods hold their day and follow each other with no gap, in any year', () => {
   fc.assert(
     fc.property(
       anyDay,
       fc.constantFrom('week', 'month'),
       fc.nat(6),
       (dayKey, unit, weekStart) => {
-        const page = pageAround(dayKey, unit, weekStart);
-        expect([page.firstDay, page.lastDay].every(isRealDay)).toBe(true);
-        expect(isOnPage(page, dayKey)).toBe(true);
-        fc.pre(page.lastDay < LAST_DAY);
-        const next = pageAround(turnPage(page, 1, LAST_DAY), unit, weekStart);
-        expect(daysBetween(page.lastDay, next.firstDay)).toBe(1);
+        const period = periodAround(dayKey, unit, weekStart);
+        expect([period.firstDay, period.lastDay].every(isRealDay)).toBe(true);
+        expect(isInPeriod(period, dayKey)).toBe(true);
+        fc.pre(period.lastDay < LAST_DAY);
+        const next = periodAround(
+          dayBeyond(period, 1, LAST_DAY),
+          unit,
+          weekStart,
+        );
+        expect(daysBetween(period.lastDay, next.firstDay)).toBe(1);
         expect(
           unit === 'week' ? weekdayOf(next.firstDay) : next.firstDay.slice(8),
         ).toBe(unit === 'week' ? weekStart : '01');
         expect(
-          pageAround(turnPage(next, -1, LAST_DAY), unit, weekStart),
-        ).toEqual(page);
+          periodAround(dayBeyond(next, -1, LAST_DAY), unit, weekStart),
+        ).toEqual(period);
       },
     ),
   );
@@ -55,7 +59,9 @@ test('pages hold their day and follow each other with no gap, in any year', () =
 test.each(['week', 'month'])(
   'no %s lies beyond the days that can be written',
   unit => {
-    expect(turnPage(pageAround(FIRST_DAY, unit, 0), -1, LAST_DAY)).toBeNull();
-    expect(turnPage(pageAround(LAST_DAY, unit, 0), 1, LAST_DAY)).toBeNull();
+    expect(
+      dayBeyond(periodAround(FIRST_DAY, unit, 0), -1, LAST_DAY),
+    ).toBeNull();
+    expect(dayBeyond(periodAround(LAST_DAY, unit, 0), 1, LAST_DAY)).toBeNull();
   },
 );

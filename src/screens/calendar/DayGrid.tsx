@@ -8,7 +8,7 @@ import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import type {CalendarPage} from '../../rules/calendar/calendarPages';
+import type {Period} from '../../rules/calendar/periods';
 import {
   addDays,
   daysBetween,
@@ -19,7 +19,7 @@ import {DayCell, DayGridContext} from './DayCell';
 import type {DayGridState} from './DayCell';
 
 interface DayGridProps extends DayGridState {
-  page: CalendarPage;
+  period: Period;
   weekStart: number;
   onTurn(by: 1 | -1): void;
 }
@@ -33,7 +33,7 @@ const likeDay = (dayKey: string): string =>
   `${2000 + (yearOf(dayKey) % 400)}${dayKey.slice(4)}`;
 
 export function DayGrid({
-  page: {unit, firstDay},
+  period: {unit, firstDay},
   weekStart,
   onTurn,
   ...cells
@@ -69,8 +69,8 @@ export function DayGrid({
       }
     },
   });
-  // Keyed by page: told of a new month, the library would announce it in English.
-  const page = {
+  // Keyed by period: told of a new month, the library would announce it in English.
+  const calendar = {
     current,
     firstDay: weekStart,
     theme: THEME,
@@ -97,12 +97,12 @@ export function DayGrid({
           {unit === 'month' ? (
             <Calendar
               key={firstDay}
-              {...page}
+              {...calendar}
               hideExtraDays
               customHeader={NoHeader}
             />
           ) : (
-            <Week key={firstDay} {...page} />
+            <Week key={firstDay} {...calendar} />
           )}
         </DayGridContext>
       </View>

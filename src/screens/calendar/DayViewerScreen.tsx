@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {Confirmation} from '../../components/Confirmation';
 import {IconButton} from '../../components/IconButton';
 import {Label} from '../../components/Label';
-import {Page} from '../../components/layout';
+import {SafeScreen} from '../../components/layout';
 import {ReadFailure} from '../../components/ReadFailure';
 import {TitleBar} from '../../components/TitleBar';
 import {useDateLabels} from '../../i18n/useDateLabels';
@@ -12,7 +12,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {dayChosen} from '../../store/slices/calendar';
 import {NotePager} from './NotePager';
-import {Pager} from './Pager';
+import {Stepper} from './Stepper';
 import {useReading} from './useReading';
 
 export function DayViewerScreen({
@@ -54,7 +54,7 @@ export function DayViewerScreen({
     isIdle && to >= 0 && to < total ? () => turnTo(to) : undefined;
 
   return (
-    <Page testID="day-viewer">
+    <SafeScreen testID="day-viewer">
       <TitleBar
         title={dates.day(dayReached, 'fullDate')}
         onBack={navigation.goBack}>
@@ -76,14 +76,14 @@ export function DayViewerScreen({
             onTurn={turnTo}
           />
           <Footer>
-            <Pager
+            <Stepper
               name="note"
               previous={{label: t('day.previous'), onPress: turn(rank - 1)}}
               next={{label: t('day.next'), onPress: turn(rank + 1)}}>
               <Label testID="note-place" $bold aria-live="polite">
                 {`${labelled.place + 1} / ${labelled.dayCount}`}
               </Label>
-            </Pager>
+            </Stepper>
           </Footer>
         </>
       )}
@@ -99,7 +99,7 @@ export function DayViewerScreen({
           }}
         />
       )}
-    </Page>
+    </SafeScreen>
   );
 }
 

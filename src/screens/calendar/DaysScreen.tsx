@@ -3,14 +3,14 @@ import React, {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
-import {TabPage} from '../../components/layout';
+import {TabScreen} from '../../components/layout';
 import {ReadFailure} from '../../components/ReadFailure';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {isOnPage} from '../../rules/calendar/calendarPages';
-import type {PageUnit} from '../../rules/calendar/calendarPages';
+import {isInPeriod} from '../../rules/calendar/periods';
+import type {PeriodUnit} from '../../rules/calendar/periods';
 import {marksOf} from '../../rules/calendar/dayIndex';
 import {useDiaryDispatch, useDiaryRead} from '../../store/hooks';
-import {dayChosen, pageShown} from '../../store/slices/calendar';
+import {dayChosen, periodShown} from '../../store/slices/calendar';
 import {DayGrid} from './DayGrid';
 import {GridCard} from './GridCard';
 import {MonthJump} from './MonthJump';
@@ -24,13 +24,13 @@ export function DaysScreen(): React.JSX.Element {
   const navigation = useNavigation();
   const dispatch = useDiaryDispatch();
   const {weekStart, has24HourClock} = useHabits();
-  const [unit, setUnit] = useState<PageUnit>('week');
+  const [unit, setUnit] = useState<PeriodUnit>('week');
   const [isJumping, setIsJumping] = useState(false);
-  const {today, latestDay, shown, chosen, page, ...turns} = useCalendarPlace(
+  const {today, latestDay, shown, chosen, period, ...turns} = useCalendarPlace(
     unit,
     weekStart,
   );
-  const {firstDay, lastDay} = page;
+  const {firstDay, lastDay} = period;
   const {value, failure, retry} = useDiaryRead(
     useCallback(
       async diary => {
@@ -43,7 +43,9 @@ export function DaysScreen(): React.JSX.Element {
   );
   const marks = value?.marks;
   const emptyDay =
-    chosen && marks && isOnPage(page, chosen) && !marks[chosen] ? chosen : null;
+    chosen && marks && isInPeriod(period, chosen) && !marks[chosen]
+      ? chosen
+      : null;
 
   const open = useCallback(
     (dayKey: string, noteId?: string) =>
@@ -59,15 +61,15 @@ export function DaysScreen(): React.JSX.Element {
   }
 
   function jump(dayKey: string): void {
-    dispatch(pageShown(dayKey));
+    dispatch(periodShown(dayKey));
     setUnit('month');
     setIsJumping(false);
   }
 
   return (
-    <TabPage>
+    <TabScreen>
       <Wall
-        page={page}
+        period={period}
         entries={value?.newestFirst}
         has24HourClock={has24HourClock}
         onOpen={open}>
@@ -80,7 +82,7 @@ export function DaysScreen(): React.JSX.Element {
             <ReadFailure failure={failure} onRetry={retry} />
           ) : (
             <DayGrid
-              {...{page, weekStart, marks, today}}
+              {...{period, weekStart, marks, today}}
               selected={chosen ?? today}
               onChoose={choose}
               onTurn={by => (by > 0 ? turns.onNext : turns.onPrevious)?.()}
@@ -106,7 +108,7 @@ export function DaysScreen(): React.JSX.Element {
           onClose={() => setIsJumping(false)}
         />
       )}
-    </TabPage>
+    </TabScreen>
   );
 }
 
@@ -114,5 +116,5 @@ const EmptyDay = styled.View`
   margin: 6px 4px 0;
   padding: 8px;
   border-radius: 8px;
-  background-color: ${({theme}) => theme.page};
+  background-color: ${({theme}) => theme.background};
 `;

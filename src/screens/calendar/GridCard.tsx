@@ -8,18 +8,18 @@ import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import type {PageUnit} from '../../rules/calendar/calendarPages';
-import {Pager} from './Pager';
+import type {PeriodUnit} from '../../rules/calendar/periods';
+import {Stepper} from './Stepper';
 
 interface GridCardProps extends React.PropsWithChildren {
   shown: string;
-  unit: PageUnit;
+  unit: PeriodUnit;
   /** Each of these three is absent where there is nowhere to go. */
   onPrevious?(): void;
   onNext?(): void;
   onToday?(): void;
   onJump(): void;
-  onUnit(unit: PageUnit): void;
+  onUnit(unit: PeriodUnit): void;
 }
 
 /** The controls round the grid of days. */
@@ -38,7 +38,7 @@ export function GridCard({
   const isMonth = unit === 'month';
   return (
     <Card containerStyle={styles.card}>
-      <Pager
+      <Stepper
         name="page"
         previous={{
           label: t(
@@ -64,7 +64,7 @@ export function GridCard({
           </Label>
           <Glyph name="arrow-drop-down" />
         </Inline>
-      </Pager>
+      </Stepper>
       {children}
       <Footer>
         <Inline

@@ -8,7 +8,7 @@ import {Prompt} from '../../components/Prompt';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {monthOf} from '../../rules/calendar/dates';
 import {dayInMonth, yearOf} from '../../rules/calendar/days';
-import {Pager} from './Pager';
+import {Stepper} from './Stepper';
 
 interface MonthJumpProps {
   shown: string;
@@ -34,7 +34,7 @@ export function MonthJump({
       title={t('calendar.jump')}
       onDismiss={onClose}
       dismissTitle={t('cancel')}>
-      <Pager
+      <Stepper
         name="year"
         previous={{
           label: t('calendar.previousYear'),
@@ -47,7 +47,7 @@ export function MonthJump({
         <Label $size={18} $bold aria-live="polite">
           {dates.day(months[0], 'year')}
         </Label>
-      </Pager>
+      </Stepper>
       <Months $gap={6}>
         {months.map(first => (
           <Month

@@ -30,7 +30,7 @@ export const StoredSheet = memo(
     return (
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.page}>
+        contentContainerStyle={styles.content}>
         <View style={{width: side, minHeight: side}}>
           {note && <KeptSheet note={note} side={side} />}
           {failure && <ReadFailure failure={failure} onRetry={retry} />}
@@ -52,7 +52,7 @@ export const StoredSheet = memo(
 );
 
 const styles = StyleSheet.create({
-  page: {
+  content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,13 +3,13 @@ import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useEffect, useMemo} from 'react';
 import type {HomeTabRoutes} from '../../navigation/types';
 import {
-  isOnPage,
-  pageAround,
-  turnPage,
-} from '../../rules/calendar/calendarPages';
-import type {CalendarPage, PageUnit} from '../../rules/calendar/calendarPages';
+  isInPeriod,
+  periodAround,
+  dayBeyond,
+} from '../../rules/calendar/periods';
+import type {Period, PeriodUnit} from '../../rules/calendar/periods';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {pageShown, todayShown} from '../../store/slices/calendar';
+import {periodShown, todayShown} from '../../store/slices/calendar';
 
 export interface CalendarPlace {
   today: string;
@@ -17,16 +17,16 @@ export interface CalendarPlace {
   latestDay: string;
   shown: string;
   chosen: string | null;
-  page: CalendarPage;
+  period: Period;
   /** Each of these three is absent where there is nowhere to go. */
   onPrevious?(): void;
   onNext?(): void;
   onToday?(): void;
 }
 
-/** The page on show, and the ways to another. */
+/** The period on show, and the ways to another. */
 export function useCalendarPlace(
-  unit: PageUnit,
+  unit: PeriodUnit,
   weekStart: number,
 ): CalendarPlace {
   const dispatch = useDiaryDispatch();
@@ -38,8 +38,8 @@ export function useCalendarPlace(
   const latestDay = lastNoteDay > today ? lastNoteDay : today;
   const shown = useDiarySelector(state => state.calendar.shown) ?? today;
   const chosen = useDiarySelector(state => state.calendar.chosen);
-  const page = useMemo(
-    () => pageAround(shown, unit, weekStart),
+  const period = useMemo(
+    () => periodAround(shown, unit, weekStart),
     [shown, unit, weekStart],
   );
 
@@ -54,10 +54,10 @@ export function useCalendarPlace(
   );
 
   function turn(by: 1 | -1): (() => void) | undefined {
-    const next = turnPage(page, by, latestDay);
+    const next = dayBeyond(period, by, latestDay);
     if (next) {
-      const isTodays = isOnPage(pageAround(next, unit, weekStart), today);
-      return () => dispatch(isTodays ? todayShown() : pageShown(next));
+      const isTodays = isInPeriod(periodAround(next, unit, weekStart), today);
+      return () => dispatch(isTodays ? todayShown() : periodShown(next));
     }
   }
 
@@ -66,9 +66,11 @@ export function useCalendarPlace(
     latestDay,
     shown,
     chosen,
-    page,
+    period,
     onPrevious: turn(-1),
     onNext: turn(1),
-    onToday: isOnPage(page, today) ? undefined : () => dispatch(todayShown()),
+    onToday: isInPeriod(period, today)
+      ? undefined
+      : () => dispatch(todayShown()),
   };
 }

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import styled from 'styled-components/native';
 import {Confirmation} from '../../components/Confirmation';
-import {Page} from '../../components/layout';
+import {SafeScreen} from '../../components/layout';
 import type {RootScreenProps} from '../../navigation/types';
 import {isEmptySheet} from '../../rules/note/note';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
@@ -17,7 +17,7 @@ import {EditorBar} from './EditorBar';
 import {Workbench} from './Workbench';
 
 /** In a window that is wide and low, the tools go beside the sheet. */
-const SIDE_BY_SIDE = {minWidth: 560, maxHeight: 620, pageWidth: 840};
+const SIDE_BY_SIDE = {minWidth: 560, maxHeight: 620, width: 840};
 
 export function EditorScreen({
   navigation,
@@ -52,7 +52,7 @@ export function EditorScreen({
   }, [isOpen, navigation]);
 
   return (
-    <Page style={isSideBySide && {maxWidth: SIDE_BY_SIDE.pageWidth}}>
+    <SafeScreen style={isSideBySide && {maxWidth: SIDE_BY_SIDE.width}}>
       {/* Inside the safe area, or the home bar's inset would stay as a strip above the keys. */}
       <AboveKeyboard behavior="padding">
         <EditorBar
@@ -76,7 +76,7 @@ export function EditorScreen({
           }}
         />
       )}
-    </Page>
+    </SafeScreen>
   );
 }
 

@@ -3,7 +3,7 @@ import React, {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
-import {Fill, TabPage} from '../../components/layout';
+import {Fill, TabScreen} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {useBox} from '../../components/useBox';
 import {JAR_HEIGHT, JAR_WIDTH} from '../../rules/jar/jar';
@@ -58,7 +58,7 @@ export function JarScreen(): React.JSX.Element {
   }
 
   return (
-    <TabPage>
+    <TabScreen>
       <Fill>
         <JarHeading />
         <Fill ref={stageRef} collapsable={false} onLayout={onLayout} />
@@ -91,7 +91,7 @@ export function JarScreen(): React.JSX.Element {
         <JarFooter onWrite={write} />
       </Fill>
       {find && <RediscoverCard find={find} today={today} onClose={close} />}
-    </TabPage>
+    </TabScreen>
   );
 }
 

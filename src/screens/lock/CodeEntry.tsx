@@ -47,7 +47,7 @@ export function CodeEntry({
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={[
-        styles.page,
+        styles.content,
         {paddingBottom: Math.max(12, (height - SMALL_PHONE_HEIGHT) / 2)},
       ]}>
       <ScrollView
@@ -88,7 +88,7 @@ const Problem = styled(Label)`
 `;
 
 const styles = StyleSheet.create({
-  page: {flexGrow: 1, alignItems: 'center', gap: 12},
+  content: {flexGrow: 1, alignItems: 'center', gap: 12},
   wordsRoom: {alignSelf: 'stretch', flexGrow: 1, height: 100},
   words: {
     flexGrow: 1,

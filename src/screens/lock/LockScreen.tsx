@@ -1,6 +1,6 @@
 import React, {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '../../components/layout';
+import {SafeScreen} from '../../components/layout';
 import {TextButton} from '../../components/TextButton';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {tryBiometric, unlock} from '../../store/thunks/lock';
@@ -32,7 +32,7 @@ export function LockScreen({kind}: {kind: CodeKind}): React.JSX.Element {
   }, [hasBiometric, offerBiometric]);
 
   return (
-    <Page testID="lock-screen">
+    <SafeScreen testID="lock-screen">
       <CodeCheck kind={kind} onPass={() => dispatch(unlock())}>
         {hasBiometric && (
           <TextButton
@@ -42,6 +42,6 @@ export function LockScreen({kind}: {kind: CodeKind}): React.JSX.Element {
           />
         )}
       </CodeCheck>
-    </Page>
+    </SafeScreen>
   );
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
-import {Page} from '../../components/layout';
+import {SafeScreen} from '../../components/layout';
 import {useTapGuard} from '../../components/TapGuard';
 import {TextButton} from '../../components/TextButton';
 import {TitleBar} from '../../components/TitleBar';
@@ -38,7 +38,7 @@ export function LockSetupScreen({
   }
 
   return (
-    <Page>
+    <SafeScreen>
       <TitleBar title={t('lock.title')} onBack={navigation.goBack} />
       {isAdmitted && lockType !== 'off' ? (
         <NewCode
@@ -71,7 +71,7 @@ export function LockSetupScreen({
           </Footer>
         </ScrollView>
       )}
-    </Page>
+    </SafeScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {TabPage} from '../../components/layout';
+import {TabScreen} from '../../components/layout';
 import {LANGUAGE_NAMES} from '../../i18n';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {pickBackup} from '../../store/thunks/transfer';
@@ -19,7 +19,7 @@ export function PreferencesScreen(): React.JSX.Element {
   const [prompt, setPrompt] = useState<'language' | 'about' | null>(null);
   const close = (): void => setPrompt(null);
   return (
-    <TabPage>
+    <TabScreen>
       <ScrollView contentContainerStyle={styles.cards}>
         <Section title={t('backup.title')} note={t('backup.deviceNote')}>
           <ExportRow testID="export" />
@@ -54,7 +54,7 @@ export function PreferencesScreen(): React.JSX.Element {
       </ScrollView>
       {prompt === 'language' && <LanguagePrompt onClose={close} />}
       {prompt === 'about' && <AboutPrompt onClose={close} />}
-    </TabPage>
+    </TabScreen>
   );
 }
 

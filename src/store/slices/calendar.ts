@@ -15,7 +15,7 @@ export const calendarSlice = createSlice({
   name: 'calendar',
   initialState,
   reducers: {
-    pageShown(state, {payload}: PayloadAction<string>) {
+    periodShown(state, {payload}: PayloadAction<string>) {
       state.shown = payload;
     },
     dayChosen: (_, {payload}: PayloadAction<string>) => ({
@@ -30,4 +30,4 @@ export const calendarSlice = createSlice({
     ),
 });
 
-export const {pageShown, dayChosen, todayShown} = calendarSlice.actions;
+export const {periodShown, dayChosen, todayShown} = calendarSlice.actions;

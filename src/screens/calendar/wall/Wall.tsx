@@ -14,14 +14,14 @@ import {Label} from '../../../components/Label';
 import {Centred} from '../../../components/layout';
 import {ReadFailure} from '../../../components/ReadFailure';
 import {useBox} from '../../../components/useBox';
-import type {CalendarPage} from '../../../rules/calendar/calendarPages';
+import type {Period} from '../../../rules/calendar/periods';
 import type {IndexEntry} from '../../../types/diary';
 import type {Failure} from '../../../types/failure';
 import {useMarksPainter} from './marksPainter';
 import {WallNote} from './WallNote';
 
 interface WallProps {
-  page: CalendarPage;
+  period: Period;
   /** Undefined while they are being read. */
   entries?: IndexEntry[];
   has24HourClock: boolean;
@@ -35,7 +35,7 @@ const GAP = 12;
 
 /** The notes of a week or month, two across. Only those near the screen are read or drawn. */
 export function Wall({
-  page,
+  period,
   entries,
   has24HourClock,
   onOpen,
@@ -57,7 +57,7 @@ export function Wall({
   useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [page.firstDay]);
+  }, [period.firstDay]);
 
   const onFailure = useCallback(
     (cause: Failure) => setFailed({among: entries, failure: cause}),
@@ -81,7 +81,7 @@ export function Wall({
     entries && (
       <Centred>
         <Label $tone="secondText" $centred>
-          {t(`calendar.empty.${page.unit}`)}
+          {t(`calendar.empty.${period.unit}`)}
         </Label>
       </Centred>
     )

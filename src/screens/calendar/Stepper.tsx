@@ -5,23 +5,23 @@ import {Row} from '../../components/layout';
 
 interface Turn {
   label: string;
-  /** Absent at the end of the pages. */
+  /** Absent where there is no further to go. */
   onPress?(): void;
 }
 
-interface PagerProps extends React.PropsWithChildren {
+interface StepperProps extends React.PropsWithChildren {
   name: string;
   previous: Turn;
   next: Turn;
 }
 
 /** Arrows on both sides of a title: the tap alternative to every swipe. */
-export const Pager = ({
+export const Stepper = ({
   name,
   previous,
   next,
   children,
-}: PagerProps): React.JSX.Element => (
+}: StepperProps): React.JSX.Element => (
   <Line>
     <IconButton
       testID={`previous-${name}`}

@@ -1,19 +1,19 @@
 import {addDays, dayInMonth, monthNumberOf, weekdayOf} from './days';
 
-export type PageUnit = 'week' | 'month';
+export type PeriodUnit = 'week' | 'month';
 
-export interface CalendarPage {
-  unit: PageUnit;
+export interface Period {
+  unit: PeriodUnit;
   firstDay: string;
   lastDay: string;
 }
 
 /** The week or month around a day. `weekStart` is 0 for Sunday. */
-export function pageAround(
+export function periodAround(
   dayKey: string,
-  unit: PageUnit,
+  unit: PeriodUnit,
   weekStart: number,
-): CalendarPage {
+): Period {
   const month = monthNumberOf(dayKey);
   const intoWeek = (weekdayOf(dayKey) - weekStart + 7) % 7;
   return unit === 'month'
@@ -25,15 +25,15 @@ export function pageAround(
       };
 }
 
-export const isOnPage = (page: CalendarPage, dayKey: string): boolean =>
-  dayKey >= page.firstDay && dayKey <= page.lastDay;
+export const isInPeriod = (period: Period, dayKey: string): boolean =>
+  dayKey >= period.firstDay && dayKey <= period.lastDay;
 
-/** The nearest day of the page before or after; null when that lies past `latestDay`. */
-export function turnPage(
-  page: CalendarPage,
+/** The nearest day of the period before or after; null when that lies past `latestDay`. */
+export function dayBeyond(
+  period: Period,
   by: 1 | -1,
   latestDay: string,
 ): string | null {
-  const next = addDays(by > 0 ? page.lastDay : page.firstDay, by);
-  return isOnPage(page, next) || (by > 0 && next > latestDay) ? null : next;
+  const next = addDays(by > 0 ? period.lastDay : period.firstDay, by);
+  return isInPeriod(period, next) || (by > 0 && next > latestDay) ? null : next;
 }
