@@ -9,7 +9,7 @@ import {
 } from './support/actions';
 import {expect, test} from './support/test';
 
-const HANDS = /\/Jar\w+[^/]*\.ttf$/;
+const FONT_FILES = /\/Jar\w+[^/]*\.ttf$/;
 const OLD_DAY = '2024-06-03';
 
 async function openWithNote(page) {
@@ -32,7 +32,7 @@ test('the jar shows within 11 MB, and the fonts follow unasked', async ({
   page,
 }) => {
   const held = [];
-  await page.route(HANDS, route => held.push(route));
+  await page.route(FONT_FILES, route => held.push(route));
   await openApp(page);
   const bytes = await page.evaluate(() =>
     performance

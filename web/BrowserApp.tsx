@@ -1,11 +1,11 @@
 import React, {useCallback, useEffect, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
-import {HandwritingContext} from '../src/components/Handwritten';
-import type {Handwriting} from '../src/components/Handwritten';
+import {FontStatusContext} from '../src/components/WhenFontsLoaded';
+import type {FontStatus} from '../src/components/WhenFontsLoaded';
 import {Waiting} from '../src/components/Waiting';
 import {i18n} from '../src/i18n';
 import {Shell} from '../src/Shell';
-import {ScriptError, loadHandwriting, loadScreens} from './downloads';
+import {ScriptError, loadFonts, loadScreens} from './downloads';
 
 let needsReload = false;
 
@@ -38,24 +38,24 @@ function LateScreens({onShown}: {onShown(): void}): React.JSX.Element {
 
 /** Fetches all five fonts as soon as the jar shows, so that the open app needs no server. */
 export function BrowserApp(): React.JSX.Element {
-  const [handwriting, setHandwriting] = useState<Handwriting>('loading');
+  const [fontStatus, setFontStatus] = useState<FontStatus>('loading');
 
   const fetchFonts = useCallback(function fetchMissing(): void {
     function retry(): void {
-      setHandwriting('loading');
+      setFontStatus('loading');
       fetchMissing();
     }
-    loadHandwriting().then(
-      () => setHandwriting('ready'),
-      error => setHandwriting({failure: {detail: explained(error)}, retry}),
+    loadFonts().then(
+      () => setFontStatus('ready'),
+      error => setFontStatus({failure: {detail: explained(error)}, retry}),
     );
   }, []);
 
   return (
-    <HandwritingContext value={handwriting}>
+    <FontStatusContext value={fontStatus}>
       <Shell>
         <LateScreens onShown={fetchFonts} />
       </Shell>
-    </HandwritingContext>
+    </FontStatusContext>
   );
 }

@@ -48,11 +48,11 @@ export const loadScreens = untilLoaded(async () => {
   });
 });
 
-const hands = FONTS.map(family =>
+const fontLoaders = FONTS.map(family =>
   untilLoaded(() =>
     loadFont(family, fontUrls[`../src/assets/fonts/${family}.ttf`]),
   ),
 );
 
-export const loadHandwriting = (): Promise<unknown> =>
-  Promise.all(hands.map(load => load()));
+export const loadFonts = (): Promise<unknown> =>
+  Promise.all(fontLoaders.map(load => load()));

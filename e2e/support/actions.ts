@@ -21,7 +21,7 @@ export async function openApp(page, url = '/') {
   await page.getByTestId('new-note').waitFor();
 }
 
-/** The icons and the five hands, which arrive behind the jar. */
+/** The icons and the five fonts, which arrive behind the jar. */
 export const waitForFonts = page =>
   page.waitForFunction(() => document.fonts.size === 6);
 

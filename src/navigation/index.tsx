@@ -8,7 +8,7 @@ import {DayViewerScreen} from '../screens/calendar/DayViewerScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
 import {FoldStage} from '../screens/jar/FoldStage';
 import {LockSetupScreen} from '../screens/settings/LockSetupScreen';
-import {HandwrittenRoute} from './HandwrittenRoute';
+import {RouteWithFonts} from './RouteWithFonts';
 import {HomeTabs} from './HomeTabs';
 import type {RootRouteParams} from './types';
 
@@ -22,10 +22,8 @@ const EDITOR = {
   gestureEnabled: false,
 } as const;
 
-const onceHandwritten = ({
-  children,
-}: React.PropsWithChildren): React.JSX.Element => (
-  <HandwrittenRoute>{children}</HandwrittenRoute>
+const withFonts = ({children}: React.PropsWithChildren): React.JSX.Element => (
+  <RouteWithFonts>{children}</RouteWithFonts>
 );
 
 export const RootRoutes = memo(() => {
@@ -56,13 +54,13 @@ export const RootRoutes = memo(() => {
           <Stack.Screen
             name="Editor"
             component={EditorScreen}
-            layout={onceHandwritten}
+            layout={withFonts}
             options={EDITOR}
           />
           <Stack.Screen
             name="Day"
             component={DayViewerScreen}
-            layout={onceHandwritten}
+            layout={withFonts}
             options={{fullScreenGestureEnabled: false}}
           />
           <Stack.Screen

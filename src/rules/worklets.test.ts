@@ -6,7 +6,7 @@ import * as foldShapes from './jar/foldShapes';
 import * as lid from './jar/lid';
 import * as pile from './jar/pile';
 import * as restock from './jar/restock';
-import * as penHand from './note/penHand';
+import * as penTouches from './note/penTouches';
 import * as sticker from './note/sticker';
 import * as stroke from './note/stroke';
 
@@ -33,8 +33,8 @@ test.each([
   ['restock', restock],
   ['jarTransform', jarView],
   ['polygonPath', foldShapes],
-  ['landTouch', penHand],
-  ['liftTouch', penHand],
+  ['landTouch', penTouches],
+  ['liftTouch', penTouches],
   ['reachOf', sticker],
   ['stickerTransform', stickerArt],
   ['extendLine', stroke],

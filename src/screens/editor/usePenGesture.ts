@@ -12,12 +12,12 @@ import {
   liftTouch,
   lineOf,
   moveTouch,
-} from '../../rules/note/penHand';
-import type {Hand, SheetTouch} from '../../rules/note/penHand';
+} from '../../rules/note/penTouches';
+import type {Contacts, SheetTouch} from '../../rules/note/penTouches';
 import type {Point} from '../../types/note';
 
 interface PenGestureOptions {
-  hand: SharedValue<Hand>;
+  liveContacts: SharedValue<Contacts>;
   side: number;
   /** How many more points the note holds. */
   room: number;
@@ -27,17 +27,17 @@ interface PenGestureOptions {
 
 /** Follows each touch on the UI thread. A pan would merge the finger with a palm. */
 export function usePenGesture({
-  hand,
+  liveContacts,
   side,
   room,
   onLift,
 }: PenGestureOptions): ManualGesture {
   const forEachTouch = (
     {changedTouches}: GestureTouchEvent,
-    follow: (contacts: Hand, touch: SheetTouch) => void,
+    follow: (contacts: Contacts, touch: SheetTouch) => void,
   ): void => {
     'worklet';
-    hand.modify(contacts => {
+    liveContacts.modify(contacts => {
       changedTouches.forEach(({id, x, y}) =>
         follow(contacts, {id, x: x / side, y: y / side}),
       );
@@ -48,8 +48,8 @@ export function usePenGesture({
   /** A line that the system cuts short is kept as far as it came. */
   const letGo = (): void => {
     'worklet';
-    const line = lineOf(hand.value);
-    hand.value = [];
+    const line = lineOf(liveContacts.value);
+    liveContacts.value = [];
     if (line) {
       onLift(line);
     }

@@ -4,8 +4,8 @@ import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import type {DerivedValue} from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {MAX_POINTS, countPoints} from '../../rules/note/noteLimits';
-import {lineOf} from '../../rules/note/penHand';
-import type {Hand} from '../../rules/note/penHand';
+import {lineOf} from '../../rules/note/penTouches';
+import type {Contacts} from '../../rules/note/penTouches';
 import {smoothPath} from '../../rules/note/stroke';
 import type {Pen} from '../../rules/note/stroke';
 import {useDiaryDispatch} from '../../store/hooks';
@@ -25,7 +25,7 @@ interface PenLine {
 /** Hands each finished line to the draft, and keeps it up until the draft's ink is on screen. */
 export function usePenLine(pen: Pen, drawing: Stroke[], side: number): PenLine {
   const dispatch = useDiaryDispatch();
-  const hand = useSharedValue<Hand>([]);
+  const liveContacts = useSharedValue<Contacts>([]);
   const lifted = useSharedValue<{serial: number; path: string}[]>([]);
   const lastLifted = useSharedValue(0);
   const [lastAnswered, setLastAnswered] = useState(0);
@@ -55,11 +55,11 @@ export function usePenLine(pen: Pen, drawing: Stroke[], side: number): PenLine {
   };
 
   return {
-    gesture: usePenGesture({hand, side, room, onLift}),
+    gesture: usePenGesture({liveContacts, side, room, onLift}),
     path: useDerivedValue(
       () =>
         lifted.value.map(({path}) => path).join('') +
-        smoothPath(lineOf(hand.value) ?? []),
+        smoothPath(lineOf(liveContacts.value) ?? []),
     ),
     onInkShown: useCallback(
       () =>

@@ -34,17 +34,17 @@ export function useStickers(): StickerEditing {
   const [selected, setSelected] = useState(-1);
   const moved = useSharedValue<Moved | null>(null);
   // Gesture events can come faster than renders, so they work on the ref.
-  const hand = useRef<{index: number; held?: PlacedSticker}>({index: -1});
+  const selection = useRef<{index: number; held?: PlacedSticker}>({index: -1});
 
   return useMemo(() => {
     const current = (): PlacedSticker[] => store.getState().draft.stickers;
     const edit = (change: (sheet: SheetContent) => PlacedSticker[]): boolean =>
       dispatch(editDraft(sheet => ({stickers: change(sheet)})));
     function select(index: number): void {
-      if (hand.current.held) {
+      if (selection.current.held) {
         moved.value = null;
       }
-      hand.current = {index};
+      selection.current = {index};
       setSelected(index);
     }
     return {
@@ -61,16 +61,16 @@ export function useStickers(): StickerEditing {
         }
       },
       hold(change) {
-        const {index, held = current()[index]} = hand.current;
+        const {index, held = current()[index]} = selection.current;
         if (held) {
           const sticker = changeSticker(held, change);
-          hand.current = {index, held: sticker};
+          selection.current = {index, held: sticker};
           moved.value = {index, sticker};
         }
       },
       release() {
-        const {index, held} = hand.current;
-        hand.current = {index};
+        const {index, held} = selection.current;
+        selection.current = {index};
         if (
           held &&
           !edit(({stickers}) =>

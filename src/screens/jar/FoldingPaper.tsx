@@ -78,7 +78,7 @@ export const FoldingPaper = memo(
     const tip = useDerivedValue(() => vec(...frame.value.bend[1]));
     const curl = useDerivedValue(() => frame.value.curl);
     const shade = useDerivedValue(() => frame.value.shade);
-    const inHand = useDerivedValue(() =>
+    const isFolding = useDerivedValue(() =>
       Number(time.value > STILL_UNTIL && time.value < FOLD_DURATION),
     );
     const isHalved = useDerivedValue(() => Number(time.value >= HALVED_BY));
@@ -91,7 +91,7 @@ export const FoldingPaper = memo(
     } as const;
     return (
       <Canvas style={StyleSheet.absoluteFill}>
-        <Group transform={transform} opacity={inHand}>
+        <Group transform={transform} opacity={isFolding}>
           <Group opacity={isHalved}>
             <Shadow path={outline} />
             <Path path={outline} color={sheet} />

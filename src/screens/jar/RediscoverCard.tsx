@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
-import {Handwritten} from '../../components/Handwritten';
+import {WhenFontsLoaded} from '../../components/WhenFontsLoaded';
 import {Label} from '../../components/Label';
 import {
   PROMPT_PADDING,
@@ -73,9 +73,9 @@ export function RediscoverCard({
             </Label>
             <Glyph name="chevron-right" size={20} />
           </DateLink>
-          <Handwritten>
+          <WhenFontsLoaded>
             <KeptSheet note={note} side={side} />
-          </Handwritten>
+          </WhenFontsLoaded>
         </>
       ) : (
         <Label $tone="secondText">{t('rediscover.none')}</Label>

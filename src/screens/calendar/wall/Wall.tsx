@@ -9,7 +9,10 @@ import React, {
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import type {ListRenderItemInfo} from 'react-native';
-import {HandwritingContext, Handwritten} from '../../../components/Handwritten';
+import {
+  FontStatusContext,
+  WhenFontsLoaded,
+} from '../../../components/WhenFontsLoaded';
 import {Label} from '../../../components/Label';
 import {Centred} from '../../../components/layout';
 import {ReadFailure} from '../../../components/ReadFailure';
@@ -52,7 +55,7 @@ export function Wall({
   }>();
   const failure = failed?.among === entries ? failed?.failure : undefined;
 
-  const hasFonts = useContext(HandwritingContext) === 'ready';
+  const hasFonts = useContext(FontStatusContext) === 'ready';
 
   useScrollToTop(list);
   useEffect(() => {
@@ -76,7 +79,7 @@ export function Wall({
   const inPlaceOfNotes = failure ? (
     <ReadFailure failure={failure} onRetry={() => setFailed(undefined)} />
   ) : entries?.length ? (
-    <Handwritten />
+    <WhenFontsLoaded />
   ) : (
     entries && (
       <Centred>

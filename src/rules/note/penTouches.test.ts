@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {landTouch, liftTouch, moveTouch} from './penHand';
+import {landTouch, liftTouch, moveTouch} from './penTouches';
 
 test('whatever other touches do during a line, that line is the only mark', () => {
   const place = fc.double({min: 0, max: 1, noNaN: true});
@@ -11,22 +11,24 @@ test('whatever other touches do during a line, that line is the only mark', () =
   });
   fc.assert(
     fc.property(fc.array(stray), strays => {
-      const [hand, down, marks] = [[], new Set(), []];
-      landTouch(hand, {id: 0, x: 0.1, y: 0.1}, 99, 0);
-      moveTouch(hand, {id: 0, x: 0.5, y: 0.9}, 99);
+      const [contacts, down, marks] = [[], new Set(), []];
+      landTouch(contacts, {id: 0, x: 0.1, y: 0.1}, 99, 0);
+      moveTouch(contacts, {id: 0, x: 0.5, y: 0.9}, 99);
       for (const {lifts, ...touch} of strays) {
         if (!down.has(touch.id)) {
-          landTouch(hand, touch, 99, 0);
+          landTouch(contacts, touch, 99, 0);
           down.add(touch.id);
         } else if (lifts) {
-          marks.push(liftTouch(hand, touch, 99, 0));
+          marks.push(liftTouch(contacts, touch, 99, 0));
           down.delete(touch.id);
         } else {
-          moveTouch(hand, touch, 99);
+          moveTouch(contacts, touch, 99);
         }
       }
-      marks.push(liftTouch(hand, {id: 0, x: 0.9, y: 0.1}, 99, 0));
-      down.forEach(id => marks.push(liftTouch(hand, {id, x: 1, y: 1}, 99, 0)));
+      marks.push(liftTouch(contacts, {id: 0, x: 0.9, y: 0.1}, 99, 0));
+      down.forEach(id =>
+        marks.push(liftTouch(contacts, {id, x: 1, y: 1}, 99, 0)),
+      );
       expect(marks.filter(Boolean)).toEqual([
         [
           [0.1, 0.1],
@@ -34,7 +36,7 @@ test('whatever other touches do during a line, that line is the only mark', () =
           [0.9, 0.1],
         ],
       ]);
-      expect(hand).toEqual([]);
+      expect(contacts).toEqual([]);
     }),
   );
 });

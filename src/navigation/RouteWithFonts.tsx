@@ -1,22 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import React, {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {HandwritingContext, Handwritten} from '../components/Handwritten';
+import {
+  FontStatusContext,
+  WhenFontsLoaded,
+} from '../components/WhenFontsLoaded';
 import {SafeScreen} from '../components/layout';
 import {TitleBar} from '../components/TitleBar';
 
 /** A screen that is all about a sheet waits for the fonts, with a way back. */
-export function HandwrittenRoute({
+export function RouteWithFonts({
   children,
 }: React.PropsWithChildren): React.ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  return useContext(HandwritingContext) === 'ready' ? (
+  return useContext(FontStatusContext) === 'ready' ? (
     children
   ) : (
     <SafeScreen>
       <TitleBar title={t('appName')} onBack={navigation.goBack} />
-      <Handwritten />
+      <WhenFontsLoaded />
     </SafeScreen>
   );
 }

@@ -23,56 +23,56 @@ interface Contact {
 }
 
 /** Whatever touches the sheet. The functions below change it in place. */
-export type Hand = Contact[];
+export type Contacts = Contact[];
 
 /** The line that is being drawn, if any. */
-export function lineOf(hand: Hand): Point[] | undefined {
+export function lineOf(contacts: Contacts): Point[] | undefined {
   'worklet';
-  return hand.find(({role}) => role === 'pen')?.points;
+  return contacts.find(({role}) => role === 'pen')?.points;
 }
 
 export function moveTouch(
-  hand: Hand,
+  contacts: Contacts,
   {id, x, y}: SheetTouch,
   room: number,
 ): void {
   'worklet';
-  const contact = hand.find(({start}) => start.id === id);
+  const contact = contacts.find(({start}) => start.id === id);
   if (!contact || contact.role === 'palm') {
     return;
   }
   extendLine(contact.points, x, y, room);
   if (Math.hypot(x - contact.start.x, y - contact.start.y) > TREMBLE) {
-    hand.forEach(each => (each.role = each === contact ? 'pen' : 'palm'));
+    contacts.forEach(each => (each.role = each === contact ? 'pen' : 'palm'));
   }
 }
 
 export function landTouch(
-  hand: Hand,
+  contacts: Contacts,
   touch: SheetTouch,
   room: number,
   now: number,
 ): void {
   'worklet';
-  const role = lineOf(hand) ? 'palm' : 'undecided';
-  hand.push({start: touch, since: now, points: [], role});
-  moveTouch(hand, touch, room);
+  const role = lineOf(contacts) ? 'palm' : 'undecided';
+  contacts.push({start: touch, since: now, points: [], role});
+  moveTouch(contacts, touch, room);
 }
 
 /** Gives the line or the dot that the touch leaves, if any. */
 export function liftTouch(
-  hand: Hand,
+  contacts: Contacts,
   touch: SheetTouch,
   room: number,
   now: number,
 ): Point[] | undefined {
   'worklet';
-  moveTouch(hand, touch, room);
-  const index = hand.findIndex(({start}) => start.id === touch.id);
+  moveTouch(contacts, touch, room);
+  const index = contacts.findIndex(({start}) => start.id === touch.id);
   if (index < 0) {
     return undefined;
   }
-  const {role, since, points} = hand.splice(index, 1)[0];
+  const {role, since, points} = contacts.splice(index, 1)[0];
   const isDot = role === 'undecided' && now - since <= LONGEST_DOT;
   return role === 'pen' || isDot ? points : undefined;
 }

@@ -4,30 +4,30 @@ import type {Failure} from '../types/failure';
 import {ReadFailure} from './ReadFailure';
 import {Waiting} from './Waiting';
 
-export type Handwriting =
+export type FontStatus =
   | 'ready'
   | 'loading'
   | {failure: Failure; retry(): void};
 
 /** A phone has the five fonts from the start; a browser fetches them behind the jar. */
-export const HandwritingContext = createContext<Handwriting>('ready');
+export const FontStatusContext = createContext<FontStatus>('ready');
 
 /** Holds sheets back until their fonts are in, since ink is drawn on the words. */
-export function Handwritten({
+export function WhenFontsLoaded({
   children,
 }: React.PropsWithChildren): React.ReactNode {
   const {t} = useTranslation();
-  const handwriting = useContext(HandwritingContext);
-  if (handwriting === 'ready') {
+  const fontStatus = useContext(FontStatusContext);
+  if (fontStatus === 'ready') {
     return children;
   }
-  return handwriting === 'loading' ? (
+  return fontStatus === 'loading' ? (
     <Waiting />
   ) : (
     <ReadFailure
       title={t('launch.fontsFailed')}
-      failure={handwriting.failure}
-      onRetry={handwriting.retry}
+      failure={fontStatus.failure}
+      onRetry={fontStatus.retry}
     />
   );
 }
