@@ -71,7 +71,7 @@ async function band(page, colorScheme) {
   await tap(page, 'tab-jar');
   const jar = await picture('jar', 310);
   return `<div style="display:flex;gap:14px;padding:14px;align-items:center;background:${
-    tokensFor(colorScheme).page
+    tokensFor(colorScheme).background
   }">
     <div style="display:grid;grid-template-columns:repeat(4,auto);gap:10px">${sheets.join(
       '',

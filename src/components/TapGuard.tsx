@@ -6,7 +6,7 @@ import React, {
   useState,
 } from 'react';
 import styled from 'styled-components/native';
-import {Fill, Film} from './layout';
+import {Expanded, ClearLayer} from './layout';
 
 const GUARD_TIME = 450;
 
@@ -41,10 +41,10 @@ export function TapGuard({
   );
 }
 
-const Guarded = styled(Fill)<{$isUp: boolean}>`
+const Guarded = styled(Expanded)<{$isUp: boolean}>`
   pointer-events: ${({$isUp}) => ($isUp ? 'none' : 'auto')};
 `;
 
-const Shield = styled(Film)`
+const Shield = styled(ClearLayer)`
   pointer-events: auto;
 `;

@@ -6,7 +6,7 @@ import styled from 'styled-components/native';
 import type {Notice} from '../types/notice';
 import {Cause} from './Cause';
 import {Label} from './Label';
-import {Film} from './layout';
+import {ClearLayer} from './layout';
 
 interface ToastProps {
   notice: Notice | null;
@@ -34,7 +34,7 @@ export function Toast({notice, onDone}: ToastProps): React.JSX.Element {
   }, [notice, text, onDone]);
 
   return (
-    <Film>
+    <ClearLayer>
       <Foot behavior="padding" style={{marginBottom: clearance}}>
         {notice && (
           <Bubble testID="toast" role="alert">
@@ -47,7 +47,7 @@ export function Toast({notice, onDone}: ToastProps): React.JSX.Element {
           </Bubble>
         )}
       </Foot>
-    </Film>
+    </ClearLayer>
   );
 }
 

@@ -27,7 +27,7 @@ export const Column = styled.View<{$gap?: number}>`
   ${gap}
 `;
 
-export const Fill = styled.View`
+export const Expanded = styled.View`
   flex: 1;
 `;
 
@@ -40,7 +40,7 @@ export const Centred = styled.View`
 `;
 
 /** Lies over all of its parent and lets touches through. */
-export const Film = styled.View`
+export const ClearLayer = styled.View`
   position: absolute;
   top: 0;
   right: 0;

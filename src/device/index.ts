@@ -8,7 +8,7 @@ import {readClock} from './clock';
 import {cryptography} from './cryptography';
 import {files} from './files';
 import {guardField} from './guardField';
-import {readHabits} from './habits';
+import {readDateConventions} from './dateConventions';
 import {haptics} from './haptics';
 import {holdFocus} from './holdFocus';
 import {setSwitcherCover} from './switcherCover';
@@ -32,7 +32,7 @@ export const createDevice = (): Device => ({
   storage: createAsyncStorage(DATABASE),
   claimStorage,
   readClock,
-  readHabits,
+  readDateConventions,
   motion,
   haptics,
   biometric,

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import styled from 'styled-components/native';
 import {Label} from '../components/Label';
-import {Centred, Film} from '../components/layout';
+import {Centred, ClearLayer} from '../components/layout';
 import {Waiting} from '../components/Waiting';
 import {chooseLanguage} from '../rules/language';
 import {LockScreen} from '../screens/lock/LockScreen';
@@ -90,6 +90,6 @@ const Ground = styled.View`
   background-color: ${({theme}) => theme.background};
 `;
 
-const Cover = styled(Film)`
+const Cover = styled(ClearLayer)`
   background-color: ${({theme}) => theme.background};
 `;

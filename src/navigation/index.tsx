@@ -6,7 +6,7 @@ import {useTheme} from 'styled-components/native';
 import {useTapGuard} from '../components/TapGuard';
 import {DayViewerScreen} from '../screens/calendar/DayViewerScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
-import {FoldStage} from '../screens/jar/FoldStage';
+import {FoldHost} from '../screens/jar/FoldHost';
 import {LockSetupScreen} from '../screens/settings/LockSetupScreen';
 import {RouteWithFonts} from './RouteWithFonts';
 import {HomeTabs} from './HomeTabs';
@@ -46,7 +46,7 @@ export const RootRoutes = memo(() => {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <FoldStage>
+      <FoldHost>
         <Stack.Navigator
           screenOptions={{headerShown: false}}
           screenListeners={{blur: raiseGuard, beforeRemove: raiseGuard}}>
@@ -69,7 +69,7 @@ export const RootRoutes = memo(() => {
             options={{gestureEnabled: false}}
           />
         </Stack.Navigator>
-      </FoldStage>
+      </FoldHost>
     </NavigationContainer>
   );
 });

@@ -2,7 +2,7 @@ import {Buffer} from 'node:buffer';
 import {backupOf, makeNote} from '../../__tests__/support/diaries';
 import {fileOf} from '../../__tests__/support/files';
 import {ignore} from '../../__tests__/support/storage';
-import {backupFrame} from '../rules/backup/backupFile';
+import {backupEnvelope} from '../rules/backup/backupFile';
 import {readBackup} from './backupReader';
 
 /** A file that begins with `head` and repeats `body` without end. */
@@ -37,7 +37,7 @@ test('a file that ends inside a character is refused', async () => {
   expect(await readBackup(fileOf(bytes), ignore)).toBe('notJson');
 });
 
-const {head} = backupFrame(0);
+const {head} = backupEnvelope(0);
 
 test.each([
   ['empty notes', head, '{},', 4],

@@ -1,5 +1,5 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
-import {MAX_EXPORT_BYTES, backupFrame} from '../rules/backup/backupFile';
+import {MAX_EXPORT_BYTES, backupEnvelope} from '../rules/backup/backupFile';
 import {dayKeyOf} from '../rules/calendar/dates';
 import type {Moment} from '../types/device';
 import type {OnProgress} from '../types/diary';
@@ -20,7 +20,7 @@ export async function writeBackup(
   onProgress: OnProgress,
   maxBytes = MAX_EXPORT_BYTES,
 ): Promise<WrittenBackup> {
-  const {head, tail} = backupFrame(now.at);
+  const {head, tail} = backupEnvelope(now.at);
   const stem = `sticky-note-diary-${dayKeyOf(now)}`;
   const unfinished = (part: number): string => `${stem}-${part}.json`;
   const ids = (await diary.allEntries()).map(entry => entry.id);

@@ -23,16 +23,16 @@ export interface DiaryRead<Value> {
 
 /**
  * The one way for a screen to read notes. `read` must be memoised. It runs again
- * when the diary changes, or, while `paused`, once the pause is over.
+ * when the diary changes. With `followsChanges` off, that waits until it is on.
  */
 export function useDiaryRead<Value>(
   read: (diary: NoteReads) => Promise<Value>,
-  {paused = false} = {},
+  {followsChanges = true} = {},
 ): DiaryRead<Value> {
   const {diary} = useDiaryStore().services;
   const revision = useDiarySelector(
     state => state.diary.revision,
-    (known, latest) => paused || known === latest,
+    (known, latest) => !followsChanges || known === latest,
   );
   const [attempt, setAttempt] = useState(0);
   const [answer, setAnswer] = useState<{

@@ -27,7 +27,7 @@ export interface Moment {
 }
 
 /** What the phone's region and clock setting decide, whatever the language. */
-export interface Habits {
+export interface DateConventions {
   /** 0 is Sunday. */
   weekStart: number;
   has24HourClock: boolean;
@@ -59,7 +59,7 @@ export interface Device {
   /** Resolves once no other window has the diary open; `onWait` tells that one has. */
   claimStorage(onWait: () => void): Promise<void>;
   readClock(): Moment;
-  readHabits(): Habits;
+  readDateConventions(): DateConventions;
   motion: Motion;
   haptics: Haptics;
   biometric: Biometric;

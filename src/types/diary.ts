@@ -35,17 +35,17 @@ export interface Overview {
   previousDayEnd?: IndexEntry;
 }
 
-export interface DayMark {
+export interface DayDot {
   count: number;
   latest: IndexEntry;
   /** The note before the latest, on a day that has one. */
   previous?: IndexEntry;
 }
 
-export type DayMarks = Partial<Record<string, DayMark>>;
+export type DayDots = Partial<Record<string, DayDot>>;
 
 /** A note's place in the reading order: by day, then by time. All count from 0. */
-export interface PlacedEntry {
+export interface RankedEntry {
   entry: IndexEntry;
   /** In the whole diary. */
   rank: number;

@@ -3,7 +3,7 @@ import {Pressable, ScrollView, StyleSheet} from 'react-native';
 import type {Text, View} from 'react-native';
 import styled from 'styled-components/native';
 import {Label} from '../Label';
-import {Film, Row} from '../layout';
+import {ClearLayer, Row} from '../layout';
 import {TextButton} from '../TextButton';
 import type {TextButtonProps} from '../TextButton';
 
@@ -78,7 +78,7 @@ export const PROMPT_WIDTH_SHARE = 0.9;
 export const WIDEST_PROMPT = 400;
 export const PROMPT_PADDING = 20;
 
-const Shade = styled(Film)`
+const Shade = styled(ClearLayer)`
   align-items: center;
   justify-content: center;
   background-color: #00000088;

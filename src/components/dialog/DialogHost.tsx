@@ -9,7 +9,7 @@ import React, {
 } from 'react';
 import type {Text, View} from 'react-native';
 import type {HoldFocus} from '../../types/focus';
-import {Fill} from '../layout';
+import {Expanded} from '../layout';
 import {useTapGuard} from '../TapGuard';
 import {DialogCard} from './DialogCard';
 import type {DialogProps} from './DialogCard';
@@ -77,9 +77,9 @@ export function DialogHost({
 
   return (
     <SetDialog value={setDialog}>
-      <Fill ref={behind} collapsable={false} aria-hidden={Boolean(newest)}>
+      <Expanded ref={behind} collapsable={false} aria-hidden={Boolean(newest)}>
         {children}
-      </Fill>
+      </Expanded>
       {newest && (
         <DialogCard key={step} ref={card} headingRef={heading} {...newest[1]} />
       )}

@@ -5,7 +5,7 @@ import type {ViewStyle} from 'react-native';
 import {PAPERS} from '../../theme/papers';
 import type {Paper} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
-import {Film} from '../layout';
+import {ClearLayer} from '../layout';
 import {describeSheet} from './describeSheet';
 import {KeptText} from './KeptText';
 
@@ -64,7 +64,7 @@ export function NoteSheet({
       aria-label={describeSheet(isKept ? content : {...content, text: ''}, t)}
       style={paperStyle.face}>
       {field ?? <KeptText content={content} side={side} />}
-      <Film style={paperStyle.edge} />
+      <ClearLayer style={paperStyle.edge} />
       <View style={[styles.corner, paperStyle.corner]} />
       {children}
     </View>

@@ -7,7 +7,7 @@ import {
 } from '@shopify/react-native-skia';
 import type {SkImage} from '@shopify/react-native-skia';
 import React from 'react';
-import {Film} from '../layout';
+import {ClearLayer} from '../layout';
 
 const SMOOTH = {filter: FilterMode.Linear, mipmap: MipmapMode.Linear};
 
@@ -16,12 +16,12 @@ export const SheetMarks = ({
   side,
   children,
 }: React.PropsWithChildren<{side: number}>): React.JSX.Element => (
-  <Film>
+  <ClearLayer>
     {/* In an iPhone's default P3, the ink's colour matrix would mix the wrong colours. */}
     <Canvas colorSpace="srgb" style={{width: side, height: side}}>
       <Group transform={[{scale: side}]}>{children}</Group>
     </Canvas>
-  </Film>
+  </ClearLayer>
 );
 
 /** An image that fills the sheet. Its children are filters. */

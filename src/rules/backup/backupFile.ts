@@ -8,7 +8,7 @@ export const MAX_IMPORT_BYTES = 150_000_000;
 export const MAX_EXPORT_BYTES = 50_000_000;
 
 /** The text around a file's notes, which are written in pieces between the two. */
-export function backupFrame(now: number): {head: string; tail: string} {
+export function backupEnvelope(now: number): {head: string; tail: string} {
   const empty: BackupFile = {
     format: FORMAT,
     version: VERSION,

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import {makeNote} from '../../../__tests__/support/diaries';
 import {parseJson} from '../json';
 import {checkNote} from '../note/noteCheck';
-import {MAX_IMPORT_BYTES, backupFrame, openBackup} from './backupFile';
+import {MAX_IMPORT_BYTES, backupEnvelope, openBackup} from './backupFile';
 import {MAX_NOTES, createBackupParser} from './backupParser';
 
-const {head, tail} = backupFrame(0);
+const {head, tail} = backupEnvelope(0);
 
 function parsedInPieces(text, length) {
   const parser = createBackupParser();

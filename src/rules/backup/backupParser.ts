@@ -1,7 +1,7 @@
 import type {Refusal} from '../../types/backup';
 import {isRecord, parseJson} from '../json';
 import {openBackup} from './backupFile';
-import {createMarkFinder} from './jsonMarks';
+import {createPunctuationFinder} from './jsonPunctuation';
 
 /** A valid note takes over 160 bytes, so no backup of an accepted size has this many. */
 export const MAX_NOTES = 1_000_000;
@@ -18,15 +18,15 @@ export interface BackupParser {
 }
 
 /** Millions of tiny values cost far more time and memory than their size suggests. */
-function createValueCount(): (mark: string) => boolean {
+function createValueCount(): (symbol: string) => boolean {
   let nested = 0;
   let inARow = 0;
   let values = 0;
-  return function passesLimit(mark) {
-    if (mark === ',') {
+  return function passesLimit(symbol) {
+    if (symbol === ',') {
       return ++inARow > MAX_NOTES || ++values > MAX_VALUES;
     }
-    if (mark === '{' || mark === '[') {
+    if (symbol === '{' || symbol === '[') {
       inARow = 0;
       return ++nested > MAX_NOTES;
     }
@@ -40,11 +40,11 @@ function createValueCount(): (mark: string) => boolean {
  * can't be cancelled.
  */
 export function createBackupParser(): BackupParser {
-  const findMarks = createMarkFinder();
+  const findPunctuation = createPunctuationFinder();
   const passesLimit = createValueCount();
   const lists: unknown[][] = [];
   /** The file so far, with each list's place in `lists` standing for its entries. */
-  let frame = '';
+  let envelope = '';
   let openList: unknown[] | null = null;
   let uncut = '';
   let depth = 0;
@@ -68,19 +68,19 @@ export function createBackupParser(): BackupParser {
       from = at + 1;
       return text;
     }
-    findMarks(piece, (mark, at) => {
-      if (refusal || passesLimit(mark)) {
+    findPunctuation(piece, (symbol, at) => {
+      if (refusal || passesLimit(symbol)) {
         refusal ??= 'tooManyEntries';
-      } else if (mark === ',') {
+      } else if (symbol === ',') {
         lastComma = depth === LIST_DEPTH ? at : lastComma;
-      } else if (mark === '{' || mark === '[') {
-        if (++depth === LIST_DEPTH && mark === '[') {
-          frame += `${cutAt(at)}[${lists.length}`;
+      } else if (symbol === '{' || symbol === '[') {
+        if (++depth === LIST_DEPTH && symbol === '[') {
+          envelope += `${cutAt(at)}[${lists.length}`;
           lists.push((openList = []));
         }
       } else if (depth-- === LIST_DEPTH && openList) {
         addEntries(openList, cutAt(at), openList.length === 0);
-        frame += mark;
+        envelope += symbol;
         openList = null;
       }
     });
@@ -92,7 +92,7 @@ export function createBackupParser(): BackupParser {
   }
 
   function finish(): unknown[] | Refusal {
-    const file = openList ? undefined : parseJson(frame + uncut);
+    const file = openList ? undefined : parseJson(envelope + uncut);
     if (isRecord(file) && Array.isArray(file.notes)) {
       file.notes = lists[file.notes[0]];
     }

@@ -1,4 +1,4 @@
-import type {DayMarks, IndexEntry, PageSummary, Tally} from '../../types/diary';
+import type {DayDots, IndexEntry, PageSummary, Tally} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {instantOf, monthOf} from './dates';
 import {PAPER_COUNT} from '../note/note';
@@ -123,21 +123,21 @@ export function placeEntries(
   return changed;
 }
 
-export function marksOf(entries: IndexEntry[]): DayMarks {
-  const marks: DayMarks = {};
+export function dotsOf(entries: IndexEntry[]): DayDots {
+  const dots: DayDots = {};
   for (const entry of entries) {
-    const mark = marks[entry.dayKey];
-    if (!mark) {
-      marks[entry.dayKey] = {count: 1, latest: entry};
+    const dot = dots[entry.dayKey];
+    if (!dot) {
+      dots[entry.dayKey] = {count: 1, latest: entry};
       continue;
     }
-    mark.count++;
-    if (byTime(entry, mark.latest) > 0) {
-      mark.previous = mark.latest;
-      mark.latest = entry;
-    } else if (!mark.previous || byTime(entry, mark.previous) > 0) {
-      mark.previous = entry;
+    dot.count++;
+    if (byTime(entry, dot.latest) > 0) {
+      dot.previous = dot.latest;
+      dot.latest = entry;
+    } else if (!dot.previous || byTime(entry, dot.previous) > 0) {
+      dot.previous = entry;
     }
   }
-  return marks;
+  return dots;
 }

@@ -1,10 +1,10 @@
 const REMEMBERED = 5;
 
 /**
- * Draws uniformly from a pool without listing it: a draw that is recent or
+ * Picks uniformly from a pool without listing it: a pick that is recent or
  * unreadable is put aside, and another is made from the rest.
  */
-export async function drawFromPool<Item extends {id: string}>(
+export async function pickFromPool<Item extends {id: string}>(
   poolSize: number,
   itemAt: (rank: number) => Promise<Item | null>,
   recentIds: string[],

@@ -7,14 +7,14 @@ import {Label} from '../../components/Label';
 import {DOT_SIZE, PaperDot} from '../../components/PaperDot';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {PAPERS} from '../../theme/papers';
-import type {DayMarks} from '../../types/diary';
+import type {DayDots} from '../../types/diary';
 
 /** How much of the second dot shows. */
 const PEEK = 7;
 
 export interface DayGridState {
   /** Undefined while they are being read. */
-  marks?: DayMarks;
+  dots?: DayDots;
   today: string;
   selected: string;
   onChoose(dayKey: string): void;
@@ -26,16 +26,16 @@ export const DayGridContext = createContext<DayGridState | null>(null);
 export function DayCell({date}: {date?: DateData}): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
-  const {marks, today, selected, onChoose} = useContext(DayGridContext)!;
+  const {dots, today, selected, onChoose} = useContext(DayGridContext)!;
   const dayKey = date!.dateString;
-  const mark = marks?.[dayKey];
-  const paper = mark && PAPERS[mark.latest.paperColor];
+  const dot = dots?.[dayKey];
+  const paper = dot && PAPERS[dot.latest.paperColor];
   const isToday = dayKey === today;
-  const isOutOfReach = dayKey > today && !mark;
+  const isOutOfReach = dayKey > today && !dot;
   const label = [
     isToday && t('calendar.today'),
     dates.day(dayKey, 'fullDate'),
-    marks && t('notes', {count: mark?.count ?? 0}),
+    dots && t('notes', {count: dot?.count ?? 0}),
     paper && t('calendar.latest', {paper: t(`paper.${paper.name}`)}),
   ];
   return (
@@ -52,11 +52,11 @@ export function DayCell({date}: {date?: DateData}): React.JSX.Element {
         {Number(dayKey.slice(-2))}
       </Label>
       <Dots>
-        {mark?.previous && (
+        {dot?.previous && (
           <Behind>
             <PaperDot
               testID={`second-dot-${dayKey}`}
-              paper={PAPERS[mark.previous.paperColor]}
+              paper={PAPERS[dot.previous.paperColor]}
             />
           </Behind>
         )}

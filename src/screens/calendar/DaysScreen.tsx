@@ -8,14 +8,14 @@ import {ReadFailure} from '../../components/ReadFailure';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {isInPeriod} from '../../rules/calendar/periods';
 import type {PeriodUnit} from '../../rules/calendar/periods';
-import {marksOf} from '../../rules/calendar/dayIndex';
+import {dotsOf} from '../../rules/calendar/dayIndex';
 import {useDiaryDispatch, useDiaryRead} from '../../store/hooks';
 import {dayChosen, periodShown} from '../../store/slices/calendar';
 import {DayGrid} from './DayGrid';
 import {GridCard} from './GridCard';
 import {MonthJump} from './MonthJump';
 import {useCalendarPlace} from './useCalendarPlace';
-import {useHabits} from './useHabits';
+import {useDateConventions} from './useDateConventions';
 import {Wall} from './wall/Wall';
 
 export function DaysScreen(): React.JSX.Element {
@@ -23,7 +23,7 @@ export function DaysScreen(): React.JSX.Element {
   const dates = useDateLabels();
   const navigation = useNavigation();
   const dispatch = useDiaryDispatch();
-  const {weekStart, has24HourClock} = useHabits();
+  const {weekStart, has24HourClock} = useDateConventions();
   const [unit, setUnit] = useState<PeriodUnit>('week');
   const [isJumping, setIsJumping] = useState(false);
   const {today, latestDay, shown, chosen, period, ...turns} = useCalendarPlace(
@@ -35,15 +35,15 @@ export function DaysScreen(): React.JSX.Element {
     useCallback(
       async diary => {
         const entries = await diary.between(firstDay, lastDay);
-        return {marks: marksOf(entries), newestFirst: entries.reverse()};
+        return {dots: dotsOf(entries), newestFirst: entries.reverse()};
       },
       [firstDay, lastDay],
     ),
-    {paused: !useIsFocused()},
+    {followsChanges: useIsFocused()},
   );
-  const marks = value?.marks;
+  const dots = value?.dots;
   const emptyDay =
-    chosen && marks && isInPeriod(period, chosen) && !marks[chosen]
+    chosen && dots && isInPeriod(period, chosen) && !dots[chosen]
       ? chosen
       : null;
 
@@ -55,7 +55,7 @@ export function DaysScreen(): React.JSX.Element {
 
   function choose(dayKey: string): void {
     dispatch(dayChosen(dayKey));
-    if (marks?.[dayKey]) {
+    if (dots?.[dayKey]) {
       open(dayKey);
     }
   }
@@ -82,7 +82,7 @@ export function DaysScreen(): React.JSX.Element {
             <ReadFailure failure={failure} onRetry={retry} />
           ) : (
             <DayGrid
-              {...{period, weekStart, marks, today}}
+              {...{period, weekStart, dots, today}}
               selected={chosen ?? today}
               onChoose={choose}
               onTurn={by => (by > 0 ? turns.onNext : turns.onPrevious)?.()}

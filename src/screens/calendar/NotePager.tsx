@@ -1,16 +1,16 @@
 import React, {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {Carousel} from 'react-native-reanimated-carousel';
-import {Fill} from '../../components/layout';
+import {Expanded} from '../../components/layout';
 import {useBox} from '../../components/useBox';
-import type {PlacedEntry} from '../../types/diary';
+import type {RankedEntry} from '../../types/diary';
 import {StoredSheet} from './StoredSheet';
-import {useHabits} from './useHabits';
+import {useDateConventions} from './useDateConventions';
 
 interface NotePagerProps {
   rank: number;
   total: number;
-  nearby: PlacedEntry[];
+  nearby: RankedEntry[];
   canTurn: boolean;
   /** A swipe has brought another note into view. */
   onTurn(rank: number): void;
@@ -39,7 +39,7 @@ function Stretch({
   width,
   height,
 }: StretchProps): React.JSX.Element {
-  const {has24HourClock} = useHabits();
+  const {has24HourClock} = useDateConventions();
   const first = Math.max(0, middle - STRETCH);
   // A delete reaches the count before it reaches the reader's place.
   const last = Math.max(rank, Math.min(total - 1, middle + STRETCH));
@@ -87,14 +87,14 @@ function Stretch({
       renderItem={({item}) => {
         const entry = nearby.find(note => note.rank === item)?.entry;
         return (
-          <Fill>
+          <Expanded>
             {entry && (
               <StoredSheet
                 key={entry.id}
                 {...{entry, width, height, has24HourClock}}
               />
             )}
-          </Fill>
+          </Expanded>
         );
       }}
     />
@@ -109,8 +109,8 @@ export function NotePager(props: NotePagerProps): React.JSX.Element {
     setMiddle(props.rank);
   }
   return (
-    <Fill onLayout={onLayout}>
+    <Expanded onLayout={onLayout}>
       <Stretch key={middle} {...props} {...{middle, width, height}} />
-    </Fill>
+    </Expanded>
   );
 }

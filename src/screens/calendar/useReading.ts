@@ -1,26 +1,26 @@
 import {useCallback, useState} from 'react';
 import {useDiaryDispatch, useDiaryRead} from '../../store/hooks';
 import {deleteNote} from '../../store/thunks/diary';
-import type {PlacedEntry} from '../../types/diary';
+import type {RankedEntry} from '../../types/diary';
 import type {Failure} from '../../types/failure';
 
 export interface Reading {
   /** Undefined until the opening note is found. */
   rank?: number;
   /** The notes round `rank`, as far as they have been read. */
-  nearby: PlacedEntry[];
+  nearby: RankedEntry[];
   /** The day that was opened has no notes, or the reader has deleted a day's last. */
   isOver: boolean;
   isDeleting: boolean;
   failure?: Failure;
   retry(): void;
   turnTo(rank: number): void;
-  remove(note: PlacedEntry): Promise<void>;
+  remove(note: RankedEntry): Promise<void>;
 }
 
 /** One more than the pager draws, so that a turn finds its neighbours ready. */
 const REACH = 2;
-const NONE: PlacedEntry[] = [];
+const NONE: RankedEntry[] = [];
 
 /** A reader's place in the whole diary, from a day's first note or a named one. */
 export function useReading(dayKey: string, noteId?: string): Reading {
@@ -39,7 +39,7 @@ export function useReading(dayKey: string, noteId?: string): Reading {
       },
       [turnedTo, dayKey, noteId],
     ),
-    {paused: phase !== 'reading'},
+    {followsChanges: phase === 'reading'},
   );
 
   async function remove({
@@ -47,7 +47,7 @@ export function useReading(dayKey: string, noteId?: string): Reading {
     rank,
     place,
     dayCount,
-  }: PlacedEntry): Promise<void> {
+  }: RankedEntry): Promise<void> {
     setPhase('deleting');
     const isGone = await dispatch(deleteNote(entry));
     // The day's next note moves up into the place, or else the one before is shown.

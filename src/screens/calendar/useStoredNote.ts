@@ -11,6 +11,6 @@ import type {Note} from '../../types/note';
 export function useStoredNote(entry: IndexEntry): DiaryRead<Note | null> {
   return useDiaryRead(
     useCallback(async diary => (await diary.notes([entry.id]))[0], [entry]),
-    {paused: true},
+    {followsChanges: false},
   );
 }

@@ -14,7 +14,7 @@ import {isEmptySheet} from '../../rules/note/note';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {discardDraft, keepDraft} from '../../store/thunks/draft';
 import {EditorBar} from './EditorBar';
-import {Workbench} from './Workbench';
+import {SheetAndTools} from './SheetAndTools';
 
 /** In a window that is wide and low, the tools go beside the sheet. */
 const SIDE_BY_SIDE = {minWidth: 560, maxHeight: 620, width: 840};
@@ -61,7 +61,7 @@ export function EditorScreen({
           onKeep={keep}
           onCancel={cancel}
         />
-        <Workbench content={draft} isSideBySide={isSideBySide} />
+        <SheetAndTools content={draft} isSideBySide={isSideBySide} />
       </AboveKeyboard>
       {isAsking && (
         <Confirmation

@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/layout';
 import type {SheetContent} from '../../types/note';
-import type {BenchLayout} from './benchLayout';
+import type {EditorLayout} from './editorLayout';
 import {ModeSwitch} from './ModeSwitch';
 import type {Mode} from './ModeSwitch';
 import {PaperRow} from './PaperRow';
@@ -13,7 +13,7 @@ import {CharacterCount, SheetCaption} from './SheetCaption';
 
 interface SheetControlsProps {
   content: SheetContent;
-  layout: BenchLayout;
+  layout: EditorLayout;
   mode: Mode;
   isKeyboardUp: boolean;
   onChooseMode(mode: Mode): void;

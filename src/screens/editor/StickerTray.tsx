@@ -3,7 +3,7 @@ import React, {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {Film, Row} from '../../components/layout';
+import {ClearLayer, Row} from '../../components/layout';
 import {Sticker} from '../../components/sheet/Sticker';
 import {STICKER_IDS} from '../../components/sheet/stickerArt';
 import {STICKER_SIZE} from '../../rules/note/sticker';
@@ -23,7 +23,7 @@ const ROWS = Array.from({length: STICKER_IDS.length / COLUMNS}, (_, row) =>
 
 /** One canvas for all, as a browser allows only a few. */
 const Pictures = memo(({width}: {width: number}) => (
-  <Film>
+  <ClearLayer>
     <Canvas style={{width, height: ROWS.length * TOUCH_TARGET}}>
       {ROWS.flatMap((ids, row) =>
         ids.map((stickerId, column) => (
@@ -40,7 +40,7 @@ const Pictures = memo(({width}: {width: number}) => (
         )),
       )}
     </Canvas>
-  </Film>
+  </ClearLayer>
 ));
 
 export function StickerTray({

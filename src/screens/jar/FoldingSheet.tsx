@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import styled from 'styled-components/native';
-import {Film} from '../../components/layout';
+import {ClearLayer} from '../../components/layout';
 import {contentOf} from '../../rules/note/note';
 import {useDiarySelector} from '../../store/hooks';
 import type {Note} from '../../types/note';
@@ -36,7 +36,7 @@ export function FoldingSheet({
   );
 }
 
-const Layer = styled(Film)<{$shown: boolean}>`
+const Layer = styled(ClearLayer)<{$shown: boolean}>`
   overflow: hidden;
   opacity: ${({$shown}) => Number($shown)};
 `;

@@ -2,7 +2,7 @@ import {Canvas, Group} from '@shopify/react-native-skia';
 import React, {memo} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import {useTheme} from 'styled-components/native';
-import {Film} from '../../components/layout';
+import {ClearLayer} from '../../components/layout';
 import type {Pile} from '../../rules/jar/pile';
 import {FrontShine, GlassBody, NeckRings} from './Glass';
 import {jarTransform} from './jarView';
@@ -24,11 +24,11 @@ const Layer = ({
   view,
   children,
 }: React.PropsWithChildren<{view: JarView}>): React.JSX.Element => (
-  <Film>
+  <ClearLayer>
     <Canvas style={CANVAS}>
       <Group transform={jarTransform(view)}>{children}</Group>
     </Canvas>
-  </Film>
+  </ClearLayer>
 );
 
 /** On a canvas of its own, so that a frame of moving notes doesn't draw it again. */

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
-import {Fill, Row} from '../../components/layout';
+import {Expanded, Row} from '../../components/layout';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {useDiarySelector} from '../../store/hooks';
 
@@ -15,7 +15,7 @@ export function JarFooter({onWrite}: {onWrite(): void}): React.JSX.Element {
   const firstDay = useDiarySelector(state => state.diary.tally.span?.firstDay);
   return (
     <Footer $gap={16}>
-      <Fill>
+      <Expanded>
         {firstDay && (
           <>
             <Label testID="total" $size={14}>
@@ -26,7 +26,7 @@ export function JarFooter({onWrite}: {onWrite(): void}): React.JSX.Element {
             </Label>
           </>
         )}
-      </Fill>
+      </Expanded>
       <FAB
         testID="new-note"
         aria-label={t('jar.newNote')}

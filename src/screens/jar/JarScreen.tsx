@@ -3,7 +3,7 @@ import React, {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
-import {Fill, TabScreen} from '../../components/layout';
+import {Expanded, TabScreen} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {useBox} from '../../components/useBox';
 import {JAR_HEIGHT, JAR_WIDTH} from '../../rules/jar/jar';
@@ -37,17 +37,17 @@ export function JarScreen(): React.JSX.Element {
   );
   const isFocused = useIsFocused();
   const reduceMotion = useReduceMotion();
-  const [stage, onLayout] = useBox(CHROME_HEIGHT);
-  const view = useMemo(() => fitJar(stage), [stage]);
+  const [area, onLayout] = useBox(CHROME_HEIGHT);
+  const view = useMemo(() => fitJar(area), [area]);
   const {pile, run, olderPapers, isAwaiting} = useJarContents(isFocused);
-  const {find, draw, close} = useRediscovery();
-  const stageRef = useFoldTarget(stage, isFocused && !find);
-  const lid = useLidMotion(isAwaiting && !reduceMotion, find !== null);
+  const {rediscovery, pick, close} = useRediscovery();
+  const areaRef = useFoldTarget(area, isFocused && !rediscovery);
+  const lid = useLidMotion(isAwaiting && !reduceMotion, rediscovery !== null);
 
   useJarSensor({
     isOn: isFocused && isUncovered,
     movesNotes: !reduceMotion && count > 0,
-    onShake: draw,
+    onShake: pick,
     pile,
     run,
   });
@@ -59,14 +59,14 @@ export function JarScreen(): React.JSX.Element {
 
   return (
     <TabScreen>
-      <Fill>
+      <Expanded>
         <JarHeading />
-        <Fill ref={stageRef} collapsable={false} onLayout={onLayout} />
+        <Expanded ref={areaRef} collapsable={false} onLayout={onLayout} />
         <JarCanvas {...{view, pile, olderPapers, lid}} />
         <ButtonOverJar
           testID="lid"
           aria-label={t('jar.lid')}
-          onPress={draw}
+          onPress={pick}
           onPressIn={() => lid.pressed.set(1)}
           onPressOut={() => lid.pressed.set(0)}
           style={placeOnScreen(view, LID_AND_NECK)}
@@ -89,8 +89,14 @@ export function JarScreen(): React.JSX.Element {
           </ButtonOverJar>
         )}
         <JarFooter onWrite={write} />
-      </Fill>
-      {find && <RediscoverCard find={find} today={today} onClose={close} />}
+      </Expanded>
+      {rediscovery && (
+        <RediscoverCard
+          rediscovery={rediscovery}
+          today={today}
+          onClose={close}
+        />
+      )}
     </TabScreen>
   );
 }

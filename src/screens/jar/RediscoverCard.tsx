@@ -18,16 +18,16 @@ import {Tappable} from '../../components/Tappable';
 import type {TextButtonProps} from '../../components/TextButton';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import type {Note} from '../../types/note';
-import type {Find} from './useRediscovery';
+import type {Rediscovery} from './useRediscovery';
 
 interface RediscoverCardProps {
-  find: Find;
+  rediscovery: Rediscovery;
   today: string;
   onClose(): void;
 }
 
 export function RediscoverCard({
-  find,
+  rediscovery,
   today,
   onClose,
 }: RediscoverCardProps): React.JSX.Element {
@@ -38,8 +38,8 @@ export function RediscoverCard({
   const side =
     Math.floor(Math.min(width * PROMPT_WIDTH_SHARE, WIDEST_PROMPT)) -
     2 * PROMPT_PADDING;
-  const note = 'note' in find ? find.note : null;
-  const onAnother = 'note' in find ? find.another : undefined;
+  const note = 'note' in rediscovery ? rediscovery.note : null;
+  const onAnother = 'note' in rediscovery ? rediscovery.another : undefined;
   const another: TextButtonProps = {
     title: t('rediscover.another'),
     testID: 'another',
@@ -60,8 +60,11 @@ export function RediscoverCard({
       actions={note ? [another] : []}
       dismissTitle={t('close')}
       onDismiss={onClose}>
-      {'failure' in find ? (
-        <ReadFailure failure={find.failure} onRetry={find.retry} />
+      {'failure' in rediscovery ? (
+        <ReadFailure
+          failure={rediscovery.failure}
+          onRetry={rediscovery.retry}
+        />
       ) : note ? (
         <>
           <DateLink

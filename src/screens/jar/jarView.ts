@@ -15,15 +15,15 @@ const WIDTH_WITH_MARGINS = JAR_WIDTH + 2 * SIDE_ROOM;
 const TOP = LID.y - HEADROOM;
 const BOTTOM = BASE_Y + 4;
 
-export function fitJar(stage: LayoutRectangle): JarView {
+export function fitJar(area: LayoutRectangle): JarView {
   const scale = Math.min(
-    stage.width / WIDTH_WITH_MARGINS,
-    stage.height / (BOTTOM - TOP),
+    area.width / WIDTH_WITH_MARGINS,
+    area.height / (BOTTOM - TOP),
   );
   return {
     scale,
-    x: stage.x + (stage.width - JAR_WIDTH * scale) / 2,
-    y: stage.y + (stage.height - (BOTTOM + TOP) * scale) / 2,
+    x: area.x + (area.width - JAR_WIDTH * scale) / 2,
+    y: area.y + (area.height - (BOTTOM + TOP) * scale) / 2,
   };
 }
 

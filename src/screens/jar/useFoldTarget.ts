@@ -5,9 +5,9 @@ import {noteLanded} from '../../store/slices/diary';
 import {useFoldScene} from './foldScene';
 import {fitJar} from './jarView';
 
-/** Tells the fold where the jar is, and ends it when the jar leaves the view. The ref is for the jar's stage. */
+/** Tells the fold where the jar is, and ends it when the jar leaves the view. The ref is for the jar's area. */
 export function useFoldTarget(
-  stage: LayoutRectangle,
+  area: LayoutRectangle,
   isInView: boolean,
 ): React.RefObject<View | null> {
   const dispatch = useDiaryDispatch();
@@ -17,10 +17,10 @@ export function useFoldTarget(
   useEffect(() => {
     if (isInView) {
       ref.current?.measure((_left, _top, _width, _height, x, y) => {
-        jar.value = fitJar({...stage, x, y});
+        jar.value = fitJar({...area, x, y});
       });
     }
-  }, [stage, isInView, jar]);
+  }, [area, isInView, jar]);
 
   useEffect(
     () => () => {

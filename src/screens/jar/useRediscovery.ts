@@ -5,41 +5,41 @@ import type {Failure} from '../../types/failure';
 import type {Note} from '../../types/note';
 
 /** A null note means that nothing is old yet. `another` is absent when there is no other. */
-export type Find =
+export type Rediscovery =
   | {note: Note | null; another?(): void}
   | {failure: Failure; retry(): void};
 
 export function useRediscovery(): {
-  find: Find | null;
-  draw(): void;
+  rediscovery: Rediscovery | null;
+  pick(): void;
   close(): void;
 } {
   const dispatch = useDiaryDispatch();
   const store = useDiaryStore();
-  const [wish, setWish] = useState<{otherThan?: Note} | null>(null);
+  const [request, setRequest] = useState<{otherThan?: Note} | null>(null);
   const {lastValue, failure, retry} = useDiaryRead(
     useCallback(
       async diary => {
-        if (!wish) {
+        if (!request) {
           return null;
         }
         const {
           settings,
           diary: {today},
         } = store.getState();
-        const drawn = await diary.randomOlder(
+        const picked = await diary.randomOlder(
           today,
           settings.lastRediscoveredIds,
           Math.random,
-          wish.otherThan?.id,
+          request.otherThan?.id,
         );
         const hasOthers =
-          drawn !== null && (await diary.countBefore(today)) > 1;
-        return {note: drawn ?? wish.otherThan ?? null, hasOthers};
+          picked !== null && (await diary.countBefore(today)) > 1;
+        return {note: picked ?? request.otherThan ?? null, hasOthers};
       },
-      [wish, store],
+      [request, store],
     ),
-    {paused: true},
+    {followsChanges: false},
   );
   const note = lastValue?.note;
 
@@ -53,12 +53,12 @@ export function useRediscovery(): {
     note: lastValue.note,
     another:
       note && lastValue.hasOthers
-        ? () => setWish({otherThan: note})
+        ? () => setRequest({otherThan: note})
         : undefined,
   };
   return {
-    find: wish && (failure ? {failure, retry} : found ?? null),
-    draw: useCallback(() => setWish({}), []),
-    close: () => setWish(null),
+    rediscovery: request && (failure ? {failure, retry} : found ?? null),
+    pick: useCallback(() => setRequest({}), []),
+    close: () => setRequest(null),
   };
 }

@@ -67,7 +67,7 @@ function promptFor(
       );
     case 'failed':
       return message(
-        t(`stopped.${transfer.stop}`),
+        t(`stopped.${transfer.job}`),
         <Cause failure={transfer.failure} />,
       );
     case 'imported':

@@ -7,7 +7,7 @@ import {
   ignore,
   notesIn,
 } from '../../../__tests__/support/storage';
-import {entryOf, marksOf} from '../../rules/calendar/dayIndex';
+import {entryOf, dotsOf} from '../../rules/calendar/dayIndex';
 
 const TODAY = '2024-07-02';
 // Dense enough to fill pages; every seventh note was written on another day than it is filed under.
@@ -80,7 +80,7 @@ async function expectSame(diary, list) {
   );
   expect(todayCount).toBe(today.length);
   expect(
-    marksOf(await diary.between('2024-07-01', '2024-07-31'))[TODAY]?.latest.id,
+    dotsOf(await diary.between('2024-07-01', '2024-07-31'))[TODAY]?.latest.id,
   ).toBe(today.at(-1)?.id);
   expect(tally).toEqual({
     count: list.length,

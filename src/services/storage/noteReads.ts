@@ -4,8 +4,8 @@ import {
   tallyOfCatalogue,
 } from '../../rules/calendar/dayIndex';
 import {JAR_NOTES} from '../../rules/jar/jar';
-import {drawFromPool} from '../../rules/jar/rediscover';
-import type {IndexEntry, Overview, PlacedEntry} from '../../types/diary';
+import {pickFromPool} from '../../rules/jar/rediscover';
+import type {IndexEntry, Overview, RankedEntry} from '../../types/diary';
 import type {Note} from '../../types/note';
 import type {IndexAccess} from './indexAccess';
 import {noteKey} from './keys';
@@ -26,7 +26,7 @@ export interface NoteReads {
   between(firstDay: string, lastDay: string): Promise<IndexEntry[]>;
   /** Of this note, or else of its day's first. Null for a day without notes. */
   rankOf(dayKey: string, id?: string): Promise<number | null>;
-  ranked(firstRank: number, lastRank: number): Promise<PlacedEntry[]>;
+  ranked(firstRank: number, lastRank: number): Promise<RankedEntry[]>;
   allEntries(): Promise<IndexEntry[]>;
   /** Null in the place of a note that is missing or damaged. */
   notes(ids: string[]): Promise<(Note | null)[]>;
@@ -126,7 +126,7 @@ export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
           )[place];
           return id === shownId ? null : (await index.readNotes([id]))[0];
         }
-        return drawFromPool(count, noteAt, recentIds, random);
+        return pickFromPool(count, noteAt, recentIds, random);
       }),
   };
 }

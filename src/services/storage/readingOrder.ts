@@ -1,6 +1,6 @@
 import {byDayThenTime, pagesBetween} from '../../rules/calendar/dayIndex';
 import {sum} from '../../rules/numbers';
-import type {IndexEntry, PageSummary, PlacedEntry} from '../../types/diary';
+import type {IndexEntry, PageSummary, RankedEntry} from '../../types/diary';
 import type {LiveIndex} from './liveIndex';
 
 export const sizeOf = (page: PageSummary): number => sum(page.papers);
@@ -58,7 +58,7 @@ export async function entriesRanked(
   index: LiveIndex,
   firstRank: number,
   lastRank: number,
-): Promise<PlacedEntry[]> {
+): Promise<RankedEntry[]> {
   // The catalogue is in order of first day, so counting along it brackets the ranks' days.
   let [firstDay, lastDay, passed] = ['', '', 0];
   for (const page of index.catalogue) {

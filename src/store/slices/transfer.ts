@@ -6,7 +6,7 @@ import type {Failure} from '../../types/failure';
 export type TransferJob = 'export' | 'read' | 'merge' | 'replace';
 
 /** The job that failed, or a Replace of which it can't be told whether it did. */
-export type Stop = Exclude<TransferJob, 'export'> | 'unconfirmed';
+export type FailedJob = Exclude<TransferJob, 'export'> | 'unconfirmed';
 
 /** Where an export or import stands. It is here, not in a screen, so that it outlasts the lock. */
 export type Transfer =
@@ -16,7 +16,7 @@ export type Transfer =
   | {step: 'refused'; refusal: Refusal}
   | {step: 'summary' | 'confirmReplace'; summary: ImportSummary}
   | {step: 'imported'; count: number}
-  | {step: 'failed'; stop: Stop; failure: Failure};
+  | {step: 'failed'; job: FailedJob; failure: Failure};
 
 export const transferSlice = createSlice({
   name: 'transfer',

@@ -7,7 +7,7 @@ import type {PickedFile} from '../../types/files';
 import {failureOf} from '../failure';
 import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {transferMoved} from '../slices/transfer';
-import type {Stop, Transfer} from '../slices/transfer';
+import type {FailedJob, Transfer} from '../slices/transfer';
 import type {Thunk} from '../types';
 import {refreshDiary} from './diary';
 import {recoverNotes} from './recovery';
@@ -16,9 +16,9 @@ import {startJob} from './transferJob';
 /** The rest of a reading's progress is the comparison with the diary. */
 const FILE_SHARE = 0.8;
 
-const failed = (stop: Stop, error: unknown): Transfer => ({
+const failed = (job: FailedJob, error: unknown): Transfer => ({
   step: 'failed',
-  stop,
+  job,
   failure: failureOf(error),
 });
 

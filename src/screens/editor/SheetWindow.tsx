@@ -1,11 +1,11 @@
 import React, {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {clamp} from '../../rules/numbers';
-import {STAGE_PADDING} from './benchLayout';
-import type {BenchLayout} from './benchLayout';
+import {SHEET_WINDOW_PADDING} from './editorLayout';
+import type {EditorLayout} from './editorLayout';
 
-interface StageProps extends React.PropsWithChildren {
-  layout: BenchLayout;
+interface SheetWindowProps extends React.PropsWithChildren {
+  layout: EditorLayout;
   /** The middle of the caret's line, in sheet sides. */
   caret: number;
   /** Typing brings the caret back into view. */
@@ -16,19 +16,19 @@ interface StageProps extends React.PropsWithChildren {
 const CARET_CLEARANCE = 0.1;
 
 /** The window onto the sheet. Where it is too low for all of it, the sheet scrolls as a whole. */
-export function Stage({
+export function SheetWindow({
   layout: {side, shown},
   caret,
   text,
   children,
-}: StageProps): React.JSX.Element {
+}: SheetWindowProps): React.JSX.Element {
   const scroller = useRef<React.ComponentRef<typeof ScrollView>>(null);
   const offset = useRef(0);
-  const height = shown + STAGE_PADDING.top + STAGE_PADDING.bottom;
+  const height = shown + SHEET_WINDOW_PADDING.top + SHEET_WINDOW_PADDING.bottom;
 
   function showCaret(): void {
     const clearance = Math.min(CARET_CLEARANCE * side, height / 2);
-    const y = STAGE_PADDING.top + caret * side;
+    const y = SHEET_WINDOW_PADDING.top + caret * side;
     const nearest = clamp(
       offset.current,
       y + clearance - height,
@@ -45,7 +45,7 @@ export function Stage({
     <ScrollView
       ref={scroller}
       testID="stage"
-      style={[styles.stage, {height}]}
+      style={[styles.window, {height}]}
       contentContainerStyle={styles.content}
       scrollEnabled={side > shown}
       bounces={false}
@@ -64,11 +64,11 @@ export function Stage({
 }
 
 const styles = StyleSheet.create({
-  stage: {flexGrow: 0, flexShrink: 0},
+  window: {flexGrow: 0, flexShrink: 0},
   content: {
     alignItems: 'center',
     paddingHorizontal: 16,
-    paddingTop: STAGE_PADDING.top,
-    paddingBottom: STAGE_PADDING.bottom,
+    paddingTop: SHEET_WINDOW_PADDING.top,
+    paddingBottom: SHEET_WINDOW_PADDING.bottom,
   },
 });

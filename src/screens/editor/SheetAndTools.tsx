@@ -1,24 +1,24 @@
 import React, {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Fill} from '../../components/layout';
+import {Expanded} from '../../components/layout';
 import {useBox} from '../../components/useBox';
 import type {Pen} from '../../rules/note/stroke';
 import {fittedTextSize} from '../../rules/note/textFit';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
-import {CONTROLS_HEIGHT, benchLayout} from './benchLayout';
+import {CONTROLS_HEIGHT, editorLayout} from './editorLayout';
 import {DraftSheet} from './DraftSheet';
 import {FontPicker} from './FontPicker';
 import type {Mode} from './ModeSwitch';
 import {PenTools} from './PenTools';
 import {SheetControls} from './SheetControls';
-import {Stage} from './Stage';
+import {SheetWindow} from './SheetWindow';
 import {StickerTools} from './StickerTools';
 import {StickerTray} from './StickerTray';
 import {useKeyboardIsUp} from './useKeyboardIsUp';
 import {useStickers} from './useStickers';
 
-interface WorkbenchProps {
+interface SheetAndToolsProps {
   content: SheetContent;
   isSideBySide: boolean;
 }
@@ -26,10 +26,10 @@ interface WorkbenchProps {
 const BAR_HEIGHT = 56;
 
 /** The sheet with the tools of the chosen mode. */
-export function Workbench({
+export function SheetAndTools({
   content,
   isSideBySide,
-}: WorkbenchProps): React.JSX.Element {
+}: SheetAndToolsProps): React.JSX.Element {
   const [{width, height}, onLayout] = useBox(BAR_HEIGHT);
   const [controlsHeight, setControlsHeight] = useState(CONTROLS_HEIGHT);
   const [mode, setMode] = useState<Mode>('text');
@@ -37,21 +37,21 @@ export function Workbench({
   const [caret, setCaret] = useState(0);
   const editing = useStickers();
   const isKeyboardUp = useKeyboardIsUp();
-  const layout = benchLayout({
+  const layout = editorLayout({
     ...{width, height, controlsHeight, isSideBySide, isKeyboardUp},
     isTyping: mode === 'text',
     textSize: fittedTextSize(content),
   });
 
   return (
-    <Fill onLayout={onLayout} style={isSideBySide && styles.sideBySide}>
-      <Stage layout={layout} caret={caret} text={content.text}>
+    <Expanded onLayout={onLayout} style={isSideBySide && styles.sideBySide}>
+      <SheetWindow layout={layout} caret={caret} text={content.text}>
         <DraftSheet
           {...{content, mode, pen, editing}}
           side={layout.side}
           onCaretMove={setCaret}
         />
-      </Stage>
+      </SheetWindow>
       <ScrollView
         style={styles.panel}
         contentContainerStyle={styles.centred}
@@ -88,7 +88,7 @@ export function Workbench({
           )}
         </View>
       </ScrollView>
-    </Fill>
+    </Expanded>
   );
 }
 

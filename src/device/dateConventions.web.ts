@@ -1,8 +1,8 @@
 import {getWeekStartByLocale} from 'weekstart';
-import type {Habits} from '../types/device';
+import type {DateConventions} from '../types/device';
 
 // In a browser react-native-localize looks for "AM" or "PM", and so misses "오후" and "下午".
-export const readHabits = (): Habits => ({
+export const readDateConventions = (): DateConventions => ({
   weekStart: getWeekStartByLocale(navigator.language),
   has24HourClock: !new Intl.DateTimeFormat(navigator.language, {
     hour: 'numeric',

@@ -1,7 +1,10 @@
-type OnMark = (mark: string, at: number) => void;
+type OnSymbol = (symbol: string, at: number) => void;
 
 /** Finds the brackets and commas outside strings, in JSON that is fed to it in pieces. */
-export function createMarkFinder(): (piece: string, onMark: OnMark) => void {
+export function createPunctuationFinder(): (
+  piece: string,
+  onSymbol: OnSymbol,
+) => void {
   /** Where the last piece's unfinished string goes on: 1 skips an escaped character. */
   let resumeAt: number | null = null;
 
@@ -22,7 +25,7 @@ export function createMarkFinder(): (piece: string, onMark: OnMark) => void {
     }
   }
 
-  return (piece, onMark) => {
+  return (piece, onSymbol) => {
     const {length} = piece;
     let at = resumeAt !== null && length > 0 ? skipString(piece, resumeAt) : 0;
     while (at < length) {
@@ -36,7 +39,7 @@ export function createMarkFinder(): (piece: string, onMark: OnMark) => void {
         case '}':
         case '[':
         case ']':
-          onMark(character, at - 1);
+          onSymbol(character, at - 1);
       }
     }
   };

@@ -2,7 +2,7 @@ import {clamp} from '../../rules/numbers';
 import {TOUCH_TARGET} from '../../theme/tokens';
 
 /** Above and below the sheet, which leaves room for its shadow. */
-export const STAGE_PADDING = {top: 4, bottom: 8};
+export const SHEET_WINDOW_PADDING = {top: 4, bottom: 8};
 /** The caption, the papers and the modes, at the usual text size. */
 export const CONTROLS_HEIGHT = 122;
 /** The tallest tools, the stickers'. Every mode leaves this much, so that the sheet keeps its size. */
@@ -27,7 +27,7 @@ interface Room {
   textSize: number;
 }
 
-export interface BenchLayout {
+export interface EditorLayout {
   side: number;
   /** How much of the sheet's height shows. Where that is less than all, it scrolls. */
   shown: number;
@@ -41,7 +41,7 @@ export interface BenchLayout {
 function rowsFor(
   side: number,
   width: number,
-): Pick<BenchLayout, 'rowWidth' | 'gridWidth'> {
+): Pick<EditorLayout, 'rowWidth' | 'gridWidth'> {
   const rowWidth = Math.min(width - 2 * MARGIN, Math.max(side, NARROWEST_ROW));
   const gridWidth = clamp(
     ((rowWidth - CHIP) * 8) / 7,
@@ -51,9 +51,10 @@ function rowsFor(
   return {rowWidth, gridWidth: Math.floor(gridWidth)};
 }
 
-export function benchLayout(room: Room): BenchLayout {
+export function editorLayout(room: Room): EditorLayout {
   const {width, isTyping} = room;
-  const height = room.height - STAGE_PADDING.top - STAGE_PADDING.bottom;
+  const height =
+    room.height - SHEET_WINDOW_PADDING.top - SHEET_WINDOW_PADDING.bottom;
   const panelWidth = NARROWEST_ROW + 2 * MARGIN;
   const widest = Math.floor(
     (room.isSideBySide ? width - panelWidth : width) - 2 * MARGIN,

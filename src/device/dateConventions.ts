@@ -1,8 +1,8 @@
 import {getCountry, uses24HourClock} from 'react-native-localize';
 import {getWeekStartByRegion} from 'weekstart';
-import type {Habits} from '../types/device';
+import type {DateConventions} from '../types/device';
 
-export const readHabits = (): Habits => ({
+export const readDateConventions = (): DateConventions => ({
   weekStart: getWeekStartByRegion(getCountry()),
   has24HourClock: uses24HourClock(),
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {byTime, marksOf} from './dayIndex';
+import {byTime, dotsOf} from './dayIndex';
 
-test('a mark has its day’s last two notes, in whatever order they are read', () => {
+test('a dot has its day’s last two notes, in whatever order they are read', () => {
   const entry = fc.record({
     id: fc.uuid(),
     dayKey: fc.constantFrom('2024-06-01', '2024-06-02'),
@@ -9,9 +9,9 @@ test('a mark has its day’s last two notes, in whatever order they are read', (
   });
   fc.assert(
     fc.property(fc.uniqueArray(entry, {selector: ({id}) => id}), entries => {
-      for (const [day, mark] of Object.entries(marksOf(entries))) {
+      for (const [day, dot] of Object.entries(dotsOf(entries))) {
         const all = entries.filter(({dayKey}) => dayKey === day).sort(byTime);
-        expect(mark).toEqual({
+        expect(dot).toEqual({
           count: all.length,
           latest: all.at(-1),
           previous: all.at(-2),

@@ -1,6 +1,6 @@
 import React, {useEffect, useMemo} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
-import {Fill} from '../../components/layout';
+import {Expanded} from '../../components/layout';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {noteLanded} from '../../store/slices/diary';
 import {FoldingSheet} from './FoldingSheet';
@@ -8,7 +8,7 @@ import {FoldSceneContext} from './foldScene';
 import {useReduceMotion} from './useReduceMotion';
 
 /** Goes round the navigator, so that a kept sheet can fold above its screens. */
-export function FoldStage({
+export function FoldHost({
   children,
 }: React.PropsWithChildren): React.JSX.Element {
   const dispatch = useDiaryDispatch();
@@ -27,12 +27,12 @@ export function FoldStage({
 
   return (
     <FoldSceneContext value={scene}>
-      <Fill>
+      <Expanded>
         {children}
         {(isKeeping || arrival) && !reduceMotion && (
           <FoldingSheet arrival={arrival} />
         )}
-      </Fill>
+      </Expanded>
     </FoldSceneContext>
   );
 }
