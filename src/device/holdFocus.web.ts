@@ -1,4 +1,5 @@
 import type {HoldFocus} from '../types/focus';
+import {offerBack} from './offerBack';
 
 export const holdFocus: HoldFocus = (views, onLeave) => {
   const dialog = views.dialog as HTMLElement;
@@ -19,9 +20,11 @@ export const holdFocus: HoldFocus = (views, onLeave) => {
 
   behind.inert = true;
   dialog.focus();
+  offerBack('dialog', 1, onLeave);
   document.addEventListener('keydown', onKey);
   return () => {
     document.removeEventListener('keydown', onKey);
+    offerBack('dialog', 0, onLeave);
     behind.inert = false;
     opener?.focus({preventScroll: true});
   };

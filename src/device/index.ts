@@ -11,6 +11,7 @@ import {guardField} from './guardField';
 import {readDateConventions} from './dateConventions';
 import {haptics} from './haptics';
 import {holdFocus} from './holdFocus';
+import {offerBack} from './offerBack';
 import {setSwitcherCover} from './switcherCover';
 import {systemLanguages} from './systemLanguages';
 
@@ -39,6 +40,7 @@ export const createDevice = (): Device => ({
   cryptography,
   files,
   holdFocus,
+  offerBack,
   setSwitcherCover,
   systemLanguages,
   guardField,

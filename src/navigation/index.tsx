@@ -11,6 +11,7 @@ import {LockSetupScreen} from '../screens/settings/LockSetupScreen';
 import {RouteWithFonts} from './RouteWithFonts';
 import {HomeTabs} from './HomeTabs';
 import type {RootRouteParams} from './types';
+import {useBrowserBack} from './useBrowserBack';
 
 const Stack = createNativeStackNavigator<RootRouteParams>();
 
@@ -29,6 +30,7 @@ const withFonts = ({children}: React.PropsWithChildren): React.JSX.Element => (
 export const RootRoutes = memo(() => {
   const {dark, background, card, text, line, accentText} = useTheme();
   const raiseGuard = useTapGuard();
+  const container = useBrowserBack();
   const theme = useMemo<Theme>(
     () => ({
       ...DefaultTheme,
@@ -45,7 +47,10 @@ export const RootRoutes = memo(() => {
     [dark, background, card, text, line, accentText],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      ref={container}
+      theme={theme}
+      documentTitle={{enabled: false}}>
       <FoldHost>
         <Stack.Navigator
           screenOptions={{headerShown: false}}

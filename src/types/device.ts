@@ -66,6 +66,12 @@ export interface Device {
   cryptography: Cryptography;
   files: Files;
   holdFocus: HoldFocus;
+  /** Tells a browser how many steps its Back button can take in a layer of the app. */
+  offerBack(
+    layer: 'screens' | 'dialog',
+    steps: number,
+    onBack: () => void,
+  ): void;
   /** Whether the app switcher shows a cover in place of the diary. */
   setSwitcherCover(enabled: boolean): void;
   /** The system's preferred languages as BCP 47 tags, best first. */
