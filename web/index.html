@@ -17,6 +17,11 @@
         display: flex;
         overflow: hidden;
       }
+      /* A covered screen keeps its layout, as on phones. Measured as 0, a list would lose its place and a canvas its surface. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Korean labels break between words. A note breaks the same way in every language. */
       html:lang(ko) {
         word-break: keep-all;

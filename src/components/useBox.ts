@@ -14,11 +14,9 @@ export function useBox(
     width: Math.min(window.width, WIDEST_CONTENT),
     height: window.height - chrome,
   }));
-  const onLayout = useCallback(({nativeEvent: {layout}}: LayoutChangeEvent) => {
-    // A hidden tab measures as nothing in the browser.
-    if (layout.width > 0) {
-      setBox(layout);
-    }
-  }, []);
+  const onLayout = useCallback(
+    ({nativeEvent}: LayoutChangeEvent) => setBox(nativeEvent.layout),
+    [],
+  );
   return [box, onLayout];
 }
