@@ -15,7 +15,7 @@ export const useDevice = (): Device => useDiaryStore().services.device;
 export interface DiaryRead<Value> {
   /** Undefined until `read` has answered. A change of the diary keeps the old value until the new one. */
   value?: Value;
-  /** The last answer, even if it was to an earlier `read`. */
+  /** The last answer, even if it was to an earlier `read` or a later one has failed. */
   lastValue?: Value;
   failure?: Failure;
   retry(): void;
@@ -45,7 +45,9 @@ export function useDiaryRead<Value>(
     let wanted = true;
     read(diary).then(
       value => wanted && setAnswer({to: read, value}),
-      error => wanted && setAnswer({to: read, failure: failureOf(error)}),
+      error =>
+        wanted &&
+        setAnswer(({value}) => ({to: read, value, failure: failureOf(error)})),
     );
     return () => {
       wanted = false;
@@ -53,6 +55,7 @@ export function useDiaryRead<Value>(
   }, [diary, read, revision, attempt]);
 
   const retry = useCallback(() => setAttempt(count => count + 1), []);
-  const {value, failure} = answer.to === read ? answer : ({} as typeof answer);
+  const failure = answer.to === read ? answer.failure : undefined;
+  const value = answer.to === read && !failure ? answer.value : undefined;
   return {value, lastValue: answer.value, failure, retry};
 }
