@@ -8,7 +8,7 @@ import {Row} from '../../components/layout';
 import {TextButton} from '../../components/TextButton';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {useDiarySelector} from '../../store/hooks';
-import {LARGE_TEXT, useIsLargeText} from './useIsLargeText';
+import {LARGE_TEXT, useIsLargeText} from '../../components/useIsLargeText';
 
 interface EditorBarProps {
   canKeep: boolean;

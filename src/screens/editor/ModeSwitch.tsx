@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
-import {useIsLargeText} from './useIsLargeText';
+import {useIsLargeText} from '../../components/useIsLargeText';
 
 const MODES = ['text', 'draw', 'sticker'] as const;
 

@@ -11,7 +11,7 @@ import type {Pen} from '../../rules/note/stroke';
 import {useDiaryDispatch} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
 import type {Paper} from '../../theme/papers';
-import {useIsLargeText} from './useIsLargeText';
+import {useIsLargeText} from '../../components/useIsLargeText';
 
 interface PenToolsProps {
   pen: Pen;
