@@ -1,5 +1,6 @@
 import React, {useCallback} from 'react';
 import {PixelRatio} from 'react-native';
+import {hasMarks} from '../../rules/note/note';
 import type {SheetContent} from '../../types/note';
 import {snapshotMarks} from './paintMarks';
 import {SheetImage, SheetMarks} from './SheetMarks';
@@ -16,9 +17,7 @@ export function KeptMarks({content, side}: KeptMarksProps): React.ReactNode {
   const image = useSnapshot(
     useCallback(
       () =>
-        pixels > 0 && content.drawing.length + content.stickers.length > 0
-          ? snapshotMarks(content, pixels)
-          : null,
+        pixels > 0 && hasMarks(content) ? snapshotMarks(content, pixels) : null,
       [content, pixels],
     ),
   );

@@ -1,7 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {ViewStyle} from 'react-native';
+import type {ViewProps, ViewStyle} from 'react-native';
 import {PAPERS} from '../../theme/papers';
 import type {Paper} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
@@ -10,7 +10,8 @@ import {describeSheet} from './describeSheet';
 import {KeptText} from './KeptText';
 
 interface NoteSheetProps extends React.PropsWithChildren {
-  content: SheetContent;
+  /** A paper alone gives a bare sheet, for a note that is yet to be read. */
+  content: SheetContent | Pick<SheetContent, 'paperColor'>;
   side: number;
   /** The editor's text field, in place of the kept text. */
   field?: React.ReactNode;
@@ -55,15 +56,16 @@ export function NoteSheet({
   const {t} = useTranslation();
   const paper = PAPERS[content.paperColor];
   const paperStyle = paperStyles(paper, side);
-  const isKept = !field;
+  const isWritten = 'text' in content;
+  const spoken: ViewProps | false = isWritten && {
+    testID: 'sheet',
+    accessible: !field,
+    role: field ? 'group' : 'img',
+    'aria-label': describeSheet(field ? {...content, text: ''} : content, t),
+  };
   return (
-    <View
-      testID="sheet"
-      accessible={isKept}
-      role={isKept ? 'img' : 'group'}
-      aria-label={describeSheet(isKept ? content : {...content, text: ''}, t)}
-      style={paperStyle.face}>
-      {field ?? <KeptText content={content} side={side} />}
+    <View testID="bare-sheet" {...spoken} style={paperStyle.face}>
+      {isWritten && (field ?? <KeptText content={content} side={side} />)}
       <ClearLayer style={paperStyle.edge} />
       <View style={[styles.corner, paperStyle.corner]} />
       {children}

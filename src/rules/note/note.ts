@@ -10,12 +10,16 @@ export const FONT_COUNT = 5;
 export const hasInk = (drawing: Stroke[]): boolean =>
   drawing.some(stroke => !stroke.eraser && stroke.points.length > 0);
 
-export const isEmptySheet = ({
-  text,
+/** Marks are ink and stickers: all that Skia draws on a sheet. */
+export const hasMarks = ({
   drawing,
   stickers,
-}: Pick<SheetContent, 'text' | 'drawing' | 'stickers'>): boolean =>
-  text.trim() === '' && stickers.length === 0 && !hasInk(drawing);
+}: Pick<SheetContent, 'drawing' | 'stickers'>): boolean =>
+  stickers.length > 0 || hasInk(drawing);
+
+export const isEmptySheet = (
+  sheet: Pick<SheetContent, 'text' | 'drawing' | 'stickers'>,
+): boolean => sheet.text.trim() === '' && !hasMarks(sheet);
 
 /** Remembered, so that typing a letter doesn't write the drawing out again. */
 const drawingText = remembered((drawing: Stroke[]) => JSON.stringify(drawing));
