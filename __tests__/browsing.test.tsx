@@ -179,6 +179,38 @@ test('today and the system language move on a return to the foreground', async (
   );
 });
 
+test.each([
+  ['today', '2024-07-20'],
+  ['an empty day', '2024-07-19'],
+])(
+  'a week that was left on %s moves on with today on Sunday',
+  async (_, dayKey) => {
+    jest.setSystemTime(new Date('2024-07-20T10:00:00'));
+    await launch([makeNote({dayKey: '2024-07-20'})]);
+    await tap('tab-calendar', `day-${dayKey}`);
+    isShown('back') && (await tap('back'));
+    await leaveFor(DAY);
+    expect(screen.getByTestId('day-2024-07-21')).toBeChecked();
+  },
+);
+
+test('this month, picked, opens on the week that holds today', async () => {
+  await launch();
+  await tap('tab-calendar', 'month-title', 'month-2024-07', 'calendar-toggle');
+  expect([shownDays().length, shownDays()[3]]).toEqual([7, TODAY]);
+});
+
+test.each([
+  ['the week after', ['previous-page', 'previous-page']],
+  ['the week before', [...Array(3).fill('previous-page'), 'next-page']],
+])('a week in two months is the same when reached from %s', async (_, taps) => {
+  await launch();
+  await tap('tab-calendar', ...taps);
+  expect(screen.getByText('Jun 2024 – Jul 2024')).toBeVisible();
+  await tap('calendar-toggle');
+  expect(screen.getByText('July 2024')).toBeVisible();
+});
+
 describe('the way back to today', () => {
   beforeEach(async () => {
     await launch();

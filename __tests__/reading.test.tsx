@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
+import {Provider} from 'react-redux';
 import {phoneStore} from './fakes/memoryStore';
 import {fakeLocales} from './fakes/native';
 import {
@@ -13,6 +14,7 @@ import {
   wait,
 } from './support/app';
 import {makeDiary, makeNote} from './support/diaries';
+import {ioError} from './support/storage';
 
 const on = (dayKey, ...ids) => ids.map(id => makeNote({id, text: id, dayKey}));
 
@@ -98,6 +100,51 @@ describe('the Day viewer', () => {
     },
   );
 
+  test('has a chip for each of the day’s papers, and Delete says which note it means', async () => {
+    await launch([
+      ...on('2024-07-16', 'before'),
+      ...[3, 6, 1].map((paperColor, i) =>
+        makeNote({
+          id: `n${i}`,
+          text: `n${i}`,
+          dayKey: TODAY,
+          paperColor,
+          createdAt: `${TODAY}T0${i + 1}:30:00Z`,
+        }),
+      ),
+    ]);
+    await tap('tab-calendar', `day-${TODAY}`, 'note-chip-2');
+    await expectInView('n2', '3 / 3');
+    expect(
+      screen.getAllByRole('radio').map(chip => chip.props.accessibilityLabel),
+    ).toEqual([
+      'Note 1, Pink paper',
+      'Note 2, Mint paper',
+      'Note 3, Apricot paper',
+    ]);
+    expect(screen.getByTestId('note-chip-2')).toBeChecked();
+    await tap('delete-note');
+    expect(screen.getByTestId('note-to-delete')).toHaveTextContent(
+      /^Wednesday, July 17, 2024 3:30 AM ?n2$/,
+    );
+  });
+
+  test('keeps the title of the day reached when a read fails', async () => {
+    await launch(makeDiary(60, {lastDay: TODAY, days: 9, drawings: 0}));
+    const {services} = screen.UNSAFE_getByType(Provider).props.store;
+    await tap('tab-calendar', 'day-2024-07-14');
+    await outwaitGuard();
+    while (!screen.queryByText('Tuesday, July 16, 2024')) {
+      await tap('next-note');
+    }
+    services.diary.ranked = ioError;
+    await tap('next-note');
+    expect(isShown('retry')).toBe(true);
+    expect(screen.getByRole('heading')).toHaveTextContent(
+      'Tuesday, July 16, 2024',
+    );
+  });
+
   test('tells of a failed delete until one succeeds', async () => {
     await launch(on(TODAY, 'a', 'b'));
     await tap('tab-calendar', `day-${TODAY}`);
@@ -136,6 +183,18 @@ describe('Rediscover', () => {
     await tap('lid');
     expect(screen.getByText(age)).toBeVisible();
     expect(screen.getByTestId('another')).toBeDisabled();
+  });
+
+  test('repeats small words as plain text at 200%', async () => {
+    const window = Dimensions.get('window');
+    Dimensions.set({window: {...window, width: 360, fontScale: 2}});
+    await launch(on('2024-06-01', 'Warm tea'));
+    await tap('lid');
+    expect(
+      screen.getByTestId('plain-text', {includeHiddenElements: true}),
+    ).toHaveTextContent('Warm tea');
+    kill();
+    Dimensions.set({window});
   });
 
   test('Another never gives the note on screen', async () => {

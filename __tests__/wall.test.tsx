@@ -21,32 +21,127 @@ const withSticker = stickerId => ({
     {stickerId, x: 0.5, y: 0.5, scale: 1, rotation: 0},
   ]),
 });
+const line = y =>
+  JSON.stringify([
+    {
+      points: [
+        [0.1, y],
+        [0.9, y],
+      ],
+      color: 1,
+      width: 2,
+      eraser: false,
+    },
+  ]);
+const headings = () =>
+  screen.queryAllByRole('heading').map(heading => heading.props.children);
+
+async function scrollWall(y, milliseconds = 400) {
+  fireEvent(screen.getByTestId('wall'), 'contentSizeChange', 750, 600_000);
+  fireEvent.scroll(screen.getByTestId('wall'), {
+    nativeEvent: {
+      contentOffset: {x: 0, y},
+      contentSize: {width: 750, height: 600_000},
+      layoutMeasurement: {width: 750, height: 1334},
+    },
+  });
+  await wait(milliseconds);
+}
+
 const pictures = () =>
   screen
     .queryAllByTestId('still-marks', HIDDEN_TOO)
     .map(image => image.props.source.uri);
 
-test('it has the page’s notes, newest first, and a tap opens that very note', async () => {
+test('it runs from the period’s end back through the months, and a tap opens that very note', async () => {
   await launch([
-    at('june', '2024-06-30T09:00'),
+    at('june', '2024-06-28T09:00'),
     at('last-week', '2024-07-13T09:00'),
     at('morning', '2024-07-15T08:05'),
     at('evening', '2024-07-15T20:00'),
     at('tuesday', '2024-07-16T07:00'),
   ]);
   await tap('tab-calendar');
-  expect(onWall()).toEqual(['tuesday', 'evening', 'morning']);
-  expect(screen.getByTestId('wall-note-morning')).toHaveTextContent(
-    /Mon, Jul 15 ?8:05 AM$/,
+  await scrollWall(0);
+  const all = ['tuesday', 'evening', 'morning', 'last-week', 'june'];
+  expect(onWall()).toEqual(all);
+  expect(headings()).toEqual(['June 2024']);
+  expect(screen.getByTestId('wall-note-evening')).toHaveTextContent(
+    /^Mon, Jul 15 ?8:00 PM/,
   );
+  expect(screen.getByTestId('wall-note-morning')).toHaveTextContent(/^8:05 AM/);
   await tap('wall-note-evening');
   expect(screen.getByTestId('sheet')).toHaveTextContent('evening');
   expect(screen.getByTestId('note-place')).toHaveTextContent('2 / 2');
-  await tap('back', 'calendar-toggle');
-  expect(onWall()).toEqual(['tuesday', 'evening', 'morning', 'last-week']);
+  await tap('back', 'previous-page');
+  expect(onWall()).toEqual(['last-week', 'june']);
   await tap('previous-page');
-  expect(onWall()).toEqual(['june']);
+  expect(screen.getByText('No notes this week')).toBeVisible();
+  expect([onWall(), headings()]).toEqual([['june'], ['June 2024']]);
 });
+
+test('it reads a month only as it comes near, and scrolling leaves the grid’s page', async () => {
+  await launch(
+    makeDiary(2400, {lastDay: TODAY, days: 720, drawings: 0, stickers: 0}),
+  );
+  const pagesRead = () =>
+    phoneStore.keysRead.filter(key => key.includes('/page/')).length;
+  phoneStore.keysRead = [];
+  await tap('tab-calendar');
+  await scrollWall(0);
+  expect(pagesRead()).toBeLessThanOrEqual(2);
+  await scrollWall(200_000);
+  expect(screen.getByTestId('wall-month')).toHaveTextContent(/2023/);
+  expect(pagesRead()).toBeLessThanOrEqual(5);
+  expect(screen.getByTestId('month-title')).toHaveTextContent(/July 2024/);
+});
+
+test('the month picker gives each month’s papers in proportion, and their number', async () => {
+  await launch(
+    [0, 0, 5].map((paperColor, i) =>
+      at(`n${i}`, '2024-03-05T09:00', {paperColor}),
+    ),
+  );
+  await tap('tab-calendar', 'month-title');
+  const shares = month =>
+    screen
+      .getByTestId(`papers-${month}`)
+      .children.map(part => part.props.style.flexGrow);
+  expect([shares('2024-03'), shares('2024-04')]).toEqual([
+    [2, 0, 0, 0, 0, 1, 0, 0],
+    [],
+  ]);
+  expect(screen.getByTestId('month-2024-03')).toHaveAccessibleName(
+    'March 2024, 3 notes',
+  );
+  expect(screen.getByTestId('month-2024-04')).toHaveAccessibleName(
+    'April 2024, 0 notes',
+  );
+});
+
+test.each([
+  ['drawing', {drawing: line(0.2)}, {drawing: line(0.7)}],
+  ['paper', {drawing: line(0.2)}, {drawing: line(0.2), paperColor: 2}],
+  ['stickers', withSticker('cat'), withSticker('dog')],
+])(
+  'notes that differ only in their %s never share a picture',
+  async (_, one, other) => {
+    await launch([
+      at('one', `${TODAY}T08:00`, one),
+      at('other', '2024-07-01T08:00', other),
+    ]);
+    await tap('tab-calendar');
+    await wait();
+    const painted = pictures();
+    await tap('previous-page');
+    await wait();
+    expect(new Set(painted).size).toBe(2);
+    expect(pictures()).toEqual([painted[1]]);
+    await tap('month-title', 'month-2024-02', 'go-today');
+    await wait();
+    expect(pictures()).toEqual(painted);
+  },
+);
 
 test('an empty page says so, and an empty day only while it is on the page', async () => {
   await launch();
@@ -72,14 +167,7 @@ test('of 300 notes it reads only the first few, and paints them after a fling', 
   phoneStore.mend();
   release();
   for (let y = 100; y < 900; y += 100) {
-    fireEvent.scroll(screen.getByTestId('wall'), {
-      nativeEvent: {
-        contentOffset: {x: 0, y},
-        contentSize: {width: 750, height: 60_000},
-        layoutMeasurement: {width: 750, height: 1334},
-      },
-    });
-    await wait(40);
+    await scrollWall(y, 40);
   }
   expect(screen.getAllByTestId('sheet').length).toBeGreaterThan(1);
   expect(pictures()).toEqual([]);

@@ -8,6 +8,6 @@ export const Choice = styled(Tappable).attrs(({role}) => ({
   border-radius: 8px;
   border-width: 2px;
   border-color: ${props =>
-    props['aria-checked'] ? props.theme.accentText : props.theme.card};
+    props['aria-checked'] ? props.theme.accentText : 'transparent'};
   background-color: ${({theme}) => theme.card};
 `;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Label} from './Label';
 import {Prompt} from './Prompt';
 
-interface ConfirmationProps {
+interface ConfirmationProps extends React.PropsWithChildren {
   title: string;
   body: string;
   action: string;
@@ -20,6 +20,7 @@ export function Confirmation({
   cancel,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmationProps): React.JSX.Element {
   const {t} = useTranslation();
   return (
@@ -30,6 +31,7 @@ export function Confirmation({
       actions={[
         {title: action, testID: 'confirm', kind: 'danger', onPress: onConfirm},
       ]}>
+      {children}
       <Label $tone="secondText">{body}</Label>
     </Prompt>
   );

@@ -5,7 +5,7 @@ import 'dayjs/locale/zh-tw';
 import utc from 'dayjs/plugin/utc';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {clockOf, startOfDay} from '../rules/calendar/dates';
+import {clockOf, monthOf, startOfDay} from '../rules/calendar/dates';
 import {ageOf} from '../rules/calendar/days';
 
 dayjs.extend(utc);
@@ -16,12 +16,15 @@ type DayFormat =
   | 'shortDay'
   | 'shortDate'
   | 'month'
+  | 'shortMonth'
   | 'year'
   | 'weekday';
 
 export interface DateLabels {
   day(dayKey: string, format: DayFormat): string;
   monthName(dayKey: string): string;
+  /** The one or two months that these days lie in. */
+  months(firstDay: string, lastDay: string): string;
   time(createdAt: string, has24HourClock: boolean): string;
   /** "3 months ago". */
   age(dayKey: string, today: string): string;
@@ -33,8 +36,14 @@ export function useDateLabels(): DateLabels {
   return useMemo(() => {
     const at = (dayKey: string): dayjs.Dayjs =>
       dayjs.utc(startOfDay(dayKey)).locale(locale);
+    const day: DateLabels['day'] = (dayKey, format) =>
+      at(dayKey).format(t(`format.${format}`));
     return {
-      day: (dayKey, format) => at(dayKey).format(t(`format.${format}`)),
+      day,
+      months: (firstDay, lastDay) =>
+        monthOf(firstDay) === monthOf(lastDay)
+          ? day(firstDay, 'month')
+          : `${day(firstDay, 'shortMonth')} – ${day(lastDay, 'shortMonth')}`,
       monthName: dayKey => at(dayKey).format('MMM'),
       time: (createdAt, has24HourClock) =>
         dayjs

@@ -11,7 +11,7 @@ export type RootRouteParams = {
   Home: undefined;
   Editor: undefined;
   /** Opens on the day's first note unless one is named. */
-  Day: {dayKey: string; noteId?: string; movesCalendar?: boolean};
+  Day: {dayKey: string; noteId?: string; from?: 'grid' | 'wall'};
   LockSetup: {lockType: LockType};
 };
 

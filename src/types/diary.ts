@@ -44,14 +44,16 @@ export interface DayDot {
 
 export type DayDots = Partial<Record<string, DayDot>>;
 
-/** A note's place in the reading order: by day, then by time. All count from 0. */
-export interface RankedEntry {
-  entry: IndexEntry;
-  /** In the whole diary. */
-  rank: number;
-  /** Within its day. */
-  place: number;
-  dayCount: number;
+/** Whole days of notes in reading order: by day, then by time. A note's rank counts from the diary's first, at 0. */
+export interface RankedDays {
+  firstRank: number;
+  entries: IndexEntry[];
+}
+
+export interface MonthTally {
+  firstDay: string;
+  /** Notes on each paper. */
+  papers: number[];
 }
 
 export type OnProgress = (fraction: number) => void;

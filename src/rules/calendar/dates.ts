@@ -19,6 +19,8 @@ export const dayKeyOf = (moment: Moment): string =>
 
 export const monthOf = (dayKey: string): string => dayKey.slice(0, 7);
 
+export const firstOfMonth = (dayKey: string): string => `${monthOf(dayKey)}-01`;
+
 /** ISO 8601 with the local UTC offset, so the clock time travels with the note. */
 export const localTimestamp = (moment: Moment): string =>
   clockFace(moment).format('YYYY-MM-DDTHH:mm:ss.SSS') +

@@ -1,6 +1,12 @@
-import type {DayDots, IndexEntry, PageSummary, Tally} from '../../types/diary';
+import type {
+  DayDots,
+  IndexEntry,
+  MonthTally,
+  PageSummary,
+  Tally,
+} from '../../types/diary';
 import type {Note} from '../../types/note';
-import {instantOf, monthOf} from './dates';
+import {firstOfMonth, instantOf, monthOf} from './dates';
 import {PAPER_COUNT} from '../note/note';
 import {sum} from '../numbers';
 
@@ -50,6 +56,16 @@ export function tallyOfCatalogue(catalogue: PageSummary[]): Tally {
   }
   const span = lastDay ? {firstDay: catalogue[0].firstDay, lastDay} : null;
   return {count: sum(papers), papers, span};
+}
+
+export function monthsOf(catalogue: PageSummary[]): MonthTally[] {
+  const months = new Map<string, number[]>();
+  for (const {firstDay, papers} of catalogue) {
+    const month = firstOfMonth(firstDay);
+    const earlier = months.get(month);
+    months.set(month, earlier?.map((count, i) => count + papers[i]) ?? papers);
+  }
+  return Array.from(months, ([firstDay, papers]) => ({firstDay, papers}));
 }
 
 /** Null for an empty page. */

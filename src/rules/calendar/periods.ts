@@ -28,6 +28,10 @@ export function periodAround(
 export const isInPeriod = (period: Period, dayKey: string): boolean =>
   dayKey >= period.firstDay && dayKey <= period.lastDay;
 
+/** The day that decides which week a month opens on, and which month a week: the one that has most of it. */
+export const openingDayOf = ({unit, firstDay}: Period): string =>
+  unit === 'week' ? addDays(firstDay, 3) : firstDay;
+
 /** The nearest day of the period before or after; null when that lies past `latestDay`. */
 export function dayBeyond(
   period: Period,

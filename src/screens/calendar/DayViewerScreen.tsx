@@ -1,7 +1,6 @@
 import React, {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
-import {Confirmation} from '../../components/Confirmation';
 import {IconButton} from '../../components/IconButton';
 import {Label} from '../../components/Label';
 import {SafeScreen} from '../../components/layout';
@@ -9,8 +8,10 @@ import {ReadFailure} from '../../components/ReadFailure';
 import {TitleBar} from '../../components/TitleBar';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import type {RootScreenProps} from '../../navigation/types';
-import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {dayChosen} from '../../store/slices/calendar';
+import {useDiaryDispatch} from '../../store/hooks';
+import {returnToGrid, returnToWall} from '../../store/thunks/calendar';
+import {DayChips} from './DayChips';
+import {DeleteQuestion} from './DeleteQuestion';
 import {NotePager} from './NotePager';
 import {Stepper} from './Stepper';
 import {useReading} from './useReading';
@@ -19,39 +20,41 @@ export function DayViewerScreen({
   navigation,
   route,
 }: RootScreenProps<'Day'>): React.JSX.Element {
-  const {dayKey, noteId, movesCalendar} = route.params;
+  const {dayKey, noteId, from} = route.params;
   const {t} = useTranslation();
   const dates = useDateLabels();
   const dispatch = useDiaryDispatch();
-  const total = useDiarySelector(state => state.diary.tally.count);
-  const {rank, nearby, isOver, isDeleting, failure, retry, turnTo, remove} =
+  const {position, hasMoved, phase, failure, retry, turnBy, remove} =
     useReading(dayKey, noteId);
   const [isAsking, setIsAsking] = useState(false);
-  const inView = nearby.find(note => note.rank === rank);
-  // Quick taps can outrun the reading, and then the labels stay on the nearest note.
-  const labelled =
-    inView ?? nearby[rank! > nearby[0]?.rank ? nearby.length - 1 : 0];
-  const dayReached = labelled?.entry.dayKey ?? dayKey;
-  const isIdle = !isDeleting && !isOver;
+  const {rank = 0, lastRank = 0} = position ?? {};
+  const dayReached = position?.entry.dayKey ?? dayKey;
+  const indexInDay = position?.day.indexOf(position.entry) ?? 0;
+  const canTurn = phase === 'reading' && !isAsking;
 
   useEffect(() => {
-    if (isOver) {
+    if (phase === 'over') {
       navigation.goBack();
     }
-  }, [isOver, navigation]);
+  }, [phase, navigation]);
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        if (movesCalendar) {
-          dispatch(dayChosen(dayReached));
+        if (from === 'grid' && dayReached !== dayKey) {
+          dispatch(returnToGrid(dayReached));
+        } else if (from === 'wall' && hasMoved) {
+          dispatch(returnToWall(dayReached, rank));
         }
       }),
-    [navigation, movesCalendar, dayReached, dispatch],
+    [navigation, from, dayKey, dayReached, hasMoved, rank, dispatch],
   );
 
-  const turn = (to: number): (() => void) | undefined =>
-    isIdle && to >= 0 && to < total ? () => turnTo(to) : undefined;
+  function turn(by: number): void {
+    if (canTurn) {
+      turnBy(by);
+    }
+  }
 
   return (
     <SafeScreen testID="day-viewer">
@@ -63,39 +66,44 @@ export function DayViewerScreen({
           icon="delete-outline"
           tone="danger"
           label={t('day.delete')}
-          disabled={!inView || !isIdle}
+          disabled={!position?.isKnown || phase !== 'reading'}
           onPress={() => setIsAsking(true)}
         />
       </TitleBar>
       {failure && <ReadFailure failure={failure} onRetry={retry} />}
-      {rank !== undefined && labelled && (
+      {position && (
         <>
-          <NotePager
-            {...{rank, total, nearby}}
-            canTurn={isIdle && !isAsking}
-            onTurn={turnTo}
+          <NotePager position={position} canTurn={canTurn} onTurn={turn} />
+          <DayChips
+            day={position.day}
+            marked={indexInDay}
+            onChoose={index => position.isKnown && turn(index - indexInDay)}
           />
           <Footer>
             <Stepper
               name="note"
-              previous={{label: t('day.previous'), onPress: turn(rank - 1)}}
-              next={{label: t('day.next'), onPress: turn(rank + 1)}}>
+              previous={{
+                label: t('day.previous'),
+                onPress: rank > 0 ? () => turn(-1) : undefined,
+              }}
+              next={{
+                label: t('day.next'),
+                onPress: rank < lastRank ? () => turn(1) : undefined,
+              }}>
               <Label testID="note-place" $bold aria-live="polite">
-                {`${labelled.place + 1} / ${labelled.dayCount}`}
+                {`${indexInDay + 1} / ${position.day.length}`}
               </Label>
             </Stepper>
           </Footer>
         </>
       )}
-      {isAsking && inView && (
-        <Confirmation
-          title={t('day.deleteTitle')}
-          body={t('day.deleteBody')}
-          action={t('delete')}
+      {isAsking && position?.isKnown && (
+        <DeleteQuestion
+          entry={position.entry}
           onCancel={() => setIsAsking(false)}
           onConfirm={() => {
             setIsAsking(false);
-            remove(inView);
+            remove(position);
           }}
         />
       )}
@@ -104,5 +112,5 @@ export function DayViewerScreen({
 }
 
 const Footer = styled.View`
-  padding: 0 48px 24px;
+  padding: 4px 48px 20px;
 `;

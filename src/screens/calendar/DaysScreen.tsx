@@ -6,16 +6,20 @@ import {Label} from '../../components/Label';
 import {TabScreen} from '../../components/layout';
 import {ReadFailure} from '../../components/ReadFailure';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {isInPeriod} from '../../rules/calendar/periods';
-import type {PeriodUnit} from '../../rules/calendar/periods';
 import {dotsOf} from '../../rules/calendar/dayIndex';
-import {useDiaryDispatch, useDiaryRead} from '../../store/hooks';
-import {dayChosen, periodShown} from '../../store/slices/calendar';
+import {isInPeriod} from '../../rules/calendar/periods';
+import {
+  useDiaryDispatch,
+  useDiaryRead,
+  useDiarySelector,
+} from '../../store/hooks';
+import {calendarMoved} from '../../store/slices/calendar';
+import {showPeriod} from '../../store/thunks/calendar';
 import {DayGrid} from './DayGrid';
 import {GridCard} from './GridCard';
 import {MonthJump} from './MonthJump';
-import {useCalendarPlace} from './useCalendarPlace';
 import {useDateConventions} from './useDateConventions';
+import {usePeriod} from './usePeriod';
 import {Wall} from './wall/Wall';
 
 export function DaysScreen(): React.JSX.Element {
@@ -23,60 +27,52 @@ export function DaysScreen(): React.JSX.Element {
   const dates = useDateLabels();
   const navigation = useNavigation();
   const dispatch = useDiaryDispatch();
-  const {weekStart, has24HourClock} = useDateConventions();
-  const [unit, setUnit] = useState<PeriodUnit>('week');
+  const {weekStart} = useDateConventions();
+  const today = useDiarySelector(state => state.diary.today);
+  const chosen = useDiarySelector(state => state.calendar.chosen);
   const [isJumping, setIsJumping] = useState(false);
-  const {today, latestDay, shown, chosen, period, ...turns} = useCalendarPlace(
-    unit,
-    weekStart,
-  );
+  const {latestDay, shown, period, ...turns} = usePeriod(today, weekStart);
   const {firstDay, lastDay} = period;
-  const {value, failure, retry} = useDiaryRead(
+  const {value, lastValue, failure, retry} = useDiaryRead(
     useCallback(
       async diary => {
         const entries = await diary.between(firstDay, lastDay);
-        return {dots: dotsOf(entries), newestFirst: entries.reverse()};
+        return {
+          dots: dotsOf(entries),
+          months: await diary.months(),
+          noteCount: (await diary.countBefore(firstDay)) + entries.length,
+          isPeriodEmpty: entries.length === 0,
+        };
       },
       [firstDay, lastDay],
     ),
     {followsChanges: useIsFocused()},
   );
   const dots = value?.dots;
-  const emptyDay =
-    chosen && dots && isInPeriod(period, chosen) && !dots[chosen]
-      ? chosen
-      : null;
-
-  const open = useCallback(
-    (dayKey: string, noteId?: string) =>
-      navigation.navigate('Day', {dayKey, noteId, movesCalendar: true}),
-    [navigation],
-  );
+  const isChosenEmpty = chosen && isInPeriod(period, chosen) && !dots?.[chosen];
 
   function choose(dayKey: string): void {
-    dispatch(dayChosen(dayKey));
+    dispatch(calendarMoved({shown: dayKey, chosen: dayKey}));
     if (dots?.[dayKey]) {
-      open(dayKey);
+      navigation.navigate('Day', {dayKey, from: 'grid'});
     }
   }
 
-  function jump(dayKey: string): void {
-    dispatch(periodShown(dayKey));
-    setUnit('month');
+  function showMonth(dayKey: string): void {
+    dispatch(showPeriod(dayKey, 'month'));
     setIsJumping(false);
   }
 
   return (
     <TabScreen>
       <Wall
-        period={period}
-        entries={value?.newestFirst}
-        has24HourClock={has24HourClock}
-        onOpen={open}>
+        contents={failure ? undefined : lastValue}
+        isCurrent={value !== undefined}
+        onShowMonth={showMonth}>
         <GridCard
-          {...{shown, unit}}
+          period={period}
           {...turns}
-          onUnit={setUnit}
+          onUnit={unit => dispatch(calendarMoved({unit}))}
           onJump={() => setIsJumping(true)}>
           {failure ? (
             <ReadFailure failure={failure} onRetry={retry} />
@@ -88,23 +84,29 @@ export function DaysScreen(): React.JSX.Element {
               onTurn={by => (by > 0 ? turns.onNext : turns.onPrevious)?.()}
             />
           )}
-          {emptyDay && (
+          {dots && isChosenEmpty && (
             <EmptyDay testID="empty-day" role="alert">
               <Label $bold $centred>
                 {t('calendar.empty.day')}
               </Label>
               <Label $size={14} $tone="secondText" $centred>
-                {dates.day(emptyDay, 'fullDate')}
+                {dates.day(chosen, 'fullDate')}
               </Label>
             </EmptyDay>
           )}
         </GridCard>
+        {!failure && lastValue?.isPeriodEmpty && (
+          <EmptyPeriod $tone="secondText" $centred>
+            {t(`calendar.empty.${period.unit}`)}
+          </EmptyPeriod>
+        )}
       </Wall>
       {isJumping && (
         <MonthJump
           shown={shown}
           lastDay={latestDay}
-          onJump={jump}
+          months={lastValue?.months ?? []}
+          onJump={showMonth}
           onClose={() => setIsJumping(false)}
         />
       )}
@@ -117,4 +119,8 @@ const EmptyDay = styled.View`
   padding: 8px;
   border-radius: 8px;
   background-color: ${({theme}) => theme.background};
+`;
+
+const EmptyPeriod = styled(Label)`
+  padding: 10px 16px;
 `;

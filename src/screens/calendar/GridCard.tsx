@@ -6,14 +6,14 @@ import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
+import {useTapGuard} from '../../components/TapGuard';
 import {Tappable} from '../../components/Tappable';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import type {PeriodUnit} from '../../rules/calendar/periods';
+import type {Period, PeriodUnit} from '../../rules/calendar/periods';
 import {Stepper} from './Stepper';
 
 interface GridCardProps extends React.PropsWithChildren {
-  shown: string;
-  unit: PeriodUnit;
+  period: Period;
   /** Each of these three is absent where there is nowhere to go. */
   onPrevious?(): void;
   onNext?(): void;
@@ -24,8 +24,7 @@ interface GridCardProps extends React.PropsWithChildren {
 
 /** The controls round the grid of days. */
 export function GridCard({
-  shown,
-  unit,
+  period: {unit, firstDay, lastDay},
   onPrevious,
   onNext,
   onToday,
@@ -35,6 +34,7 @@ export function GridCard({
 }: GridCardProps): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
+  const raiseGuard = useTapGuard();
   const isMonth = unit === 'month';
   return (
     <Card containerStyle={styles.card}>
@@ -60,7 +60,7 @@ export function GridCard({
             $centred
             $tone="accentText"
             aria-live="polite">
-            {dates.day(shown, 'month')}
+            {dates.months(firstDay, lastDay)}
           </Label>
           <Glyph name="arrow-drop-down" />
         </Inline>
@@ -70,14 +70,22 @@ export function GridCard({
         <Inline
           testID="calendar-toggle"
           aria-expanded={isMonth}
-          onPress={() => onUnit(isMonth ? 'week' : 'month')}>
+          onPress={() => {
+            raiseGuard();
+            onUnit(isMonth ? 'week' : 'month');
+          }}>
           <Label $size={14} $tone="accentText">
             {t(isMonth ? 'calendar.showWeek' : 'calendar.showMonth')}
           </Label>
           <Glyph name={isMonth ? 'expand-less' : 'expand-more'} size={20} />
         </Inline>
         {onToday && (
-          <Inline testID="go-today" onPress={onToday}>
+          <Inline
+            testID="go-today"
+            onPress={() => {
+              raiseGuard();
+              onToday();
+            }}>
             <Glyph name="today" size={20} />
             <Label $size={14} $tone="accentText" $bold>
               {t('calendar.today')}
@@ -102,7 +110,7 @@ const Footer = styled(Row)`
 
 const styles = StyleSheet.create({
   card: {
-    marginBottom: 14,
+    marginBottom: 6,
     paddingHorizontal: 6,
     paddingTop: 6,
     paddingBottom: 0,

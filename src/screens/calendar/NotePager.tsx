@@ -1,116 +1,70 @@
-import React, {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {useSharedValue, withTiming} from 'react-native-reanimated';
+import React, {useState} from 'react';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {Carousel} from 'react-native-reanimated-carousel';
 import {Expanded} from '../../components/layout';
 import {useBox} from '../../components/useBox';
-import type {RankedEntry} from '../../types/diary';
 import {StoredSheet} from './StoredSheet';
 import {useDateConventions} from './useDateConventions';
+import type {ReadingPosition} from './useReading';
+import {useSwipe} from './useSwipe';
 
 interface NotePagerProps {
-  rank: number;
-  total: number;
-  nearby: RankedEntry[];
+  position: ReadingPosition;
   canTurn: boolean;
-  /** A swipe has brought another note into view. */
-  onTurn(rank: number): void;
+  onTurn(by: number): void;
 }
 
-interface StretchProps extends NotePagerProps {
-  middle: number;
-  width: number;
-  height: number;
-}
+const CHROME_HEIGHT = 168;
+/** The carousel walks all its slides at each render, so a few go round and serve the whole diary. */
+const RING = [0, 1, 2, 3, 4];
 
-const CHROME_HEIGHT = 124;
-/** The shown note and one to each side; no other is read or drawn. */
-const RENDER_WINDOW = 2;
-const TURN = {type: 'timing', duration: 240} as const;
-/** The carousel walks all its pages at each render, so it is given only so many each way. */
-const STRETCH = 200;
-
-function Stretch({
-  rank,
-  total,
-  nearby,
+/** The note in view and one to each side. No other is read or drawn. */
+export function NotePager({
+  position: {rank, lastRank, near},
   canTurn,
   onTurn,
-  middle,
-  width,
-  height,
-}: StretchProps): React.JSX.Element {
+}: NotePagerProps): React.JSX.Element {
   const {has24HourClock} = useDateConventions();
-  const first = Math.max(0, middle - STRETCH);
-  // A delete reaches the count before it reaches the reader's place.
-  const last = Math.max(rank, Math.min(total - 1, middle + STRETCH));
-  const ranks = useMemo(
-    () => Array.from({length: last - first + 1}, (_, page) => first + page),
-    [first, last],
-  );
-  const offset = useSharedValue((first - rank) * width);
-  // Swipes lead the rank. Arrows and deletes set it, and the pages follow.
-  const swipe = useRef({isLeading: false, rank});
-
-  useEffect(() => {
-    if (rank !== swipe.current.rank) {
-      swipe.current = {isLeading: false, rank};
-      offset.value = withTiming((first - rank) * width, {
-        duration: TURN.duration,
-      });
-    }
-  }, [rank, first, width, offset]);
-
-  const follow = useCallback(
-    (progress: number) => {
-      if (swipe.current.isLeading) {
-        swipe.current.rank = first + Math.round(progress);
-        onTurn(swipe.current.rank);
-      }
-    },
-    [first, onTurn],
-  );
-
-  return (
-    <Carousel
-      testID="note-pager"
-      style={{width, height}}
-      data={ranks}
-      defaultIndex={middle - first}
-      loop={false}
-      scrollEnabled={canTurn}
-      scrollOffsetValue={offset}
-      renderWindowSize={RENDER_WINDOW}
-      animation={TURN}
-      onConfigurePanGesture={pan => pan.activeOffsetX([-10, 10])}
-      onScrollStart={() => (swipe.current.isLeading = true)}
-      onProgressChange={follow}
-      renderItem={({item}) => {
-        const entry = nearby.find(note => note.rank === item)?.entry;
-        return (
-          <Expanded>
-            {entry && (
-              <StoredSheet
-                key={entry.id}
-                {...{entry, width, height, has24HourClock}}
-              />
-            )}
-          </Expanded>
-        );
-      }}
-    />
-  );
-}
-
-/** The whole diary as pages, a stretch at a time. */
-export function NotePager(props: NotePagerProps): React.JSX.Element {
   const [{width, height}, onLayout] = useBox(CHROME_HEIGHT);
-  const [middle, setMiddle] = useState(props.rank);
-  if (Math.abs(props.rank - middle) >= STRETCH) {
-    setMiddle(props.rank);
+  // The carousel starts on its slide 0.
+  const [firstShown] = useState(rank);
+  const {gesture, offset} = useSwipe({
+    slide: rank - firstShown,
+    first: -firstShown,
+    last: lastRank - firstShown,
+    ...{width, canTurn, onTurn},
+  });
+
+  function renderSlide({item: slot}: {item: number}): React.JSX.Element {
+    const shown = [rank - 1, rank, rank + 1].find(
+      each => (each - firstShown - slot) % RING.length === 0,
+    );
+    const entry = shown !== undefined && near.entries[shown - near.firstRank];
+    return (
+      <Expanded>
+        {entry && (
+          <StoredSheet
+            key={entry.id}
+            {...{entry, width, height, has24HourClock}}
+          />
+        )}
+      </Expanded>
+    );
   }
+
   return (
-    <Expanded onLayout={onLayout}>
-      <Stretch key={middle} {...props} {...{middle, width, height}} />
-    </Expanded>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Expanded collapsable={false} onLayout={onLayout}>
+        <Carousel
+          testID="note-pager"
+          style={{width, height}}
+          data={RING}
+          loop
+          scrollEnabled={false}
+          scrollOffsetValue={offset}
+          renderItem={renderSlide}
+        />
+      </Expanded>
+    </GestureDetector>
   );
 }

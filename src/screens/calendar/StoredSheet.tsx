@@ -1,13 +1,12 @@
 import React, {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Label} from '../../components/Label';
-import {Centred} from '../../components/layout';
 import {ReadFailure} from '../../components/ReadFailure';
 import {KeptSheet} from '../../components/sheet/KeptSheet';
+import {PlainWords} from '../../components/sheet/PlainWords';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import type {IndexEntry} from '../../types/diary';
-import {PlainWords} from './PlainWords';
+import {DamagedNote} from './DamagedNote';
 import {useStoredNote} from './useStoredNote';
 
 interface StoredSheetProps {
@@ -20,10 +19,9 @@ interface StoredSheetProps {
 const TIME_HEIGHT = 64;
 const MARGIN = 16;
 
-/** One page of the Day viewer: a note with its time, read when it comes near. */
+/** One slide of the Day viewer: a note with its time, read when it comes near. */
 export const StoredSheet = memo(
   ({entry, width, height, has24HourClock}: StoredSheetProps) => {
-    const {t} = useTranslation();
     const dates = useDateLabels();
     const {value: note, failure, retry} = useStoredNote(entry);
     const side = Math.floor(Math.min(width - 2 * MARGIN, height - TIME_HEIGHT));
@@ -34,13 +32,7 @@ export const StoredSheet = memo(
         <View style={{width: side, minHeight: side}}>
           {note && <KeptSheet note={note} side={side} />}
           {failure && <ReadFailure failure={failure} onRetry={retry} />}
-          {note === null && (
-            <Centred>
-              <Label $tone="secondText" $centred>
-                {t('day.damaged')}
-              </Label>
-            </Centred>
-          )}
+          {note === null && <DamagedNote side={side} />}
         </View>
         <Label testID="note-time" $tone="secondText" $centred>
           {note ? dates.time(note.createdAt, has24HourClock) : ' '}

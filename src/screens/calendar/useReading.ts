@@ -1,68 +1,95 @@
-import {useCallback, useState} from 'react';
-import {useDiaryDispatch, useDiaryRead} from '../../store/hooks';
+import {useCallback, useMemo, useState} from 'react';
+import {clamp} from '../../rules/numbers';
+import {
+  useDiaryDispatch,
+  useDiaryRead,
+  useDiarySelector,
+} from '../../store/hooks';
 import {deleteNote} from '../../store/thunks/diary';
-import type {RankedEntry} from '../../types/diary';
+import type {IndexEntry, RankedDays} from '../../types/diary';
 import type {Failure} from '../../types/failure';
+
+export interface ReadingPosition {
+  /** The one record of where the reader is. The pager, the labels and Delete all follow it. */
+  rank: number;
+  lastRank: number;
+  /** The days round `rank`, as far as they have been read. */
+  near: RankedDays;
+  /** Quick taps can outrun the reading. The note and its day are then the nearest that is known. */
+  isKnown: boolean;
+  entry: IndexEntry;
+  day: IndexEntry[];
+}
 
 export interface Reading {
   /** Undefined until the opening note is found. */
-  rank?: number;
-  /** The notes round `rank`, as far as they have been read. */
-  nearby: RankedEntry[];
-  /** The day that was opened has no notes, or the reader has deleted a day's last. */
-  isOver: boolean;
-  isDeleting: boolean;
+  position?: ReadingPosition;
+  hasMoved: boolean;
+  /** 'over' once a day has lost its last note, or if the opened one has none. */
+  phase: 'reading' | 'deleting' | 'over';
   failure?: Failure;
   retry(): void;
-  turnTo(rank: number): void;
-  remove(note: RankedEntry): Promise<void>;
+  turnBy(notes: number): void;
+  remove(position: ReadingPosition): Promise<void>;
 }
 
 /** One more than the pager draws, so that a turn finds its neighbours ready. */
 const REACH = 2;
-const NONE: RankedEntry[] = [];
 
-/** A reader's place in the whole diary, from a day's first note or a named one. */
+/** A reader's way through the whole diary, from a day's first note or a named one. */
 export function useReading(dayKey: string, noteId?: string): Reading {
   const dispatch = useDiaryDispatch();
-  const [turnedTo, turnTo] = useState<number>();
-  const [phase, setPhase] = useState<'reading' | 'deleting' | 'over'>(
-    'reading',
-  );
+  const lastRank = useDiarySelector(state => state.diary.tally.count - 1);
+  const [turnedTo, setTurnedTo] = useState<number>();
+  const [openingRank, setOpeningRank] = useState<number>();
+  const [phase, setPhase] = useState<Reading['phase']>('reading');
   const {lastValue, failure, retry} = useDiaryRead(
     useCallback(
       async diary => {
         const rank = turnedTo ?? (await diary.rankOf(dayKey, noteId));
         return rank === null
           ? null
-          : {rank, nearby: await diary.ranked(rank - REACH, rank + REACH)};
+          : {rank, near: await diary.ranked(rank - REACH, rank + REACH)};
       },
       [turnedTo, dayKey, noteId],
     ),
     {followsChanges: phase === 'reading'},
   );
+  if (lastValue && openingRank === undefined) {
+    setOpeningRank(lastValue.rank);
+  }
 
-  async function remove({
-    entry,
-    rank,
-    place,
-    dayCount,
-  }: RankedEntry): Promise<void> {
+  const position = useMemo(() => {
+    if (lastValue?.near.entries.length) {
+      const {firstRank, entries} = lastValue.near;
+      const rank = turnedTo ?? lastValue.rank;
+      const entry = entries[clamp(rank - firstRank, 0, entries.length - 1)];
+      return {
+        ...{rank, lastRank, entry},
+        near: lastValue.near,
+        isKnown: rank - firstRank in entries,
+        day: entries.filter(each => each.dayKey === entry.dayKey),
+      };
+    }
+  }, [lastValue, turnedTo, lastRank]);
+
+  async function remove({rank, entry, day}: ReadingPosition): Promise<void> {
     setPhase('deleting');
     const isGone = await dispatch(deleteNote(entry));
-    // The day's next note moves up into the place, or else the one before is shown.
-    turnTo(isGone && place === dayCount - 1 && place > 0 ? rank - 1 : rank);
-    setPhase(isGone && dayCount === 1 ? 'over' : 'reading');
+    // The day's next note takes over the rank, or else the one before is shown.
+    const wasLast = day.length > 1 && entry === day[day.length - 1];
+    setTurnedTo(isGone && wasLast ? rank - 1 : rank);
+    setPhase(isGone && day.length === 1 ? 'over' : 'reading');
   }
 
   return {
-    rank: turnedTo ?? lastValue?.rank,
-    nearby: lastValue?.nearby ?? NONE,
-    isOver: phase === 'over' || lastValue === null,
-    isDeleting: phase === 'deleting',
+    position,
+    hasMoved: turnedTo !== undefined && turnedTo !== openingRank,
+    phase: lastValue === null ? 'over' : phase,
     failure,
     retry,
-    turnTo,
+    turnBy: notes =>
+      setTurnedTo(rank => clamp((rank ?? openingRank!) + notes, 0, lastRank)),
     remove,
   };
 }

@@ -14,6 +14,7 @@ import {
 } from '../../components/Prompt';
 import {ReadFailure} from '../../components/ReadFailure';
 import {KeptSheet} from '../../components/sheet/KeptSheet';
+import {PlainWords} from '../../components/sheet/PlainWords';
 import {Tappable} from '../../components/Tappable';
 import type {TextButtonProps} from '../../components/TextButton';
 import {useDateLabels} from '../../i18n/useDateLabels';
@@ -78,6 +79,7 @@ export function RediscoverCard({
           </DateLink>
           <WhenFontsLoaded>
             <KeptSheet note={note} side={side} />
+            <PlainWords note={note} side={side} />
           </WhenFontsLoaded>
         </>
       ) : (

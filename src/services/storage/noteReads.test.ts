@@ -97,25 +97,49 @@ test('ranks follow day and time, also across pages that overlap', async () => {
     fc.asyncProperty(
       fc.integer({min: -2, max: all.length + 1}),
       async first => {
-        const expected = [first, first + 1, first + 2]
-          .filter(rank => all[rank])
-          .map(rank => {
-            const day = all.filter(({dayKey}) => dayKey === all[rank].dayKey);
-            return {
-              entry: all[rank],
-              rank,
-              place: day.indexOf(all[rank]),
-              dayCount: day.length,
-            };
-          });
-        expect(await diary.ranked(first, first + 2)).toEqual(expected);
-        for (const {entry, rank} of expected) {
-          expect(await diary.rankOf(entry.dayKey, entry.id)).toBe(rank);
+        const {firstRank, entries} = await diary.ranked(first, first + 2);
+        const days = new Set(entries.map(({dayKey}) => dayKey));
+        expect(entries).toEqual(all.filter(({dayKey}) => days.has(dayKey)));
+        for (const rank of [first, first + 1, first + 2].filter(r => all[r])) {
+          expect(entries[rank - firstRank]).toEqual(all[rank]);
+          expect(await diary.rankOf(all[rank].dayKey, all[rank].id)).toBe(rank);
         }
       },
     ),
     {examples: [[-2], [0], [all.length - 1], [all.length]]},
   );
+});
+
+test('the months come from the catalogue alone', async () => {
+  const notes = makeDiary(900, {lastDay: TODAY, days: 70, drawings: 0});
+  const store = await storeWith(notes);
+  const months = await diaryOn(store).months();
+  expect(months).toEqual(
+    ['2024-05', '2024-06', '2024-07'].map(month => ({
+      firstDay: `${month}-01`,
+      papers: [0, 1, 2, 3, 4, 5, 6, 7].map(
+        paper =>
+          notes.filter(
+            note => note.dayKey.startsWith(month) && note.paperColor === paper,
+          ).length,
+      ),
+    })),
+  );
+  expect(store.keysRead).toEqual(['root', 'g1/catalogue']);
+});
+
+test('the day before can end on a page that was begun earlier than its others', async () => {
+  const diary = diaryOn(createMemoryStore());
+  const at = (id, time, dayKey = '2024-07-01') =>
+    makeNote({id, dayKey, createdAt: `${dayKey}T${time}Z`});
+  const many = (name, count, ...when) =>
+    Array.from({length: count}, (_, i) => at(name + i, ...when));
+  await diary.merge([at('last', '23:00'), ...many('a', 249, '08:00')], ignore);
+  await diary.merge(
+    [at('noon', '12:00'), ...many('b', 70, '08:00', '2024-07-02')],
+    ignore,
+  );
+  expect((await diary.overview(TODAY)).previousDayEnd.id).toBe('last');
 });
 
 test('the overview finds how the day before ended, under any number of newer notes', async () => {

@@ -1,11 +1,17 @@
 import {
   byDayThenTime,
   byTime,
+  monthsOf,
   tallyOfCatalogue,
 } from '../../rules/calendar/dayIndex';
 import {JAR_NOTES} from '../../rules/jar/jar';
 import {pickFromPool} from '../../rules/jar/rediscover';
-import type {IndexEntry, Overview, RankedEntry} from '../../types/diary';
+import type {
+  IndexEntry,
+  MonthTally,
+  Overview,
+  RankedDays,
+} from '../../types/diary';
 import type {Note} from '../../types/note';
 import type {IndexAccess} from './indexAccess';
 import {noteKey} from './keys';
@@ -14,8 +20,6 @@ import {BLANK} from './noteChanges';
 import {
   entriesBetween,
   entriesRanked,
-  lastBefore,
-  lastOf,
   notesBefore,
   sizeOf,
 } from './readingOrder';
@@ -26,7 +30,9 @@ export interface NoteReads {
   between(firstDay: string, lastDay: string): Promise<IndexEntry[]>;
   /** Of this note, or else of its day's first. Null for a day without notes. */
   rankOf(dayKey: string, id?: string): Promise<number | null>;
-  ranked(firstRank: number, lastRank: number): Promise<RankedEntry[]>;
+  ranked(firstRank: number, lastRank: number): Promise<RankedDays>;
+  /** The months that have notes, oldest first. It reads no page. */
+  months(): Promise<MonthTally[]>;
   allEntries(): Promise<IndexEntry[]>;
   /** Null in the place of a note that is missing or damaged. */
   notes(ids: string[]): Promise<(Note | null)[]>;
@@ -60,8 +66,9 @@ async function previousDayEnd(
   newest: IndexEntry[],
 ): Promise<IndexEntry | undefined> {
   const dayKey = newest[newest.length - 1]?.dayKey ?? '';
-  const atHand = newest.filter(entry => entry.dayKey < dayKey);
-  return atHand.length > 0 ? lastOf(atHand) : lastBefore(index, dayKey);
+  const rank = (await notesBefore(index, dayKey)).count - 1;
+  const {firstRank, entries} = await entriesRanked(index, rank, rank);
+  return entries[rank - firstRank];
 }
 
 export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
@@ -92,6 +99,8 @@ export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
 
     ranked: (firstRank, lastRank) =>
       withIndex(index => entriesRanked(index, firstRank, lastRank)),
+
+    months: () => withIndex(async index => monthsOf(index.catalogue)),
 
     countBefore: dayKey =>
       withIndex(async index => (await notesBefore(index, dayKey)).count),

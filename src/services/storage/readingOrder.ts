@@ -1,6 +1,6 @@
 import {byDayThenTime, pagesBetween} from '../../rules/calendar/dayIndex';
 import {sum} from '../../rules/numbers';
-import type {IndexEntry, PageSummary, RankedEntry} from '../../types/diary';
+import type {IndexEntry, PageSummary, RankedDays} from '../../types/diary';
 import type {LiveIndex} from './liveIndex';
 
 export const sizeOf = (page: PageSummary): number => sum(page.papers);
@@ -29,36 +29,12 @@ export async function notesBefore(
   return {pages, entries, count: sum(pages.map(sizeOf)) + entries.length};
 }
 
-export const lastOf = (entries: IndexEntry[]): IndexEntry | undefined =>
-  entries.reduce(
-    (last, entry) => (byDayThenTime(entry, last) > 0 ? entry : last),
-    entries[0],
-  );
-
-export async function lastBefore(
-  index: LiveIndex,
-  dayKey: string,
-): Promise<IndexEntry | undefined> {
-  const {pages, entries} = await notesBefore(index, dayKey);
-  const last = lastOf(entries);
-  const lastDay = pages.reduce(
-    (day, page) => (page.lastDay > day ? page.lastDay : day),
-    last?.dayKey ?? '',
-  );
-  const rivals = pages.filter(
-    page =>
-      page.lastDay === lastDay &&
-      (last?.dayKey !== lastDay || page.newestAt >= last.at),
-  );
-  return lastOf((await index.readEntries(rivals)).concat(last ?? []));
-}
-
-/** The notes of these ranks, from the few pages that can hold them. */
+/** The days that hold these ranks, from the few pages that can have them. */
 export async function entriesRanked(
   index: LiveIndex,
   firstRank: number,
   lastRank: number,
-): Promise<RankedEntry[]> {
+): Promise<RankedDays> {
   // The catalogue is in order of first day, so counting along it brackets the ranks' days.
   let [firstDay, lastDay, passed] = ['', '', 0];
   for (const page of index.catalogue) {
@@ -71,13 +47,6 @@ export async function entriesRanked(
     passed += sizeOf(page);
   }
   const {count} = await notesBefore(index, firstDay);
-  const entries = (await entriesBetween(index, firstDay, lastDay)).sort(
-    byDayThenTime,
-  );
-  const from = Math.max(0, firstRank - count);
-  return entries.slice(from, lastRank - count + 1).map((entry, i) => {
-    const day = entries.filter(({dayKey}) => dayKey === entry.dayKey);
-    const rank = count + from + i;
-    return {entry, rank, place: day.indexOf(entry), dayCount: day.length};
-  });
+  const entries = await entriesBetween(index, firstDay, lastDay);
+  return {firstRank: count, entries: entries.sort(byDayThenTime)};
 }

@@ -1,33 +1,32 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import {diaryRead} from './diary';
+import type {PeriodUnit} from '../../rules/calendar/periods';
 
-/** Where the calendar stands. Null is today, and moves on with it at midnight. */
-interface CalendarState {
-  /** Any day of the week or month on show. */
+export interface CalendarState {
+  unit: PeriodUnit;
+  /** Any day of the period on show. Null is today. */
   shown: string | null;
+  /** The day with the ring. Null is today. */
   chosen: string | null;
+  /** Each new one scrolls the wall once: to the note of this rank, or else to the grid. */
+  wallGoal: {rank?: number};
 }
 
-const initialState: CalendarState = {shown: null, chosen: null};
+const initialState: CalendarState = {
+  unit: 'week',
+  shown: null,
+  chosen: null,
+  wallGoal: {},
+};
 
 export const calendarSlice = createSlice({
   name: 'calendar',
   initialState,
   reducers: {
-    periodShown(state, {payload}: PayloadAction<string>) {
-      state.shown = payload;
+    calendarMoved(state, {payload}: PayloadAction<Partial<CalendarState>>) {
+      Object.assign(state, payload);
     },
-    dayChosen: (_, {payload}: PayloadAction<string>) => ({
-      shown: payload,
-      chosen: payload,
-    }),
-    todayShown: () => initialState,
   },
-  extraReducers: builder =>
-    builder.addCase(diaryRead, (state, {payload}) =>
-      payload.arrival ? initialState : state,
-    ),
 });
 
-export const {periodShown, dayChosen, todayShown} = calendarSlice.actions;
+export const {calendarMoved} = calendarSlice.actions;

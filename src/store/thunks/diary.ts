@@ -8,12 +8,19 @@ import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
+import {followToday, showToday} from './calendar';
 
 export const readDiary =
   (arrival: Note | null = null): Thunk<Promise<void>> =>
-  async (dispatch, _getState, {device, diary}) => {
+  async (dispatch, getState, {device, diary}) => {
     const today = dayKeyOf(device.readClock());
-    dispatch(diaryRead({...(await diary.overview(today)), today, arrival}));
+    const overview = await diary.overview(today);
+    if (arrival) {
+      dispatch(showToday());
+    } else if (today !== getState().diary.today) {
+      dispatch(followToday());
+    }
+    dispatch(diaryRead({...overview, today, arrival}));
   };
 
 /** A diary that can't be read gives way to the error screen; it never shows as empty or stale. */

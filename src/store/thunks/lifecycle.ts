@@ -15,7 +15,7 @@ export const readClocks = (): Clocks => ({
   monotonic: performance.now(),
 });
 
-const followToday =
+const refreshOnNewDay =
   (): Thunk =>
   (dispatch, getState, {device}) => {
     const {session, diary} = getState();
@@ -33,7 +33,7 @@ export const watchDate =
   (dispatch, _getState, {device}) => {
     let timer: ReturnType<typeof setTimeout>;
     function check(): void {
-      dispatch(followToday());
+      dispatch(refreshOnNewDay());
       timer = setTimeout(
         check,
         Math.min(untilMidnight(device.readClock()), LONGEST_WAIT),
@@ -60,7 +60,7 @@ export const watchPresence = (): Thunk<() => void> => (dispatch, getState) => {
       dispatch(
         sessionChanged({inBackground: false, locked: session.locked || isLate}),
       );
-      dispatch(followToday());
+      dispatch(refreshOnNewDay());
     }
   });
   return () => subscription.remove();

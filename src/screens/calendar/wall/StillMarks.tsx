@@ -1,34 +1,34 @@
-import React, {useEffect, useMemo, useState} from 'react';
+import React, {useEffect, useState} from 'react';
 import {Image, PixelRatio, StyleSheet} from 'react-native';
-import type {Note, SheetContent} from '../../../types/note';
+import {contentOf, hasMarks} from '../../../rules/note/note';
+import type {Note} from '../../../types/note';
 import type {MarksPainter} from './marksPainter';
 
 interface StillMarksProps {
   note: Note;
-  content: SheetContent;
   side: number;
+  /** How far down the wall it hangs. */
+  y: number;
   painter: MarksPainter;
 }
 
 /** Ink and stickers as a plain image: a browser has only 16 canvases, and a phone pays for each. */
 export function StillMarks({
   note,
-  content,
   side,
+  y,
   painter,
 }: StillMarksProps): React.ReactNode {
-  const hasMarks = content.drawing.length + content.stickers.length > 0;
-  const order = useMemo(
-    () => ({note, content, pixels: PixelRatio.getPixelSizeForLayoutSize(side)}),
-    [note, content, side],
-  );
   const [painted, setPainted] = useState<{of: Note; uri: string}>();
 
   useEffect(() => {
-    if (hasMarks) {
-      return painter.paint(order, uri => setPainted({of: order.note, uri}));
+    if (hasMarks(contentOf(note))) {
+      const pixels = PixelRatio.getPixelSizeForLayoutSize(side);
+      return painter.paint({note, pixels, y}, uri =>
+        setPainted({of: note, uri}),
+      );
     }
-  }, [hasMarks, order, painter]);
+  }, [note, side, y, painter]);
 
   return (
     painted?.of === note && (

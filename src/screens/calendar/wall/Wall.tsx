@@ -1,122 +1,119 @@
-import {useScrollToTop} from '@react-navigation/native';
-import React, {
-  useCallback,
-  useContext,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
-import type {ListRenderItemInfo} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import React, {useCallback, useContext, useMemo, useState} from 'react';
+import {View, VirtualizedList, useWindowDimensions} from 'react-native';
+import {Expanded} from '../../../components/layout';
+import {ReadFailure} from '../../../components/ReadFailure';
+import {useBox} from '../../../components/useBox';
 import {
   FontStatusContext,
   WhenFontsLoaded,
 } from '../../../components/WhenFontsLoaded';
-import {Label} from '../../../components/Label';
-import {Centred} from '../../../components/layout';
-import {ReadFailure} from '../../../components/ReadFailure';
-import {useBox} from '../../../components/useBox';
-import type {Period} from '../../../rules/calendar/periods';
-import type {IndexEntry} from '../../../types/diary';
+import {layOutWall} from '../../../rules/calendar/wallLayout';
+import type {WallContents, WallRow} from '../../../rules/calendar/wallLayout';
+import {useDiaryRead} from '../../../store/hooks';
 import type {Failure} from '../../../types/failure';
+import {useDateConventions} from '../useDateConventions';
 import {useMarksPainter} from './marksPainter';
-import {WallNote} from './WallNote';
+import {MonthBar} from './MonthBar';
+import {NoteRow} from './NoteRow';
+import {useWallScroll} from './useWallScroll';
+import {wallSizes} from './wallSizes';
 
-interface WallProps {
-  period: Period;
-  /** Undefined while they are being read. */
-  entries?: IndexEntry[];
-  has24HourClock: boolean;
-  onOpen(dayKey: string, noteId: string): void;
-  /** Stands above the notes, and scrolls with them. */
-  children: React.ReactElement;
+/** Its children stand above the notes, and scroll with them. */
+interface WallProps extends React.PropsWithChildren {
+  contents?: WallContents;
+  /** False while the contents are still those of the period before. */
+  isCurrent: boolean;
+  onShowMonth(firstDay: string): void;
 }
 
-const MARGIN = 10;
-const GAP = 12;
+const NOTHING: WallContents = {months: [], noteCount: 0, isPeriodEmpty: false};
+/** How many notes' index entries are at hand, on each side of those in view. */
+const REACH = 40;
 
-/** The notes of a week or month, two across. Only those near the screen are read or drawn. */
+/** The diary from the period on show back to its first note. Only notes near the screen are read or drawn. */
 export function Wall({
-  period,
-  entries,
-  has24HourClock,
-  onOpen,
+  contents = NOTHING,
+  isCurrent,
+  onShowMonth,
   children,
 }: WallProps): React.JSX.Element {
-  const {t} = useTranslation();
-  const [{width}, onLayout] = useBox(0);
-  const side = Math.floor((width - 2 * MARGIN - GAP) / 2);
+  const {has24HourClock} = useDateConventions();
+  const {fontScale} = useWindowDimensions();
+  const [{width, height}, onLayout] = useBox(0);
+  const [{height: gridHeight}, onGridLayout] = useBox(height);
+  const sizes = useMemo(() => wallSizes(width, fontScale), [width, fontScale]);
+  const layout = useMemo(
+    () => layOutWall(contents, sizes.row, sizes.heading),
+    [contents, sizes],
+  );
+  const {list, month, nearRank, onScroll} = useWallScroll(
+    layout,
+    gridHeight,
+    height,
+    isCurrent,
+  );
+  const newestRank = Math.min(nearRank + REACH, contents.noteCount - 1);
+  const near = useDiaryRead(
+    useCallback(
+      diary => diary.ranked(nearRank - REACH, newestRank),
+      [nearRank, newestRank],
+    ),
+    {followsChanges: useIsFocused()},
+  );
   const painter = useMarksPainter();
-  const list = useRef<FlatList<IndexEntry>>(null);
-  const [failed, setFailed] = useState<{
-    among?: IndexEntry[];
-    failure: Failure;
-  }>();
-  const failure = failed?.among === entries ? failed?.failure : undefined;
-
+  const [failed, setFailed] = useState<{of: WallContents; failure: Failure}>();
+  const onFailure = useCallback(
+    (failure: Failure) => setFailed({of: contents, failure}),
+    [contents],
+  );
+  const failure = failed?.of === contents ? failed.failure : near.failure;
   const hasFonts = useContext(FontStatusContext) === 'ready';
 
-  useScrollToTop(list);
-  useEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [period.firstDay]);
-
-  const onFailure = useCallback(
-    (cause: Failure) => setFailed({among: entries, failure: cause}),
-    [entries],
-  );
-  const renderItem = useCallback(
-    ({item}: ListRenderItemInfo<IndexEntry>) => (
-      <WallNote
-        entry={item}
-        {...{side, painter, has24HourClock, onOpen, onFailure}}
-      />
-    ),
-    [side, painter, has24HourClock, onOpen, onFailure],
-  );
-
-  const inPlaceOfNotes = failure ? (
-    <ReadFailure failure={failure} onRetry={() => setFailed(undefined)} />
-  ) : entries?.length ? (
-    <WhenFontsLoaded />
-  ) : (
-    entries && (
-      <Centred>
-        <Label $tone="secondText" $centred>
-          {t(`calendar.empty.${period.unit}`)}
-        </Label>
-      </Centred>
-    )
-  );
+  function retry(): void {
+    setFailed(undefined);
+    near.retry();
+  }
 
   return (
-    <FlatList
-      ref={list}
-      testID="wall"
-      data={failure || !hasFonts ? [] : entries}
-      numColumns={2}
-      renderItem={renderItem}
-      ListHeaderComponent={children}
-      ListEmptyComponent={inPlaceOfNotes}
-      initialNumToRender={2}
-      maxToRenderPerBatch={1}
-      updateCellsBatchingPeriod={16}
-      windowSize={3}
-      scrollEventThrottle={16}
-      onScroll={({nativeEvent}) =>
-        painter.scrolledTo(nativeEvent.contentOffset.y)
-      }
-      onLayout={onLayout}
-      columnWrapperStyle={styles.row}
-    />
+    <Expanded onLayout={onLayout}>
+      <VirtualizedList<WallRow>
+        ref={list}
+        testID="wall"
+        data={layout}
+        getItemCount={() => (failure || !hasFonts ? 0 : layout.rowCount)}
+        getItem={(_, index) => layout.rowAt(index)}
+        getItemLayout={(_, index) => {
+          const row = layout.rowAt(index);
+          return {index, offset: gridHeight + row.top, length: row.height};
+        }}
+        keyExtractor={row => String(row.index)}
+        renderItem={({item}) => (
+          <NoteRow
+            row={item}
+            days={near.lastValue}
+            {...{sizes, painter, has24HourClock, onFailure}}
+          />
+        )}
+        ListHeaderComponent={<View onLayout={onGridLayout}>{children}</View>}
+        ListEmptyComponent={
+          layout.rowCount === 0 ? null : failure ? (
+            <ReadFailure failure={failure} onRetry={retry} />
+          ) : (
+            <WhenFontsLoaded />
+          )
+        }
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={16}
+        windowSize={3}
+        scrollEventThrottle={16}
+        onScroll={({nativeEvent: {contentOffset}}) => {
+          onScroll(contentOffset.y);
+          painter.scrolledTo(contentOffset.y + height / 2 - gridHeight);
+        }}
+      />
+      {month && !failure && <MonthBar month={month} onPress={onShowMonth} />}
+    </Expanded>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    justifyContent: 'space-between',
-    paddingHorizontal: MARGIN,
-    paddingBottom: 16,
-  },
-});

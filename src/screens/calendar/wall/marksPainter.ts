@@ -1,17 +1,20 @@
 import {LRUCache} from 'lru-cache';
 import {useState} from 'react';
 import {snapshotMarks} from '../../../components/sheet/paintMarks';
-import type {Note, SheetContent} from '../../../types/note';
+import {contentOf} from '../../../rules/note/note';
+import type {Note} from '../../../types/note';
 
 interface Order {
   note: Note;
-  content: SheetContent;
   pixels: number;
+  /** How far down the wall it hangs. */
+  y: number;
 }
 
 export interface MarksPainter {
   /** Gives a PNG's data URI, at once if it was painted before. The result withdraws the order. */
   paint(order: Order, onPainted: (uri: string) => void): () => void;
+  /** Takes how far down the wall the middle of the screen is. The notes nearest to it are painted first. */
   scrolledTo(offset: number): void;
 }
 
@@ -27,8 +30,8 @@ const BETWEEN_PICTURES = 16;
 const keyOf = ({note, pixels}: Order): string =>
   [pixels, note.paperColor, note.drawing, note.stickers].join();
 
-function pictureOf({content, pixels}: Order): string {
-  const image = snapshotMarks(content, pixels);
+function pictureOf({note, pixels}: Order): string {
+  const image = snapshotMarks(contentOf(note), pixels);
   const png = image.encodeToBase64();
   image.dispose();
   return `data:image/png;base64,${png}`;
@@ -47,7 +50,8 @@ function createMarksPainter(): MarksPainter {
     clearTimeout(timer);
     timer = setTimeout(() => {
       timer = undefined;
-      const [next] = waiting;
+      const distance = ({y}: Order): number => Math.abs(y - scroll.offset);
+      const [next] = [...waiting].sort(([a], [b]) => distance(a) - distance(b));
       if (next) {
         const [order, onPainted] = next;
         waiting.delete(order);

@@ -1,7 +1,7 @@
 import React from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
-import {Label} from '../../components/Label';
+import {Label} from '../Label';
 import {textBlocks} from '../../rules/note/textBlocks';
 import type {Direction} from '../../rules/note/textBlocks';
 import {fittedTextSize} from '../../rules/note/textFit';

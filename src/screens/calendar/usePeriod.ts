@@ -3,20 +3,19 @@ import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useEffect, useMemo} from 'react';
 import type {HomeTabRoutes} from '../../navigation/types';
 import {
+  dayBeyond,
   isInPeriod,
   periodAround,
-  dayBeyond,
 } from '../../rules/calendar/periods';
-import type {Period, PeriodUnit} from '../../rules/calendar/periods';
+import type {Period} from '../../rules/calendar/periods';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {periodShown, todayShown} from '../../store/slices/calendar';
+import {showPeriod, showToday} from '../../store/thunks/calendar';
 
-export interface CalendarPlace {
-  today: string;
+export interface PeriodOnShow {
   /** Today, or the day of a note that lies beyond it. */
   latestDay: string;
+  /** The day round which the period lies. */
   shown: string;
-  chosen: string | null;
   period: Period;
   /** Each of these three is absent where there is nowhere to go. */
   onPrevious?(): void;
@@ -25,19 +24,15 @@ export interface CalendarPlace {
 }
 
 /** The period on show, and the ways to another. */
-export function useCalendarPlace(
-  unit: PeriodUnit,
-  weekStart: number,
-): CalendarPlace {
+export function usePeriod(today: string, weekStart: number): PeriodOnShow {
   const dispatch = useDiaryDispatch();
   const tabs = useNavigation<BottomTabNavigationProp<HomeTabRoutes>>();
-  const today = useDiarySelector(state => state.diary.today);
   const lastNoteDay = useDiarySelector(
     state => state.diary.tally.span?.lastDay ?? '',
   );
   const latestDay = lastNoteDay > today ? lastNoteDay : today;
+  const unit = useDiarySelector(state => state.calendar.unit);
   const shown = useDiarySelector(state => state.calendar.shown) ?? today;
-  const chosen = useDiarySelector(state => state.calendar.chosen);
   const period = useMemo(
     () => periodAround(shown, unit, weekStart),
     [shown, unit, weekStart],
@@ -47,7 +42,7 @@ export function useCalendarPlace(
     () =>
       tabs.addListener('tabPress', () => {
         if (tabs.isFocused()) {
-          dispatch(todayShown());
+          dispatch(showToday());
         }
       }),
     [tabs, dispatch],
@@ -55,22 +50,17 @@ export function useCalendarPlace(
 
   function turn(by: 1 | -1): (() => void) | undefined {
     const next = dayBeyond(period, by, latestDay);
-    if (next) {
-      const isTodays = isInPeriod(periodAround(next, unit, weekStart), today);
-      return () => dispatch(isTodays ? todayShown() : periodShown(next));
-    }
+    return next ? () => dispatch(showPeriod(next, unit)) : undefined;
   }
 
   return {
-    today,
     latestDay,
     shown,
-    chosen,
     period,
     onPrevious: turn(-1),
     onNext: turn(1),
     onToday: isInPeriod(period, today)
       ? undefined
-      : () => dispatch(todayShown()),
+      : () => dispatch(showToday()),
   };
 }

@@ -1,0 +1,166 @@
+import {makeDiary, makeNote, seededRandom} from '../__tests__/support/diaries';
+import {importNotes, openApp, outwaitGuard, tap} from './support/actions';
+import {SMALL_PHONE} from './support/chromium';
+import {simulateLargeText} from './support/largeText';
+import {expect, test} from './support/test';
+
+const SUNDAY = '2027-01-10';
+const LAST_NOTE_DAY = '2027-01-08';
+
+async function openWall(page, notes) {
+  await page.clock.setSystemTime(new Date(`${SUNDAY}T08:00:00`));
+  await openApp(page);
+  await importNotes(page, notes);
+  await tap(page, 'tab-calendar');
+  await outwaitGuard(page);
+  return page.getByTestId('wall');
+}
+
+const offsetOf = wall => wall.evaluate(list => list.scrollTop);
+const scrollTo = (wall, top) =>
+  wall.evaluate((list, y) => (list.scrollTop = y), top);
+
+/** Taps the note that is under the middle of the left column, and gives its test id. */
+async function openNoteInView(page) {
+  const noteAt = () =>
+    page.evaluate(
+      () =>
+        [400, 340]
+          .map(y =>
+            document
+              .elementFromPoint(100, y)
+              ?.closest('[data-testid^=wall-note-]'),
+          )
+          .find(Boolean)?.dataset.testid,
+    );
+  await expect.poll(noteAt).toBeTruthy();
+  const testId = await noteAt();
+  await tap(page, testId);
+  await page.getByTestId('note-place').waitFor();
+  return testId;
+}
+
+test('from an empty week, scrolling alone reaches a note two years old, with few mounted and no canvas', async ({
+  page,
+}) => {
+  const sticker =
+    '[{"stickerId":"cat","x":0.5,"y":0.5,"scale":1,"rotation":0}]';
+  const wall = await openWall(page, [
+    makeNote({
+      id: 'first',
+      text: 'The first',
+      dayKey: '2025-01-02',
+      stickers: sticker,
+    }),
+    ...makeDiary(300, {lastDay: LAST_NOTE_DAY, days: 700}),
+  ]);
+  await expect(page.getByText('No notes this week')).toBeInViewport();
+  await expect(wall.getByTestId('sheet').first()).toBeInViewport();
+
+  const first = page.getByTestId('wall-note-first');
+  const headings = new Set();
+  await page.mouse.move(200, 500);
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 600);
+        (await wall.getByRole('heading').allTextContents()).forEach(text =>
+          headings.add(text),
+        );
+        expect(await wall.getByTestId('sheet').count()).toBeLessThan(50);
+        return first.count();
+      },
+      {intervals: [100], timeout: 120_000},
+    )
+    .toBe(1);
+  await page.mouse.wheel(0, 3000);
+  await expect(first.getByText('The first')).toBeInViewport();
+  await expect(first.getByTestId('still-marks')).toBeVisible();
+  await expect(wall.locator('canvas')).toHaveCount(0);
+  expect([...headings]).toEqual(
+    expect.arrayContaining(['January 2027', 'June 2026', 'January 2025']),
+  );
+  await expect(page.getByTestId('month-title')).toContainText('January 2027');
+
+  await expect(page.getByTestId('wall-month')).toContainText('February 2025');
+  await tap(page, 'wall-month');
+  await expect(page.getByTestId('day-2025-02-28')).toBeInViewport();
+  await expect(page.getByTestId('wall-month')).toHaveCount(0);
+  await scrollTo(wall, 900);
+  await tap(page, 'tab-calendar');
+  await expect(page.getByTestId(`day-${SUNDAY}`)).toBeInViewport();
+});
+
+test('Back from a note finds the wall where it was, wherever that is', async ({
+  page,
+}) => {
+  const random = seededRandom(3);
+  const wall = await openWall(
+    page,
+    makeDiary(56, {lastDay: LAST_NOTE_DAY, days: 50}),
+  );
+  for (let visit = 0; visit < 10; visit++) {
+    await outwaitGuard(page);
+    await scrollTo(wall, Math.round(600 + random() * 5000));
+    const before = await offsetOf(wall);
+    const testId = await openNoteInView(page);
+    await page.waitForTimeout(random() * 1200);
+    await tap(page, 'back');
+    await outwaitGuard(page);
+    expect(await offsetOf(wall)).toBe(before);
+    await expect(
+      page.getByTestId(testId).getByTestId('sheet'),
+    ).toBeInViewport();
+  }
+});
+
+test('after reading on, the note reached is in view, and the grid turns only for a later one', async ({
+  page,
+}) => {
+  const notes = makeDiary(120, {lastDay: LAST_NOTE_DAY, days: 90});
+  const wall = await openWall(page, notes);
+  async function readOn(by) {
+    const opened = await openNoteInView(page);
+    const rank = notes.findIndex(({id}) => opened.endsWith(id)) + by;
+    await tap(
+      page,
+      ...Array(Math.abs(by)).fill(by > 0 ? 'next-note' : 'previous-note'),
+      'back',
+    );
+    await expect(
+      page.getByTestId(`wall-note-${notes[rank].id}`),
+    ).toBeInViewport({ratio: 1});
+    await outwaitGuard(page);
+  }
+  await tap(page, 'month-title', 'previous-year', 'month-2026-11');
+  await outwaitGuard(page);
+  await scrollTo(wall, 500);
+  await readOn(-14);
+  await readOn(9);
+  await expect(page.getByTestId('month-title')).toContainText('November 2026');
+  await readOn(20);
+  await expect(page.getByTestId('month-title')).toContainText('December 2026');
+});
+
+test('at 200% on a small phone, no caption or heading outgrows its room', async ({
+  page,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await simulateLargeText(page);
+  const wall = await openWall(page, [
+    makeNote({id: 'a', dayKey: '2026-09-30'}),
+    makeNote({id: 'b', dayKey: '2026-09-28'}),
+  ]);
+  const [heading, date, time, sheet] = await Promise.all(
+    [
+      wall.getByRole('heading'),
+      wall.getByText('Wed, Sep 30'),
+      wall.getByText('12:00 PM'),
+      wall.getByTestId('sheet'),
+    ].map(part => part.first().boundingBox()),
+  );
+  expect(date.height).toBeGreaterThan(24);
+  expect(heading.y + heading.height).toBeLessThanOrEqual(date.y);
+  expect(time.y + time.height).toBeLessThanOrEqual(sheet.y);
+  expect(date.width).toBeLessThan(sheet.width);
+});
