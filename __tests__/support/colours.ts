@@ -52,6 +52,7 @@ function closest(colours, visions) {
 }
 
 const worst = measure => Math.min(...PAPERS.flatMap(measure));
+const faceOf = ({glue, sheet, lifted}) => [glue, sheet, lifted];
 const sheets = PAPERS.map(paper => paper.sheet);
 const [light, dark] = ['light', 'dark'].map(tokensFor);
 const COLOUR_BLIND = ['protan', 'deutan', 'tritan'];
@@ -83,19 +84,25 @@ export const paperFigures = () => [
   ],
   [
     'Contrast of text and caret',
-    worst(({text, sheet}) => wcagContrast(text, sheet)),
+    worst(paper => faceOf(paper).map(face => wcagContrast(paper.text, face))),
     7,
   ],
   [
     'Contrast of the placeholder',
     worst(paper =>
-      wcagContrast(laidOver(placeholderOn(paper), paper.sheet), paper.sheet),
+      faceOf(paper).map(face =>
+        wcagContrast(laidOver(placeholderOn(paper), face), face),
+      ),
     ),
     4.5,
   ],
   [
     'Contrast of an ink',
-    worst(({inks, sheet}) => inks.map(ink => wcagContrast(ink, sheet))),
+    worst(paper =>
+      paper.inks.flatMap(ink =>
+        faceOf(paper).map(face => wcagContrast(ink, face)),
+      ),
+    ),
     3,
   ],
   ['Contrast of a swatch', standsOut(['background', 'card', 'dialog']), 3],

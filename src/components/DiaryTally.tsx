@@ -50,8 +50,8 @@ export function DiaryTally({
             })}`}>
             <PaperChip
               testID={`${testID}-paper-${index}`}
-              $paper={paper}
-              $size={22}
+              paper={paper}
+              size={22}
             />
             <Label
               $size={12}

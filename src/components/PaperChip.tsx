@@ -1,15 +1,35 @@
-import styled from 'styled-components/native';
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {Paper} from '../theme/papers';
+import {Curl} from './Curl';
 
-/** A paper's sheet colour in small. Its edge carries it on light surfaces, its fill on dark ones. */
-export const PaperChip = styled.View<{$paper: Paper; $size: number}>`
-  width: ${({$size}) => $size}px;
-  height: ${({$size}) => $size}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: 3px;
-  border-bottom-right-radius: ${({$size}) => $size / 3}px;
-  border-width: 1.5px;
-  border-color: ${({$paper}) => $paper.edge};
-  background-color: ${({$paper}) => $paper.sheet};
-`;
+interface PaperChipProps extends React.PropsWithChildren {
+  paper: Paper;
+  size: number;
+  testID?: string;
+}
+
+/** A sheet in small. Its edge carries it on light surfaces, its fill on dark ones. */
+export function PaperChip({
+  paper,
+  size,
+  testID,
+  children,
+}: PaperChipProps): React.JSX.Element {
+  const radius = size / 4;
+  const shape = {width: size, height: size, borderBottomRightRadius: radius};
+  return (
+    <View
+      testID={testID}
+      style={[styles.face, shape, {backgroundColor: paper.sheet}]}>
+      <Curl paper={paper} radius={radius} />
+      <View style={[styles.edge, shape, {borderColor: paper.edge}]} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {alignItems: 'center', justifyContent: 'center'},
+  edge: {position: 'absolute', borderWidth: 1},
+});

@@ -23,7 +23,7 @@ test.each(['light', 'dark'])('interface text is readable in %s', scheme => {
   const tokens = tokensFor(scheme);
   const contrasts = ['text', 'secondText', 'accentText', 'danger'].flatMap(
     tone =>
-      ['page', 'card', 'dialog', 'glass'].map(surface =>
+      ['background', 'card', 'dialog', 'glass'].map(surface =>
         wcagContrast(tokens[tone], tokens[surface]),
       ),
   );

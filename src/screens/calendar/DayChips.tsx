@@ -61,7 +61,7 @@ export function DayChips({
           })}
           aria-checked={index === marked}
           onPress={() => onChoose(index)}>
-          <PaperChip $paper={PAPERS[paperColor]} $size={28} />
+          <PaperChip paper={PAPERS[paperColor]} size={28} />
         </Chip>
       )}
     />

@@ -22,7 +22,7 @@ export const PaperRow = memo(({chosen}: {chosen: number}) => {
           aria-label={t(`paper.${paper.name}`)}
           aria-checked={paperColor === chosen}
           onPress={() => dispatch(editDraft(() => ({paperColor})))}>
-          <PaperChip $paper={paper} $size={paperColor === chosen ? 38 : 32}>
+          <PaperChip paper={paper} size={paperColor === chosen ? 38 : 32}>
             {paperColor === chosen && (
               <Glyph name="check" size={22} color={paper.text} />
             )}

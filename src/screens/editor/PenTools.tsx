@@ -41,7 +41,7 @@ export const PenTools = memo(
               aria-label={t(`pen.${ink}`)}
               aria-checked={color === pen.color && !pen.eraser}
               onPress={() => onChange({...pen, color, eraser: false})}>
-              <PaperChip $paper={paper} $size={34}>
+              <PaperChip paper={paper} size={34}>
                 <Mark $color={paper.inks[color]} $width={18} $height={18} />
               </PaperChip>
             </PenChoice>
