@@ -8,13 +8,14 @@ export const MOUTH_Y = -14;
 /** How many of the newest notes lie loose in the jar. */
 export const JAR_NOTES = 60;
 
-const HIGHEST_FILL = 38;
+const HIGHEST_FILL = 40;
+const HALF_FULL_AT = 250;
 /** A fill this high has its full hills and hollows. */
 const HILLY_FROM = 8;
 
-/** Each fourfold of older notes raises the fill alike, until the loose ones need the room. */
+/** Most of the rise comes in the first years of daily notes. It never takes the room that the loose ones need. */
 export const fillHeight = (olderNotes: number): number =>
-  Math.min(HIGHEST_FILL, 7 * Math.log(1 + olderNotes / 76));
+  (HIGHEST_FILL * olderNotes) / (olderNotes + HALF_FULL_AT);
 
 /** From 0 for no fill to 1. */
 export function hilliness(fill: number): number {
