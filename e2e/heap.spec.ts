@@ -9,7 +9,7 @@ import {fillPieces} from '../src/rules/jar/jarFill';
 import {posesOf} from '../src/rules/jar/pile';
 import {laidPile} from '../src/rules/jar/restock';
 import {PAPERS} from '../src/theme/papers';
-import {importNotes, openApp, tap} from './support/actions';
+import {importNotes, openApp, outwaitGuard, tap} from './support/actions';
 import {colourAt, pictureOf} from './support/pixels';
 import {expect, test} from './support/test';
 
@@ -24,7 +24,7 @@ const GRID = range(-2.5, JAR_WIDTH + 3, 0.5).flatMap(x =>
 );
 
 /** The colour at a point in jar units. */
-async function lookAtJar(page) {
+async function readJar(page) {
   const box = await page.getByTestId('jar').boundingBox();
   const scale = box.width / JAR_WIDTH;
   const picture = await pictureOf(page);
@@ -111,7 +111,7 @@ test('in light and dark the heap keeps its papers’ hues, inside the glass and 
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({colorScheme});
     await expect(async () => {
-      const colourOf = await lookAtJar(page);
+      const colourOf = await readJar(page);
       const offSheet = (point, paper) =>
         difference(colourOf(point), PAPERS[paper].sheet);
       expect(
@@ -138,17 +138,25 @@ test('in light and dark the heap keeps its papers’ hues, inside the glass and 
   }
 });
 
-test('each fourfold of notes raises the heap by 30 pt', async ({page}) => {
-  const diary = plainDiary(16_000);
+test('the heap rises most in the first years, and never falls', async ({
+  page,
+}) => {
+  const diary = plainDiary(5000);
   const columns = range(20, 90, 1);
-  const heights = [];
+  const heights = {};
   await openApp(page);
   const {width} = await page.getByTestId('jar').boundingBox();
-  for (const count of [250, 1000, 4000, 16_000]) {
+  for (const [count, from, rise] of [
+    [60, 0, 100],
+    [150, 60, 25],
+    [365, 60, 60],
+    [1100, 365, 30],
+    [5000, 1100, 1],
+  ]) {
     await importNotes(page, diary.slice(-count));
     await tap(page, 'tab-jar');
     await expect(async () => {
-      const colourOf = await lookAtJar(page);
+      const colourOf = await readJar(page);
       const tops = columns.map(x =>
         range(2, JAR_HEIGHT, 0.25).find(
           y => difference(colourOf([x, y]), colourOf([x, 1])) > 8,
@@ -156,8 +164,36 @@ test('each fourfold of notes raises the heap by 30 pt', async ({page}) => {
       );
       const top = tops.reduce((total, y) => total + y) / tops.length;
       const height = ((JAR_HEIGHT - top) * width) / JAR_WIDTH;
-      expect(height - (heights.at(-1) ?? 0)).toBeGreaterThanOrEqual(30);
-      heights.push(height);
+      expect(height - (heights[from] ?? 0)).toBeGreaterThanOrEqual(rise);
+      heights[count] = height;
     }).toPass({timeout: 20_000});
   }
+});
+
+test('a tap opens the loose note that is seen there, and does nothing on the fill or the glass', async ({
+  page,
+}) => {
+  const diary = plainDiary(2000).map(note => ({...note, text: note.id}));
+  const loose = piecesOf(diary).filter(({isLoose}) => isLoose);
+  await openApp(page);
+  await importNotes(page, diary);
+  await tap(page, 'tab-jar');
+  const box = await page.getByTestId('jar').boundingBox();
+  async function tapAt(point) {
+    const [x, y] = point.map(units => (units * box.width) / JAR_WIDTH);
+    await outwaitGuard(page);
+    await page.mouse.click(box.x + x, box.y + y);
+  }
+  for (const n of [5, 24, 41, 59]) {
+    const {seen} = loose[n];
+    await tapAt(seen[Math.floor(seen.length / 2)]);
+    await expect(page.getByTestId('note-pager').getByRole('img')).toHaveText(
+      diary.at(n - 60).text,
+    );
+    await tap(page, 'back');
+  }
+  await tapAt([50, 125]);
+  await tapAt([50, 8]);
+  await page.waitForTimeout(500);
+  await expect(page.getByTestId('jar')).toBeVisible();
 });

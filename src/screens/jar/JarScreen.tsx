@@ -6,10 +6,10 @@ import {Label} from '../../components/Label';
 import {Expanded, TabScreen} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {useBox} from '../../components/useBox';
-import {JAR_HEIGHT, JAR_WIDTH} from '../../rules/jar/jar';
 import {LID} from '../../rules/jar/lid';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {openDraft} from '../../store/thunks/draft';
+import {BODY, JarBody} from './JarBody';
 import {JarCanvas} from './JarCanvas';
 import {JarFooter} from './JarFooter';
 import {JarHeading} from './JarHeading';
@@ -23,7 +23,6 @@ import {useReduceMotion} from './useReduceMotion';
 import {useRediscovery} from './useRediscovery';
 
 const CHROME_HEIGHT = 200;
-const BODY = {x: 0, y: 0, width: JAR_WIDTH, height: JAR_HEIGHT};
 const LID_AND_NECK = {...LID, y: LID.y - 3, height: 24};
 
 export function JarScreen(): React.JSX.Element {
@@ -71,13 +70,7 @@ export function JarScreen(): React.JSX.Element {
           onPressOut={() => lid.pressed.set(0)}
           style={placeOnScreen(view, LID_AND_NECK)}
         />
-        <OverJar
-          testID="jar"
-          accessible
-          role="img"
-          aria-label={t('jar.label', {count})}
-          style={placeOnScreen(view, BODY)}
-        />
+        <JarBody view={view} pile={pile} />
         {count === 0 && (
           <ButtonOverJar
             testID="first-note"
@@ -107,8 +100,4 @@ const ButtonOverJar = styled(Tappable)`
 
 const Invitation = styled(Label)`
   padding: 24px;
-`;
-
-const OverJar = styled.View`
-  position: absolute;
 `;
