@@ -1,10 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {JarCanvas} from '../src/screens/jar/JarCanvas';
+import {PAPERS} from '../src/theme/papers';
 import {
   TODAY,
   importNotes,
   isShown,
   launch,
+  leaveFor,
   outwaitGuard,
   storedNotes,
   tap,
@@ -43,6 +45,32 @@ test('a line gives the total and the first month', async () => {
   expect(screen.getByTestId('total')).toHaveTextContent(
     '1,139 notes since October 2023',
   );
+});
+
+test('the hint about the lid waits for a note from before today', async () => {
+  await launch([makeNote({dayKey: TODAY})]);
+  expect(screen.queryByText(/Tap the lid/)).toBeNull();
+  await leaveFor(DAY);
+  expect(screen.getByText(/Tap the lid/)).toBeVisible();
+});
+
+test('"+" carries a scrap of a waiting draft’s paper, and says so', async () => {
+  await launch();
+  await tap('new-note', 'paper-5');
+  await launch();
+  expect(isShown('draft-scrap')).toBe(false);
+  await tap('new-note');
+  await type('Half a thought');
+  await launch();
+  expect(screen.getByTestId('draft-scrap')).toHaveStyle({
+    backgroundColor: PAPERS[5].sheet,
+  });
+  expect(screen.getByTestId('new-note')).toHaveAccessibleName(
+    'Continue your unfinished note',
+  );
+  await tap('new-note', 'keep');
+  await wait(1500);
+  expect(screen.getByTestId('new-note')).toHaveAccessibleName('Write a note');
 });
 
 test('a Replace with the same ids on other papers shows the new papers', async () => {

@@ -11,6 +11,7 @@ export const jar = inEveryLanguage({
     'jar.empty': 'Write your first note',
     'jar.lidHint': 'Tap the lid or shake to meet an old note',
     'jar.lid': 'Open the lid',
+    'jar.resumeNote': 'Continue your unfinished note',
     'jar.newNote': 'Write a note',
   },
   ko: {
@@ -20,6 +21,7 @@ export const jar = inEveryLanguage({
     'jar.empty': '첫 쪽지를 써 보세요',
     'jar.lidHint': '뚜껑을 누르거나 흔들면 지난 쪽지가 나와요',
     'jar.lid': '뚜껑 열기',
+    'jar.resumeNote': '쓰던 쪽지 이어 쓰기',
     'jar.newNote': '쪽지 쓰기',
   },
   ja: {
@@ -29,6 +31,7 @@ export const jar = inEveryLanguage({
     'jar.empty': '最初のふせんを書いてみましょう',
     'jar.lidHint': 'ふたを押すか振ると、昔のふせんが出ます',
     'jar.lid': 'ふたを開ける',
+    'jar.resumeNote': '書きかけのふせんを続ける',
     'jar.newNote': 'ふせんを書く',
   },
   'zh-Hant': {
@@ -38,6 +41,7 @@ export const jar = inEveryLanguage({
     'jar.empty': '寫下第一張便利貼吧',
     'jar.lidHint': '輕點蓋子或搖一搖，遇見以前的便利貼',
     'jar.lid': '打開蓋子',
+    'jar.resumeNote': '繼續寫未完成的便利貼',
     'jar.newNote': '寫便利貼',
   },
 });
