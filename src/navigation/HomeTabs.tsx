@@ -10,6 +10,7 @@ import type {GlyphName} from '../components/Glyph';
 import {DaysScreen} from '../screens/calendar/DaysScreen';
 import {JarScreen} from '../screens/jar/JarScreen';
 import {PreferencesScreen} from '../screens/settings/PreferencesScreen';
+import {JarIcon} from './JarIcon';
 import type {HomeTabRoutes} from './types';
 
 const Tabs = createBottomTabNavigator<HomeTabRoutes>();
@@ -37,13 +38,13 @@ export function HomeTabs(): React.JSX.Element {
   const {bottom} = useSafeAreaInsets();
   const tab = (
     name: 'jar' | 'calendar' | 'settings',
-    icon: GlyphName,
+    tabBarIcon: BottomTabNavigationOptions['tabBarIcon'],
   ): BottomTabNavigationOptions => ({
     title: t(`tab.${name}`),
     // Without it, iOS reads "tab, 1 of 3" in English.
     tabBarAccessibilityLabel: t(`tab.${name}`),
     tabBarButtonTestID: `tab-${name}`,
-    tabBarIcon: iconOf(icon),
+    tabBarIcon,
   });
   return (
     <Tabs.Navigator
@@ -58,17 +59,17 @@ export function HomeTabs(): React.JSX.Element {
       <Tabs.Screen
         name="Jar"
         component={JarScreen}
-        options={tab('jar', 'sticky-note-2')}
+        options={tab('jar', JarIcon)}
       />
       <Tabs.Screen
         name="Days"
         component={DaysScreen}
-        options={tab('calendar', 'calendar-today')}
+        options={tab('calendar', iconOf('calendar-today'))}
       />
       <Tabs.Screen
         name="Preferences"
         component={PreferencesScreen}
-        options={tab('settings', 'settings')}
+        options={tab('settings', iconOf('settings'))}
       />
     </Tabs.Navigator>
   );
