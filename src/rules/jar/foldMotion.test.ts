@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import {DROP_POINT, FALLS_FROM, FOLD_DURATION, foldFrame} from './foldMotion';
+import {
+  DROP_POINT,
+  FALLS_FROM,
+  FOLD_DURATION,
+  STILL_UNTIL,
+  foldFrame,
+} from './foldMotion';
 import {FOLD_SHAPES, shapeIndexOf} from './foldShapes';
 import {MOUTH_Y} from './jar';
 
@@ -34,6 +40,17 @@ describe.each(FOLD_SHAPES.map((shape, index) => [index, shape]))(
       expect(bounds(foldFrame(0, shape, START))).toEqual(
         [x, y, x + side, y + side].map(edge => expect.closeTo(edge)),
       );
+    });
+
+    test('peels on from the tip of the curl', () => {
+      const {x, y, side} = START;
+      const {flap} = foldFrame(STILL_UNTIL + 1, shape, START);
+      const [tipX, tipY] = flap.reduce((a, b) =>
+        a[0] + a[1] < b[0] + b[1] ? a : b,
+      );
+      expect(
+        Math.hypot((tipX - x) / side - 0.9, (tipY - y) / side - 0.9),
+      ).toBeLessThan(0.02);
     });
 
     test('ends as exactly that shape at the drop point', () => {

@@ -19,6 +19,8 @@ export const DROP_POINT = {x: JAR_WIDTH / 2, y: 9, angle: 0.5};
 const HOVER = {y: -25, size: 1.6};
 /** The side, in jar units, of the square that is tucked into a shape. */
 const PACKET = 13;
+/** How far the first flap has turned when its tip is at the tip of the sheet's curl. */
+const CURLED = 0.1;
 
 /** A sheet's top left corner and its side. */
 export interface SheetPlace {
@@ -75,18 +77,24 @@ function halve(size: Point, crease: Crease, turn: number): FoldFrame {
   };
 }
 
+function firstTurn(time: number): number {
+  'worklet';
+  return time > STILL_UNTIL
+    ? mix(CURLED, 1, phase(time, STILL_UNTIL, HALVED_BY))
+    : 0;
+}
+
 /** The bottom comes up first, so that the first words are the last to go. In half sides from the sheet's centre. */
 export function firstCrease(time: number): Crease {
   'worklet';
-  return creaseOf([1, 1], Math.PI / 2, phase(time, STILL_UNTIL, HALVED_BY));
+  return creaseOf([1, 1], Math.PI / 2, firstTurn(time));
 }
 
 /** In half sides of the sheet, round the middle of what was left by the fold before. */
 function foldPaper(time: number, shape: FoldShape): FoldFrame {
   'worklet';
   if (time < HALVED_BY) {
-    const turn = phase(time, STILL_UNTIL, HALVED_BY);
-    return halve([1, 1], firstCrease(time), turn);
+    return halve([1, 1], firstCrease(time), firstTurn(time));
   }
   if (time < QUARTERED_BY) {
     const turn = phase(time, HALVED_BY, QUARTERED_BY);
