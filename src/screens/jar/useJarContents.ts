@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {startMapper, stopMapper} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
@@ -17,6 +17,26 @@ export interface JarContents extends PileMotion {
   olderPapers: number[];
   /** A kept note is on its way in. */
   isAwaiting: boolean;
+}
+
+/** In milliseconds: by then the pile has come to rest. */
+const LANDED_AFTER = 3500;
+
+/** One note changes the fill too little to be seen, and drawing it again would stall the fold. */
+function useHeldWhileLanding(papers: number[], isAwaiting: boolean): number[] {
+  const [held, setHeld] = useState(papers);
+  const [isLanding, setIsLanding] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsLanding(isAwaiting),
+      isAwaiting ? 0 : LANDED_AFTER,
+    );
+    return () => clearTimeout(timer);
+  }, [isAwaiting]);
+  if (!isAwaiting && !isLanding && held !== papers) {
+    setHeld(papers);
+  }
+  return held;
 }
 
 /** Keeps the pile in step with the diary. A kept note joins it when its fold ends. */
@@ -73,5 +93,10 @@ export function useJarContents(isFocused: boolean): JarContents {
     return papers;
   }, [tally, newest]);
 
-  return {pile, run, olderPapers, isAwaiting};
+  return {
+    pile,
+    run,
+    olderPapers: useHeldWhileLanding(olderPapers, isAwaiting),
+    isAwaiting,
+  };
 }
