@@ -82,6 +82,23 @@ test('the written sheet folds where it lay, and its note is seen in every frame 
   expect(pixelsNear(await pictureAt(page, foot), sheet)).toBeGreaterThan(200);
 });
 
+test('Keep starts no canvas, since the fold’s own is ready and stays', async ({
+  page,
+}) => {
+  await openApp(page);
+  for (const text of ['First', 'Second']) {
+    await tap(page, 'new-note', 'mode-sticker', 'sticker-cloud', 'mode-text');
+    await page.getByTestId('note-text').fill(text);
+    await page.waitForTimeout(500);
+    await page
+      .locator('canvas')
+      .evaluateAll(all => all.forEach(canvas => (canvas.dataset.old = '')));
+    await tap(page, 'keep');
+    await page.getByTestId('folding').waitFor();
+    expect(await page.locator('canvas:not([data-old])').count()).toBe(0);
+  }
+});
+
 test('the lid shows a press', async ({page}) => {
   await openApp(page);
   await outwaitGuard(page);

@@ -1,8 +1,9 @@
 import React, {memo} from 'react';
 import {contentOf} from '../../rules/note/note';
 import type {Note} from '../../types/note';
-import {KeptMarks} from './KeptMarks';
 import {NoteSheet} from './NoteSheet';
+import {SheetImage, SheetMarks} from './SheetMarks';
+import {useMarksImage} from './useMarksImage';
 
 interface KeptSheetProps {
   note: Note;
@@ -11,9 +12,14 @@ interface KeptSheetProps {
 
 export const KeptSheet = memo(({note, side}: KeptSheetProps) => {
   const content = contentOf(note);
+  const marks = useMarksImage(content, side);
   return (
     <NoteSheet content={content} side={side}>
-      <KeptMarks content={content} side={side} />
+      {marks && (
+        <SheetMarks side={side}>
+          <SheetImage image={marks} />
+        </SheetMarks>
+      )}
     </NoteSheet>
   );
 });

@@ -3,7 +3,10 @@ import {View} from 'react-native';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {sheetPlaced} from '../../store/slices/diary';
 
-/** Goes round the sheet, and tells the fold where that is when Keep is tapped. */
+/** In milliseconds: the editor has come into view, and nobody has begun to write yet. */
+const SETTLED_AFTER = 200;
+
+/** Goes round the sheet, and tells the fold where that is: soon, so that it can get ready, and again at Keep. */
 export function FoldOrigin({
   children,
 }: React.PropsWithChildren): React.JSX.Element {
@@ -12,11 +15,15 @@ export function FoldOrigin({
   const sheet = useRef<View>(null);
 
   useLayoutEffect(() => {
-    if (isKeeping) {
+    const measure = (): void =>
       sheet.current?.measure((_left, _top, side, _height, x, y) =>
         dispatch(sheetPlaced({x, y, side})),
       );
+    if (isKeeping) {
+      return measure();
     }
+    const timer = setTimeout(measure, SETTLED_AFTER);
+    return () => clearTimeout(timer);
   }, [isKeeping, dispatch]);
 
   return (

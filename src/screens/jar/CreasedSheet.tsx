@@ -5,7 +5,6 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
-import {KeptMarks} from '../../components/sheet/KeptMarks';
 import {NoteSheet} from '../../components/sheet/NoteSheet';
 import {HALVED_BY, firstCrease} from '../../rules/jar/foldMotion';
 import type {SheetPlace} from '../../rules/jar/foldMotion';
@@ -19,7 +18,7 @@ interface CreasedSheetProps {
 }
 
 /**
- * The written sheet, cut off at the first crease. A window twice its size moves
+ * The sheet's paper and words, cut off at the first crease. A window twice its size moves
  * its lower edge along the crease, while the sheet inside undoes that move.
  */
 export const CreasedSheet = memo(
@@ -53,9 +52,7 @@ export const CreasedSheet = memo(
     return (
       <Animated.View style={[styles.window, box, cut]}>
         <Animated.View style={held}>
-          <NoteSheet content={content} side={side}>
-            <KeptMarks content={content} side={side} />
-          </NoteSheet>
+          <NoteSheet content={content} side={side} />
         </Animated.View>
       </Animated.View>
     );

@@ -14,7 +14,10 @@ export function FoldHost({
   const dispatch = useDiaryDispatch();
   const reduceMotion = useReduceMotion();
   const arrival = useDiarySelector(state => state.diary.arrival);
-  const isKeeping = useDiarySelector(state => state.session.keeping);
+  const isNeeded = useDiarySelector(
+    ({diary, session}) =>
+      diary.sheetPlace.side > 0 || session.keeping || diary.arrival !== null,
+  );
   const time = useSharedValue(0);
   const jar = useSharedValue({x: 0, y: 0, scale: 1});
   const scene = useMemo(() => ({time, jar}), [time, jar]);
@@ -29,9 +32,7 @@ export function FoldHost({
     <FoldSceneContext value={scene}>
       <Expanded>
         {children}
-        {(isKeeping || arrival) && !reduceMotion && (
-          <FoldingSheet arrival={arrival} />
-        )}
+        {isNeeded && !reduceMotion && <FoldingSheet />}
       </Expanded>
     </FoldSceneContext>
   );

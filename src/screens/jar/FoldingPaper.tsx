@@ -1,6 +1,7 @@
 import {
   Canvas,
   Group,
+  ImageShader,
   LinearGradient,
   Path,
   vec,
@@ -10,6 +11,7 @@ import {StyleSheet} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import type {DerivedValue} from 'react-native-reanimated';
 import {useTheme} from 'styled-components/native';
+import {useMarksImage} from '../../components/sheet/useMarksImage';
 import {
   FALLS_FROM,
   FOLD_DURATION,
@@ -26,14 +28,16 @@ import {
 } from '../../rules/jar/foldShapes';
 import {PAPERS} from '../../theme/papers';
 import {PAPER_SHADOW} from '../../theme/tokens';
-import type {Note} from '../../types/note';
+import type {Note, SheetContent} from '../../types/note';
 import type {FoldScene} from './foldScene';
 import {NeckRings} from './Glass';
 import {jarTransform} from './jarView';
 import {SHADOW_DROP} from './noteSprites';
 
+export type FoldedNote = SheetContent & Pick<Note, 'foldSeed'>;
+
 interface FoldingPaperProps {
-  note: Pick<Note, 'paperColor' | 'foldSeed'>;
+  note: FoldedNote;
   place: SheetPlace;
   scene: FoldScene;
 }
@@ -57,21 +61,24 @@ const Shadow = ({path}: {path: DerivedValue<string>}): React.ReactNode =>
     />
   ));
 
-/** The blank back of the sheet. It is painted as the sprites are, so its last frame is the sprite that takes over. */
+/** The sheet's marks and its blank back. That is painted as the sprites are, so its last frame is the sprite that takes over. */
 export const FoldingPaper = memo(
   ({note, place, scene: {time, jar}}: FoldingPaperProps) => {
     const tokens = useTheme();
     const {sheet, fold, edge} = PAPERS[note.paperColor];
     const shape = FOLD_SHAPES[shapeIndexOf(note.foldSeed)];
     const transform = useDerivedValue(() => jarTransform(jar.value));
-    const frame = useDerivedValue(() => {
+    const marks = useMarksImage(note, place.side);
+    const start = useDerivedValue(() => {
       const {x, y, scale} = jar.value;
-      return foldFrame(time.value, shape, {
-        x: (place.x - x) / scale,
-        y: (place.y - y) / scale,
-        side: place.side / scale,
-      });
+      const side = place.side / scale;
+      const corner = {x: (place.x - x) / scale, y: (place.y - y) / scale};
+      return {...corner, side, width: side, height: side};
     });
+    const frame = useDerivedValue(() =>
+      foldFrame(time.value, shape, start.value),
+    );
+    const isFlat = useDerivedValue(() => Number(time.value < HALVED_BY));
     const outline = useDerivedValue(() => polygonPath(frame.value.outline));
     const flap = useDerivedValue(() => polygonPath(frame.value.flap));
     const crease = useDerivedValue(() => vec(...frame.value.bend[0]));
@@ -91,6 +98,11 @@ export const FoldingPaper = memo(
     } as const;
     return (
       <Canvas style={StyleSheet.absoluteFill}>
+        {marks && (
+          <Path path={outline} transform={transform} opacity={isFlat}>
+            <ImageShader image={marks} rect={start} fit="fill" />
+          </Path>
+        )}
         <Group transform={transform} opacity={isFolding}>
           <Group opacity={isHalved}>
             <Shadow path={outline} />

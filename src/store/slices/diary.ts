@@ -11,7 +11,7 @@ interface DiaryState extends Overview {
   revision: number;
   /** A note that was just kept and has yet to fold into the jar. */
   arrival: Note | null;
-  /** Where the editor's sheet was at the last Keep. */
+  /** Where the editor's sheet was last measured. It has no size until the editor has been opened. */
   sheetPlace: SheetPlace;
 }
 
@@ -22,7 +22,7 @@ const initialState: DiaryState = {
   todayCount: 0,
   revision: 0,
   arrival: null,
-  sheetPlace: {x: 0, y: 0, side: 1},
+  sheetPlace: {x: 0, y: 0, side: 0},
 };
 
 export const diarySlice = createSlice({
