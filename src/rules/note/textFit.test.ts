@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import pinned from '../../../__tests__/fixtures/release-1.0.0/lines.json';
+import {pinned} from '../../../__tests__/support/pinnedLines';
 import {fitText, fittedTextSize} from './textFit';
 import {caretHeight, wordBoxes} from './wordBoxes';
 
 const list = count => Array(count).fill('tea').join('\n');
 const sizeOf = (text, fontId = 0) => fittedTextSize({text, fontId});
 
-test('notes take the sizes of release 1.0.0, and their boxes count its lines', () => {
+test('notes take the sizes of earlier releases, and their boxes count the lines', () => {
   for (const {fontId, size, lines} of pinned) {
     const writing = {text: lines.join(''), fontId};
     expect(fittedTextSize(writing)).toBe(size);
