@@ -1,5 +1,6 @@
 // Reads the five fonts' files with CanvasKit.
 import {readFileSync} from 'node:fs';
+import {TextDecoder} from 'node:util';
 
 export const EM = 1000;
 
@@ -7,8 +8,22 @@ const characters = (first, last) =>
   Array.from({length: last - first + 1}, (_, place) =>
     String.fromCharCode(first + place),
   );
+export const SYLLABLES = characters(0xac00, 0xd7a3);
+/** Those of KS X 1001. */
+const COMMON_SYLLABLES = new TextDecoder('euc-kr').decode(
+  Uint8Array.from({length: 2 * 2350}, (_, byte) =>
+    byte % 2
+      ? 0xa1 + (((byte - 1) / 2) % 94)
+      : 0xb0 + Math.floor(byte / 2 / 94),
+  ),
+);
+/** The rare syllables all have one width, so the table of widths leaves them out. */
+export const RARE_SYLLABLES = SYLLABLES.filter(
+  each => !COMMON_SYLLABLES.includes(each),
+);
 const EVERY_CHARACTER = [
-  ...characters(0x20, 0xd7ff),
+  ...characters(0x20, 0xabff),
+  ...COMMON_SYLLABLES,
   ...characters(0xe000, 0xffff),
 ];
 const KERNED = [...characters(0x20, 0x7e), ...'‘’“”'];
@@ -25,7 +40,7 @@ export function openFont(kit, family) {
   return font;
 }
 
-function groupedByWidth(entries) {
+export function groupedByWidth(entries) {
   const groups = {};
   for (const [text, width] of entries) {
     groups[width] = (groups[width] ?? '') + text;

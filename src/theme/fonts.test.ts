@@ -1,10 +1,13 @@
 import {
   EM,
+  RARE_SYLLABLES,
+  SYLLABLES,
   advancesOf,
   kerningOf,
   openFont,
 } from '../../__tests__/support/fontFiles';
 import FONT_WIDTHS from '../assets/fontWidths.json';
+import {LINE_HEIGHT} from '../rules/note/textLines';
 import {FONTS} from './fonts';
 
 describe.each(FONTS.map((family, fontId) => [family, fontId]))(
@@ -15,6 +18,36 @@ describe.each(FONTS.map((family, fontId) => [family, fontId]))(
         advances: advancesOf(global.CanvasKit, family),
         kerning: kerningOf(global.CanvasKit, family),
       }).toEqual(FONT_WIDTHS[fontId]);
+    });
+
+    test('draws every Korean syllable, the rare ones as wide as kept notes had them', () => {
+      const font = openFont(global.CanvasKit, family);
+      const glyphs = font.getGlyphIDs(SYLLABLES.join(''));
+      const bounds = font.getGlyphBounds(glyphs);
+      expect(
+        SYLLABLES.filter(
+          (_, i) => !glyphs[i] || bounds[4 * i + 2] - bounds[4 * i] < 0.2 * EM,
+        ),
+      ).toEqual([]);
+      const widths = font.getGlyphWidths(
+        font.getGlyphIDs(RARE_SYLLABLES.join('')),
+      );
+      expect([widths.length, ...new Set(widths.map(Math.round))]).toEqual([
+        8822, 920,
+      ]);
+    });
+
+    // Android lays a field out by these once it has refused an edit.
+    test('has the sheet’s line as its own, with the baseline at 0.95', () => {
+      const {ascent, descent, leading} = openFont(
+        global.CanvasKit,
+        family,
+      ).getMetrics();
+      expect([ascent, descent - ascent, leading].map(Math.round)).toEqual([
+        -950,
+        LINE_HEIGHT * EM,
+        0,
+      ]);
     });
 
     test.each(['。', '、'])('sets %s at the bottom left', stop => {
