@@ -28,6 +28,7 @@
       }
       [data-testid='sheet'] {
         word-break: normal;
+        -webkit-locale: 'en';
       }
       /* A browser scrolls what is merely hidden to the caret, and the words would leave their ink. */
       [data-testid='text-layer'],

@@ -45,6 +45,4 @@ export async function readThrough(page, notes, visit) {
 }
 
 export const sheetWith = (within, text) =>
-  within
-    .getByTestId('sheet')
-    .and(within.page().getByLabel(`paper. ${text.trim()}`));
+  within.getByTestId('sheet').and(within.page().getByLabel(`. ${text.trim()}`));
