@@ -10,6 +10,14 @@ export const PASSAGES = {
     '今天和朋友去喝了珍珠奶茶，排隊排了20分鐘。下了一整天的雨，回家以後在窗邊看書、聽音樂。媽媽打電話來問：「週末要不要回來吃飯？」我說好！明天要早起，記得帶傘，還要把借來的書還給圖書館。',
 };
 
+/** Model-written, in two scripts that the fonts lack and whose letters often pass an em. */
+export const WIDE_PASSAGES = {
+  tamil:
+    'இன்று காலை மழை கொட்டியது. அம்மாவுடன் சேர்ந்து தேநீர் குடித்தேன். மாலையில் கோயிலுக்குச் சென்றோம்.',
+  malayalam:
+    'ഇന്ന് രാവിലെ നല്ല മഴയായിരുന്നു. അമ്മയോടൊപ്പം ചായ കുടിച്ചു. വൈകുന്നേരം കൂട്ടുകാരോടൊപ്പം നടക്കാൻ പോയി.',
+};
+
 /** So many characters of a passage, read round and round from `start`. */
 export const excerpt = (passage, start, length) =>
   `${passage} `

@@ -1,9 +1,17 @@
 import FONT_WIDTHS from '../../assets/fontWidths.json';
+import SCRIPT_WIDTHS from '../../assets/scriptWidths.json';
+import {remembered} from '../remember';
 
 type ByWidth = Record<string, string | undefined>;
 
+/**
+ * 'stored' gives the widths that chose kept notes' sizes, which may never change.
+ * 'true' is nearer to what is drawn, where the two differ.
+ */
+export type Widths = 'stored' | 'true';
+
 const EM = 1000;
-/** In ems. What the five fonts lack comes from the system's fonts, which differ, so these err wide. */
+/** In ems. What the five fonts lack comes from the system's fonts, which differ. */
 const FALLBACKS: [RegExp, number][] = [
   [/^[\p{M}\p{Cf}]$/u, 0],
   [/^\t/, 2.5],
@@ -13,6 +21,7 @@ const FALLBACKS: [RegExp, number][] = [
   [/^[^\u0900-\uffff]/, 0.75],
 ];
 const FULL_WIDTH = 1;
+const RARE_SYLLABLE = 0.92;
 
 function unpacked(groups: ByWidth, length: number): Map<string, number> {
   const widths = new Map<string, number>();
@@ -25,22 +34,47 @@ function unpacked(groups: ByWidth, length: number): Map<string, number> {
   return widths;
 }
 
-const fonts: Record<'advances' | 'kerning', Map<string, number>>[] = [];
+const tablesOf = remembered(
+  (packed: Record<'advances' | 'kerning', ByWidth>) => ({
+    advances: unpacked(packed.advances, 1),
+    kerning: unpacked(packed.kerning, 2),
+  }),
+);
+
+/** Tamil, Telugu and Malayalam, where a character is a cluster of letters and signs that often passes an em. */
+export const WIDE_SCRIPTS = /[\u0b80-\u0c7f\u0d00-\u0d7f]/;
+
+function clusterWidth(cluster: string): number {
+  const {advances, kerning} = tablesOf(SCRIPT_WIDTHS);
+  let [width, letter] = [0, ''];
+  for (const part of cluster) {
+    width += (advances.get(part) ?? 0) + (kerning.get(letter + part) ?? 0);
+    letter = /\p{L}/u.test(part) ? part : letter;
+  }
+  return width;
+}
+
+function unlistedWidth(character: string, widths: Widths): number {
+  if (widths === 'true' && WIDE_SCRIPTS.test(character)) {
+    return clusterWidth(character);
+  }
+  if (widths === 'true' && /^[가-힣]$/.test(character)) {
+    return RARE_SYLLABLE;
+  }
+  return FALLBACKS.find(([kind]) => kind.test(character))?.[1] ?? FULL_WIDTH;
+}
 
 /** How far a character moves the pen after `previous`, in ems. */
 export function advanceOf(
   character: string,
   previous: string,
   fontId: number,
+  widths: Widths,
 ): number {
-  const {advances, kerning} = (fonts[fontId] ??= {
-    advances: unpacked(FONT_WIDTHS[fontId].advances, 1),
-    kerning: unpacked(FONT_WIDTHS[fontId].kerning, 2),
-  });
+  const {advances, kerning} = tablesOf(FONT_WIDTHS[fontId]);
   const advance =
     advances.get(character) ??
     advances.get(character.normalize()) ??
-    FALLBACKS.find(([kind]) => kind.test(character))?.[1] ??
-    FULL_WIDTH;
+    unlistedWidth(character, widths);
   return advance + (kerning.get(previous + character) ?? 0);
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {pinned} from '../../../__tests__/support/pinnedLines';
+import FONT_WIDTHS from '../../assets/fontWidths.json';
 import {fitText, fittedTextSize} from './textFit';
 import {caretHeight, wordBoxes} from './wordBoxes';
 
@@ -27,6 +28,24 @@ test("the font's own widths decide whether a line wraps off the sheet", () => {
   const text = `${list(13)}\n${'語'.repeat(18)}`;
   expect(sizeOf(text, 0)).toBe(0.05);
   expect(sizeOf(text, 3)).toBeLessThan(0.05);
+});
+
+test('kerning counts towards a line', () => {
+  const widthOf = text => wordBoxes({text, fontId: 0})[0].right - 0.07;
+  const [change, pairs] = Object.entries(FONT_WIDTHS[0].kerning).sort(
+    ([a], [b]) => a - b,
+  )[0];
+  expect(widthOf(pairs.slice(0, 2))).toBeCloseTo(
+    widthOf(pairs[0]) + widthOf(pairs[1]) + (0.092 * change) / 1000,
+    5,
+  );
+  expect(Number(change)).toBeLessThan(-50);
+});
+
+test('Malayalam shrinks only once it would run off the sheet', () => {
+  const words = count => Array(count).fill('കൂട്ടുകാരോടൊപ്പം').join(' ');
+  expect(sizeOf(words(3))).toBe(0.092);
+  expect(sizeOf(words(8))).toBeLessThan(0.092);
 });
 
 test('whatever is written, its words lie on the sheet', () => {

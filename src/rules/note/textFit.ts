@@ -1,3 +1,4 @@
+import {WIDE_SCRIPTS} from './glyphWidths';
 import {drawableText} from './text';
 import {estimateFit} from './textEstimate';
 import {
@@ -27,6 +28,9 @@ const STEPS: TextFit[] = [
 
 const LAST_STEP = STEPS[STEPS.length - 1];
 
+/** A kept note may shrink only if part of it is out of sight, so it must be even with lines this much longer. */
+const DOUBT = 1.01;
+
 /** The largest size below the steps at which every line lies between the margins. */
 function shrunkToFit(paragraphs: Paragraph[]): TextFit {
   let rows = Math.max(
@@ -41,6 +45,16 @@ function shrunkToFit(paragraphs: Paragraph[]): TextFit {
   return {size: TEXT_ROOM / lineWidth, lineWidth};
 }
 
+const isInSight = (
+  paragraphs: Paragraph[],
+  {size, lineWidth}: TextFit,
+): boolean =>
+  TEXT_MARGIN + wrapLines(paragraphs, lineWidth).length * size * LINE_HEIGHT <=
+  1;
+
+const firstInSight = (paragraphs: Paragraph[], steps: TextFit[]): TextFit =>
+  steps.find(step => isInSight(paragraphs, step)) ?? shrunkToFit(paragraphs);
+
 /**
  * The largest step that the estimate allows and at which no word passes the
  * sheet's bottom edge. Nothing is measured on screen, so every screen agrees.
@@ -48,16 +62,21 @@ function shrunkToFit(paragraphs: Paragraph[]): TextFit {
 function largestFit({text, fontId}: Writing): TextFit {
   const drawable = drawableText(text);
   const seemsToFit = estimateFit(drawable);
-  const paragraphs = measureParagraphs({text: drawable.trimEnd(), fontId});
-  const isInSight = ({size, lineWidth}: TextFit): boolean =>
-    TEXT_MARGIN +
-      wrapLines(paragraphs, lineWidth).length * size * LINE_HEIGHT <=
-    1;
-  return (
-    STEPS.find(
-      step => (step === LAST_STEP || seemsToFit(step.size)) && isInSight(step),
-    ) ?? shrunkToFit(paragraphs)
+  const words = {text: drawable.trimEnd(), fontId};
+  const fit = firstInSight(
+    measureParagraphs(words, 'stored'),
+    STEPS.filter(step => step === LAST_STEP || seemsToFit(step.size)),
   );
+  if (!WIDE_SCRIPTS.test(text)) {
+    return fit;
+  }
+  const paragraphs = measureParagraphs(words, 'true');
+  return isInSight(paragraphs, {...fit, lineWidth: DOUBT * fit.lineWidth})
+    ? fit
+    : firstInSight(
+        paragraphs,
+        STEPS.filter(({size}) => size < fit.size),
+      );
 }
 
 let last: (Writing & {fit: TextFit}) | undefined;

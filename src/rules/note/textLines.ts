@@ -3,6 +3,7 @@ import {collectGraphemes} from 'unicode-segmenter/grapheme';
 import type {SheetContent} from '../../types/note';
 import {sum} from '../numbers';
 import {advanceOf} from './glyphWidths';
+import type {Widths} from './glyphWidths';
 import {paragraphsOf} from './text';
 import {directionOf} from './textBlocks';
 import type {Direction} from './textBlocks';
@@ -33,18 +34,26 @@ export interface Line {
   direction: Direction;
 }
 
-function measureWords(paragraph: string, fontId: number): Word[] {
+function measureWords(
+  paragraph: string,
+  fontId: number,
+  widths: Widths,
+): Word[] {
   const words: Word[] = [];
-  const breaker = LineBreaker(paragraph);
+  // Chromium starts no line with a wave dash. The breaker would, but not with a middle dot.
+  const breaker = LineBreaker(
+    widths === 'true' ? paragraph.replace(/〜/g, '・') : paragraph,
+  );
+  let start = 0;
   let previous = '';
   const measure = (text: string): number[] =>
     collectGraphemes(text).map(character => {
-      const advance = advanceOf(character, previous, fontId);
+      const advance = advanceOf(character, previous, fontId, widths);
       previous = character;
       return advance;
     });
   for (let next = breaker.next(); !next.done; next = breaker.next()) {
-    const run = next.value.slice();
+    const run = paragraph.slice(start, (start += next.value.slice().length));
     const word = run.trimEnd();
     words.push({
       advances: measure(word),
@@ -55,9 +64,12 @@ function measureWords(paragraph: string, fontId: number): Word[] {
   return words;
 }
 
-export const measureParagraphs = ({text, fontId}: Writing): Paragraph[] =>
+export const measureParagraphs = (
+  {text, fontId}: Writing,
+  widths: Widths,
+): Paragraph[] =>
   paragraphsOf(text).map(paragraph => ({
-    words: measureWords(paragraph, fontId),
+    words: measureWords(paragraph, fontId, widths),
     direction: directionOf(paragraph),
   }));
 

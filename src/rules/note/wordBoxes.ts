@@ -19,10 +19,13 @@ export interface WordBox {
 /** The boxes of the lines that the text fills up to `end`, blank ones too. */
 function lineBoxes({text, fontId}: Writing, end = text.length): WordBox[] {
   const {size, lineWidth} = fitText({text, fontId});
-  const paragraphs = measureParagraphs({
-    text: drawableText(text.slice(0, end)),
-    fontId,
-  });
+  const paragraphs = measureParagraphs(
+    {
+      text: drawableText(text.slice(0, end)),
+      fontId,
+    },
+    'true',
+  );
   return wrapLines(paragraphs, lineWidth).map(({width, direction}, row) => {
     const left =
       TEXT_MARGIN + (direction === 'rtl' ? lineWidth - width : 0) * size;
