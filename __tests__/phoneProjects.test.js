@@ -128,6 +128,16 @@ describe('Android', () => {
     expect(list(`android/app/${assets}/fonts`, '.ttf')).toEqual(fonts);
   });
 
+  test('breaks lines as React Native measures them', () => {
+    const {item} = xml(`${ANDROID}/res/values/styles.xml`).resources.style;
+    expect(item).toContainEqual(
+      expect.objectContaining({
+        name: 'android:useBoundsForWidth',
+        '#text': false,
+      }),
+    );
+  });
+
   test('packs its fonts uncompressed', () => {
     expect(gradle).toMatch(/androidResources \{[^}]*noCompress "ttf"/);
   });
