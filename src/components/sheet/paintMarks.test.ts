@@ -1,7 +1,7 @@
 import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
 import {Buffer} from 'node:buffer';
 import {PAPERS} from '../../theme/papers';
-import {paintMarks} from './paintMarks';
+import {paintMarks, snapshotMarks} from './paintMarks';
 
 const across = (y, more) => ({
   points: [
@@ -38,4 +38,17 @@ test('marks are painted at the size asked for, and the eraser takes ink only', (
   expect(colourAt(60, 40)).toBe(PAPERS[3].inks[1]);
   expect(colourAt(60, 100)).toBe('#123456');
   expect(colourAt(160, 100)).not.toBe('#123456');
+});
+
+test('pictures share one surface, and none shows another’s ink', () => {
+  const pictureOf = (y, pixels) =>
+    snapshotMarks({paperColor: 0, drawing: [across(y)], stickers: []}, pixels);
+  const alone = pictureOf(0.2, 100).encodeToBase64();
+  const large = pictureOf(0.1, 300);
+  const largeBefore = large.encodeToBase64();
+  const make = jest.spyOn(Skia.Surface, 'Make');
+  pictureOf(0.7, 200);
+  expect(pictureOf(0.2, 100).encodeToBase64()).toBe(alone);
+  expect(large.encodeToBase64()).toBe(largeBefore);
+  expect(make).not.toHaveBeenCalled();
 });

@@ -1,5 +1,10 @@
-import {BlendMode, Skia, processTransform3d} from '@shopify/react-native-skia';
-import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  ClipOp,
+  Skia,
+  processTransform3d,
+} from '@shopify/react-native-skia';
+import type {SkCanvas, SkImage, SkSurface} from '@shopify/react-native-skia';
 import {lineWidthOf, smoothCommands} from '../../rules/note/stroke';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent, Stroke} from '../../types/note';
@@ -41,11 +46,21 @@ export function paintMarks(
   canvas.restore();
 }
 
+/** One serves all: on a phone, a surface that is disposed keeps its pixels until a later collection. */
+let surface: SkSurface | undefined;
+
 /** The caller frees the image. */
 export function snapshotMarks(content: SheetContent, pixels: number): SkImage {
-  const surface = Skia.Surface.Make(pixels, pixels)!;
-  paintMarks(surface.getCanvas(), content, pixels);
-  const image = surface.makeImageSnapshot();
-  surface.dispose();
-  return image;
+  if (!surface || surface.width() < pixels) {
+    surface?.dispose();
+    surface = Skia.Surface.Make(pixels, pixels)!;
+  }
+  const box = {x: 0, y: 0, width: pixels, height: pixels};
+  const canvas = surface.getCanvas();
+  canvas.save();
+  canvas.clipRect(box, ClipOp.Intersect, false);
+  canvas.clear(Skia.Color('transparent'));
+  paintMarks(canvas, content, pixels);
+  canvas.restore();
+  return surface.makeImageSnapshot(box);
 }
