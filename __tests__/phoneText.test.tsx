@@ -117,3 +117,29 @@ test('each kept line lies on the side where the field put it', async () => {
     'right',
   ]);
 });
+
+test.each([
+  ['ios', 0.5],
+  ['android', 1],
+])(
+  'on %s a miniature lays its text out at %d of the size, in lines of as many ems',
+  async (system, zoom) => {
+    await launch([makeNote({dayKey: TODAY})]);
+    Platform.OS = system;
+    function layoutIn(view) {
+      const {fontSize, lineHeight, paddingHorizontal} = styleOf(
+        view.getByText('A note'),
+      );
+      const {width, height} = styleOf(view.getByTestId('text-layer'));
+      return [fontSize, lineHeight, width - 2 * paddingHorizontal, height];
+    }
+    await tap('tab-calendar');
+    const miniature = layoutIn(screen);
+    await tap('wall-note-note');
+    expect(miniature).toEqual(
+      layoutIn(within(screen.getByTestId('day-viewer'))).map(size =>
+        expect.closeTo(zoom * size),
+      ),
+    );
+  },
+);

@@ -1,14 +1,15 @@
-import pinned from '../__tests__/fixtures/release-1.0.0/lines.json';
 import {makeNote} from '../__tests__/support/diaries';
+import {PASSAGES, WIDE_PASSAGES, excerpt} from '../__tests__/support/passages';
+import {pinned} from '../__tests__/support/pinnedLines';
+import {capText} from '../src/rules/note/text';
 import {wordBoxes} from '../src/rules/note/wordBoxes';
-import {importNotes, openApp, tap} from './support/actions';
+import {importNotes, openApp, setLanguage, tap} from './support/actions';
 import {PHONE} from './support/chromium';
 import {layoutOf, readThrough} from './support/lines';
 import {expect, test} from './support/test';
 
 const NARROW_PHONE = {width: 320, height: 640};
 
-// Ink lies on words, so what release 1.0.0 showed at side 358 is part of the stored format.
 const notes = pinned.map(({fontId, lines}, place) =>
   makeNote({
     id: `${place}`,
@@ -21,13 +22,17 @@ const notes = pinned.map(({fontId, lines}, place) =>
 
 const farthest = lines => Math.max(...lines.map(line => line.right));
 
-for (const viewport of [PHONE, NARROW_PHONE]) {
-  test(`notes keep the text size and line breaks of release 1.0.0, ${viewport.width} wide`, async ({
+for (const [viewport, language] of [
+  [PHONE, 'zh-Hant'],
+  [NARROW_PHONE, 'ja'],
+]) {
+  test(`notes keep the text size and line breaks of earlier releases, ${viewport.width} wide in ${language}`, async ({
     page,
   }) => {
     await page.setViewportSize(viewport);
     await page.clock.setSystemTime(new Date('2024-06-10T20:00:00'));
     await openApp(page);
+    await setLanguage(page, language);
     await importNotes(page, notes);
     await tap(page, 'tab-calendar', 'day-2024-06-10');
     await readThrough(page, notes, async (sheet, note) => {
@@ -43,3 +48,45 @@ for (const viewport of [PHONE, NARROW_PHONE]) {
     });
   });
 }
+
+async function openDay(page, texts) {
+  const day = texts.map((text, i) => makeNote({id: `${10 + i}`, text}));
+  await openApp(page);
+  await importNotes(page, day);
+  await tap(page, 'tab-calendar', `wall-note-${day.at(-1).id}`, 'note-chip-0');
+  return day;
+}
+
+test('Tamil and Malayalam end on the sheet', async ({page}) => {
+  const day = await openDay(
+    page,
+    Object.values(WIDE_PASSAGES).flatMap(passage =>
+      [60, 110, 200].map(count =>
+        capText(
+          excerpt(passage, passage.indexOf(' ', 20 * i), 600),
+          count,
+        ).trim(),
+      ),
+    ),
+  );
+  await readThrough(page, day, async sheet => {
+    const {size, lines} = await layoutOf(sheet);
+    expect(lines.at(-1).middle + size / 2).toBeLessThan(1);
+    expect(lines.at(-1).middle).toBeGreaterThan(0.6);
+  });
+});
+
+test('words that a device sets wider than expected are given again as plain text', async ({
+  page,
+}) => {
+  await openDay(page, [excerpt(PASSAGES.latin, 0, 110)]);
+  await expect(page.getByTestId('plain-text')).toHaveCount(0);
+  await page.addStyleTag({
+    content: '[data-testid=kept-text] * {letter-spacing: 0.5em}',
+  });
+  await expect(page.getByTestId('plain-text')).toBeVisible();
+  await tap(page, 'back', 'tab-jar', 'lid');
+  await expect(
+    page.getByTestId('rediscover').getByTestId('plain-text'),
+  ).toBeVisible();
+});

@@ -5,28 +5,53 @@ import type {SheetContent} from '../../types/note';
 import {TextLayer} from './TextLayer';
 import {LAYOUT_FONT_SIZE, SHEET_TEXT_PROPS, sheetTextStyle} from './textStyle';
 
-interface KeptTextProps {
+export interface KeptTextOptions {
+  isMiniature?: boolean;
+  /** Tells whether the lines, as this device has laid them out, pass the sheet's bottom edge. */
+  onOverflow?(overflows: boolean): void;
+}
+
+interface KeptTextProps extends KeptTextOptions {
   content: SheetContent;
   side: number;
 }
 
 /** A field aligns each paragraph by its direction and a `Text` can't, so there is one for each block. */
-export function KeptText({content, side}: KeptTextProps): React.JSX.Element {
+export function KeptText({
+  content,
+  side,
+  isMiniature,
+  onOverflow,
+}: KeptTextProps): React.JSX.Element {
   const {text, fontId} = content;
   const blocks = useMemo(() => textBlocks(text), [text]);
+  // iOS holds a bitmap of the text as it is before scaling. Half the size takes a quarter.
+  const zoom = isMiniature && Platform.OS === 'ios' ? 0.5 : 1;
+  const overhang = (zoom * LAYOUT_FONT_SIZE) / 2;
   return (
-    <TextLayer text={text} fontId={fontId} side={side}>
-      {({margin}) => (
-        <View style={{paddingTop: margin}}>
+    <TextLayer {...{text, fontId, side, zoom}}>
+      {({margin, height}) => (
+        <View
+          testID="kept-text"
+          style={[styles.lines, {paddingTop: margin}]}
+          onLayout={
+            onOverflow &&
+            (({nativeEvent}) =>
+              onOverflow(nativeEvent.layout.height > height + 1))
+          }>
           {blocks.map((block, place) => (
             <Text
               key={place}
               {...SHEET_TEXT_PROPS}
               style={[
-                sheetTextStyle(content),
-                styles.overhang,
+                sheetTextStyle(content, zoom),
                 styles[block.direction],
-                {paddingHorizontal: margin},
+                // Phones clip a glyph that reaches out of its `Text`.
+                {
+                  paddingHorizontal: margin,
+                  paddingVertical: overhang,
+                  marginVertical: -overhang,
+                },
               ]}>
               {block.text}
             </Text>
@@ -38,11 +63,8 @@ export function KeptText({content, side}: KeptTextProps): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  // Phones clip a glyph that reaches out of its `Text`.
-  overhang: {
-    paddingVertical: LAYOUT_FONT_SIZE / 2,
-    marginVertical: -LAYOUT_FONT_SIZE / 2,
-  },
+  // Out of the flow, or a phone would measure the lines only as far as the layer's end.
+  lines: {position: 'absolute', top: 0, right: 0, left: 0},
   // iOS holds a bitmap of a `Text`'s whole box, so there it is no wider than its words.
   ltr: {
     textAlign: 'left',

@@ -6,9 +6,10 @@ import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 import {describeSheet} from './describeSheet';
 import {KeptText} from './KeptText';
+import type {KeptTextOptions} from './KeptText';
 import {PaperFace} from './PaperFace';
 
-interface NoteSheetProps extends React.PropsWithChildren {
+interface NoteSheetProps extends KeptTextOptions, React.PropsWithChildren {
   /** A paper alone gives a bare sheet, for a note that is yet to be read. */
   content: SheetContent | Pick<SheetContent, 'paperColor'>;
   side: number;
@@ -22,6 +23,7 @@ export function NoteSheet({
   side,
   field,
   children,
+  ...options
 }: NoteSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const isWritten = 'text' in content;
@@ -34,7 +36,8 @@ export function NoteSheet({
   return (
     <View testID="bare-sheet" {...spoken} style={{width: side, height: side}}>
       <PaperFace paper={PAPERS[content.paperColor]} side={side} />
-      {isWritten && (field ?? <KeptText content={content} side={side} />)}
+      {isWritten &&
+        (field ?? <KeptText content={content} side={side} {...options} />)}
       {children}
     </View>
   );

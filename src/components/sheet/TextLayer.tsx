@@ -13,6 +13,8 @@ export interface LayerSizes {
 
 interface TextLayerProps extends Writing {
   side: number;
+  /** By how much the children's text is smaller than the layout size. */
+  zoom?: number;
   children(layer: LayerSizes): React.ReactNode;
 }
 
@@ -21,17 +23,19 @@ export function TextLayer({
   text,
   fontId,
   side,
+  zoom = 1,
   children,
 }: TextLayerProps): React.JSX.Element {
   const {size, lineWidth} = useMemo(
     () => fitText({text, fontId}),
     [text, fontId],
   );
-  const height = LAYOUT_FONT_SIZE / size;
+  const fontSize = zoom * LAYOUT_FONT_SIZE;
+  const height = fontSize / size;
   // Whole points, so that rounding takes nothing from a line.
   const margin = Math.round(TEXT_MARGIN * height);
   const square = {
-    width: lineWidth * LAYOUT_FONT_SIZE + 2 * margin,
+    width: lineWidth * fontSize + 2 * margin,
     height,
     transform: [{scale: side / height}],
   };

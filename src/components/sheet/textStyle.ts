@@ -17,12 +17,12 @@ export const SHEET_TEXT_PROPS = {
   textBreakStrategy: 'simple',
 } as const;
 
-export const sheetTextStyle = ({
-  fontId,
-  paperColor,
-}: SheetContent): TextStyle => ({
-  fontSize: LAYOUT_FONT_SIZE,
-  lineHeight: LAYOUT_LINE_HEIGHT,
+export const sheetTextStyle = (
+  {fontId, paperColor}: SheetContent,
+  zoom = 1,
+): TextStyle => ({
+  fontSize: zoom * LAYOUT_FONT_SIZE,
+  lineHeight: zoom * LAYOUT_LINE_HEIGHT,
   fontFamily: FONTS[fontId],
   color: PAPERS[paperColor].text,
   includeFontPadding: false,

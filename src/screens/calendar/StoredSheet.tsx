@@ -1,9 +1,8 @@
 import React, {memo} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Label} from '../../components/Label';
 import {ReadFailure} from '../../components/ReadFailure';
-import {KeptSheet} from '../../components/sheet/KeptSheet';
-import {PlainWords} from '../../components/sheet/PlainWords';
+import {ReadableSheet} from '../../components/sheet/ReadableSheet';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import type {IndexEntry} from '../../types/diary';
 import {DamagedNote} from './DamagedNote';
@@ -29,15 +28,15 @@ export const StoredSheet = memo(
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
-        <View style={{width: side, minHeight: side}}>
-          {note && <KeptSheet note={note} side={side} />}
-          {failure && <ReadFailure failure={failure} onRetry={retry} />}
-          {note === null && <DamagedNote side={side} />}
-        </View>
-        <Label testID="note-time" $tone="secondText" $centred>
-          {note ? dates.time(note.createdAt, has24HourClock) : ' '}
-        </Label>
-        {note && <PlainWords note={note} side={side} />}
+        {note && (
+          <ReadableSheet note={note} side={side}>
+            <Label testID="note-time" $tone="secondText" $centred>
+              {dates.time(note.createdAt, has24HourClock)}
+            </Label>
+          </ReadableSheet>
+        )}
+        {note === null && <DamagedNote side={side} />}
+        {failure && <ReadFailure failure={failure} onRetry={retry} />}
       </ScrollView>
     );
   },

@@ -13,8 +13,7 @@ import {
   WIDEST_PROMPT,
 } from '../../components/Prompt';
 import {ReadFailure} from '../../components/ReadFailure';
-import {KeptSheet} from '../../components/sheet/KeptSheet';
-import {PlainWords} from '../../components/sheet/PlainWords';
+import {ReadableSheet} from '../../components/sheet/ReadableSheet';
 import {Tappable} from '../../components/Tappable';
 import type {TextButtonProps} from '../../components/TextButton';
 import {useDateLabels} from '../../i18n/useDateLabels';
@@ -78,8 +77,7 @@ export function RediscoverCard({
             <Glyph name="chevron-right" size={20} />
           </DateLink>
           <WhenFontsLoaded>
-            <KeptSheet note={note} side={side} />
-            <PlainWords note={note} side={side} />
+            <ReadableSheet note={note} side={side} />
           </WhenFontsLoaded>
         </>
       ) : (

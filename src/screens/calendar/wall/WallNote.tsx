@@ -90,7 +90,7 @@ export const WallNote = memo(
         {note === null ? (
           <DamagedNote side={side} />
         ) : (
-          <NoteSheet content={content ?? entry} side={side}>
+          <NoteSheet content={content ?? entry} side={side} isMiniature>
             {note && <StillMarks {...{note, side, y, painter}} />}
           </NoteSheet>
         )}

@@ -1,0 +1,48 @@
+import React, {useState} from 'react';
+import {View, useWindowDimensions} from 'react-native';
+import styled from 'styled-components/native';
+import {textBlocks} from '../../rules/note/textBlocks';
+import type {Direction} from '../../rules/note/textBlocks';
+import {fittedTextSize} from '../../rules/note/textFit';
+import type {Note} from '../../types/note';
+import {Label} from '../Label';
+import {KeptSheet} from './KeptSheet';
+
+/** Its children stand right under the sheet. */
+interface ReadableSheetProps extends React.PropsWithChildren {
+  note: Note;
+  side: number;
+}
+
+const BODY_TEXT = 16;
+
+/** A kept sheet, and its words again as ordinary text where it shows them smaller than that, or not all. */
+export function ReadableSheet({
+  note,
+  side,
+  children,
+}: ReadableSheetProps): React.JSX.Element {
+  const {fontScale} = useWindowDimensions();
+  const [overflows, setOverflows] = useState(false);
+  const isSmall = fittedTextSize(note) * side < BODY_TEXT * fontScale;
+  return (
+    <>
+      <KeptSheet note={note} side={side} onOverflow={setOverflows} />
+      {children}
+      {(isSmall || overflows) && (
+        // Screen readers have had the words from the sheet.
+        <View testID="plain-text" aria-hidden style={{width: side}}>
+          {textBlocks(note.text).map(({text, direction}, index) => (
+            <Block key={index} $size={BODY_TEXT} $direction={direction}>
+              {text}
+            </Block>
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const Block = styled(Label)<{$direction: Direction}>`
+  text-align: ${({$direction}) => ($direction === 'rtl' ? 'right' : 'left')};
+`;
