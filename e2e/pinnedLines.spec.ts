@@ -62,10 +62,7 @@ test('Tamil and Malayalam end on the sheet', async ({page}) => {
     page,
     Object.values(WIDE_PASSAGES).flatMap(passage =>
       [60, 110, 200].map(count =>
-        capText(
-          excerpt(passage, passage.indexOf(' ', 20 * i), 600),
-          count,
-        ).trim(),
+        capText(`${count} ${excerpt(passage, 0, 600)}`, count).trim(),
       ),
     ),
   );

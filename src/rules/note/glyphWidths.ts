@@ -44,9 +44,10 @@ const tablesOf = remembered(
 /** Tamil, Telugu and Malayalam, where a character is a cluster of letters and signs that often passes an em. */
 export const WIDE_SCRIPTS = /[\u0b80-\u0c7f\u0d00-\u0d7f]/;
 
-function clusterWidth(cluster: string): number {
+function clusterWidth(cluster: string, previous: string): number {
   const {advances, kerning} = tablesOf(SCRIPT_WIDTHS);
-  let [width, letter] = [0, ''];
+  // Tamil's joining sign ends a character, and the next one still fits itself to its letter.
+  let [width, letter] = [0, previous.endsWith('\u0bcd') ? previous[0] : ''];
   for (const part of cluster) {
     width += (advances.get(part) ?? 0) + (kerning.get(letter + part) ?? 0);
     letter = /\p{L}/u.test(part) ? part : letter;
@@ -54,9 +55,13 @@ function clusterWidth(cluster: string): number {
   return width;
 }
 
-function unlistedWidth(character: string, widths: Widths): number {
+function unlistedWidth(
+  character: string,
+  previous: string,
+  widths: Widths,
+): number {
   if (widths === 'true' && WIDE_SCRIPTS.test(character)) {
-    return clusterWidth(character);
+    return clusterWidth(character, previous);
   }
   if (widths === 'true' && /^[가-힣]$/.test(character)) {
     return RARE_SYLLABLE;
@@ -75,6 +80,6 @@ export function advanceOf(
   const advance =
     advances.get(character) ??
     advances.get(character.normalize()) ??
-    unlistedWidth(character, widths);
+    unlistedWidth(character, previous, widths);
   return advance + (kerning.get(previous + character) ?? 0);
 }
