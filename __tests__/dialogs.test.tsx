@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {BackHandler, Keyboard, Modal} from 'react-native';
+import {BackHandler, Keyboard, Modal, Platform} from 'react-native';
+import {TapGuard} from '../src/components/TapGuard';
 import {fakeShare} from './fakes/native';
 import {
   TODAY,
@@ -20,7 +21,9 @@ const notes = [
   ...['a', 'b', 'c'].map(id => makeNote({id, dayKey: TODAY})),
 ];
 const offerFile = () => chooseFile(backupOf([makeNote({id: 'new'})]));
+/** The guard's shield lies over everything. */
 const press = testId =>
+  !isShown('tap-guard') &&
   fireEvent.press(screen.getByTestId(testId, {includeHiddenElements: true}));
 
 /** The second tap comes late for a double tap, on whatever has come under the finger. */
@@ -107,6 +110,22 @@ describe('the second half of a double tap', () => {
     expect(screen.getByTestId('tab-calendar')).toBeSelected();
   });
 });
+
+test.each([
+  ['ios', 'auto'],
+  ['android', 'none'],
+])(
+  'on %s the screen under the guard has pointer events %s',
+  async (system, pointerEvents) => {
+    const platform = jest.replaceProperty(Platform, 'OS', system);
+    press('lid');
+    await wait();
+    const [guarded] = screen.UNSAFE_getByType(TapGuard).findAllByType('View');
+    platform.restore();
+    expect(isShown('tap-guard')).toBe(true);
+    expect(guarded).toHaveStyle({pointerEvents});
+  },
+);
 
 test('half a second is enough to wait', async () => {
   press('lid');

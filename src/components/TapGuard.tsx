@@ -5,6 +5,7 @@ import React, {
   useEffect,
   useState,
 } from 'react';
+import {Platform} from 'react-native';
 import styled from 'styled-components/native';
 import {Expanded, ClearLayer} from './layout';
 
@@ -31,9 +32,10 @@ export function TapGuard({
   }, [raises]);
 
   // Android's gestures pass through a clear shield, and a browser lets a descendant undo `none`.
+  // On iOS the shield is enough, and `none` would take the keyboard from a field.
   return (
     <RaiseGuard value={raise}>
-      <Guarded collapsable={false} $isUp={isUp}>
+      <Guarded collapsable={false} $isOff={isUp && Platform.OS !== 'ios'}>
         {children}
       </Guarded>
       {isUp && <Shield testID="tap-guard" />}
@@ -41,8 +43,8 @@ export function TapGuard({
   );
 }
 
-const Guarded = styled(Expanded)<{$isUp: boolean}>`
-  pointer-events: ${({$isUp}) => ($isUp ? 'none' : 'auto')};
+const Guarded = styled(Expanded)<{$isOff: boolean}>`
+  pointer-events: ${({$isOff}) => ($isOff ? 'none' : 'auto')};
 `;
 
 const Shield = styled(ClearLayer)`
