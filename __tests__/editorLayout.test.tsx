@@ -99,22 +99,26 @@ test('text too small to type makes the sheet wide, and it scrolls to the caret',
   expect(offsetWithCaretAt(0)).toBeLessThan(0.07 * 328);
 });
 
-test('with the keyboard down on a small phone, every tool shows, under one size of sheet', async () => {
-  await openEditor();
-  const sides = new Set();
-  for (const [mode, lowest] of [
-    ['text', 'font-4'],
-    ['draw', 'undo'],
-    ['sticker', 'placed-delete'],
-  ]) {
-    await tap(`mode-${mode}`);
-    expect((await placesOn(SMALL_ANDROID))(lowest).bottom).toBeLessThanOrEqual(
-      640 - 48,
-    );
-    sides.add(sheetSide());
-  }
-  expect(sides.size).toBe(1);
-});
+test.each([72, 93])(
+  'with the keyboard down and %i pt of safe areas, every tool shows under one sheet of 260 pt',
+  async safe => {
+    await openEditor();
+    const sides = new Set();
+    for (const [mode, lowest] of [
+      ['text', 'font-4'],
+      ['draw', 'undo'],
+      ['sticker', 'placed-delete'],
+    ]) {
+      await tap(`mode-${mode}`);
+      expect(
+        (await placesOn({...SMALL_ANDROID, top: safe - 48}))(lowest).bottom,
+      ).toBeLessThanOrEqual(640 - 48);
+      sides.add(sheetSide());
+    }
+    expect(sides.size).toBe(1);
+    expect(sheetSide()).toBeGreaterThanOrEqual(260);
+  },
+);
 
 test("on Android's screens, each cell of the tray lies over its own picture", async () => {
   await openEditor('mode-sticker');

@@ -62,6 +62,27 @@ for (const size of [SMALL_PHONE, {width: 900, height: 380}]) {
   });
 }
 
+test('where room is short the tray is one row, cut mid-sticker, that scrolls to the last', async ({
+  page,
+}) => {
+  await openEditor(page, {width: 360, height: 640 - 93});
+  await tap(page, 'mode-sticker');
+  expect((await boxOf(page, 'sheet')).width).toBeGreaterThanOrEqual(260);
+  const [tray, eighth] = [
+    await boxOf(page, 'tray'),
+    await page
+      .getByTestId(/^sticker-/)
+      .nth(7)
+      .boundingBox(),
+  ];
+  expect((tray.x + tray.width - eighth.x) / eighth.width).toBeCloseTo(0.5, 1);
+  await tap(page, 'sticker-rabbit');
+  await expectInView(page, ['sheet', ...CONTROLS, 'placed-delete']);
+  await expect(page.getByTestId('placed-0')).toHaveAccessibleName(
+    'Rabbit sticker',
+  );
+});
+
 test('the rows line up with the sheet', async ({page}) => {
   await openEditor(page, PHONE);
   const sheet = await boxOf(page, 'sheet');

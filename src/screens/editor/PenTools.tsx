@@ -11,12 +11,14 @@ import type {Pen} from '../../rules/note/stroke';
 import {useDiaryDispatch} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
 import type {Paper} from '../../theme/papers';
+import {TOUCH_TARGET} from '../../theme/tokens';
 import {useIsLargeText} from '../../components/useIsLargeText';
 
 interface PenToolsProps {
   pen: Pen;
   paper: Paper;
   canUndo: boolean;
+  isCompact: boolean;
   onChange(pen: Pen): void;
 }
 
@@ -24,16 +26,17 @@ const INKS = ['black', 'red', 'blue', 'green'] as const;
 const WIDE = {flexGrow: 2};
 
 export const PenTools = memo(
-  ({pen, paper, canUndo, onChange}: PenToolsProps) => {
+  ({pen, paper, canUndo, isCompact, onChange}: PenToolsProps) => {
     const {t} = useTranslation();
     const theme = useTheme();
     const dispatch = useDiaryDispatch();
     const labelled = useIsLargeText() && WIDE;
+    const tier = {minHeight: isCompact ? TOUCH_TARGET : 52};
     const undo = (): boolean =>
       dispatch(editDraft(({drawing}) => ({drawing: drawing.slice(0, -1)})));
     return (
-      <Column $gap={8}>
-        <Tier $gap={8}>
+      <Column $gap={isCompact ? 4 : 8}>
+        <Tier $gap={8} style={tier}>
           {INKS.map((ink, color) => (
             <PenChoice
               key={ink}
@@ -47,7 +50,7 @@ export const PenTools = memo(
             </PenChoice>
           ))}
         </Tier>
-        <Tier $gap={8}>
+        <Tier $gap={8} style={tier}>
           {PEN_WIDTHS.map((width, index) => (
             <PenChoice
               key={width}
@@ -96,7 +99,6 @@ const Tier = styled(Row)`
 
 const PenChoice = styled(Choice)`
   flex: 1;
-  min-height: 52px;
 `;
 
 const Mark = styled.View<{$color: string; $width: number; $height: number}>`

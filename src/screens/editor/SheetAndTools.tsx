@@ -42,6 +42,7 @@ export function SheetAndTools({
     isTyping: mode === 'text',
     textSize: fittedTextSize(content),
   });
+  const {air, hasCompactTools} = layout;
 
   return (
     <Expanded onLayout={onLayout} style={isSideBySide && styles.sideBySide}>
@@ -58,9 +59,9 @@ export function SheetAndTools({
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always">
         <View
-          style={styles.centred}
+          style={[styles.centred, {marginTop: air / 2, marginBottom: air}]}
           onLayout={({nativeEvent}) =>
-            setControlsHeight(Math.round(nativeEvent.layout.height))
+            setControlsHeight(Math.round(nativeEvent.layout.height) - air)
           }>
           <SheetControls
             {...{content, layout, mode, isKeyboardUp}}
@@ -69,12 +70,14 @@ export function SheetAndTools({
         </View>
         <View
           style={{
+            gap: air / 2,
             width: mode === 'sticker' ? layout.gridWidth : layout.rowWidth,
           }}>
           {mode === 'text' && <FontPicker chosen={content.fontId} />}
           {mode === 'draw' && (
             <PenTools
               pen={pen}
+              isCompact={hasCompactTools}
               paper={PAPERS[content.paperColor]}
               canUndo={content.drawing.length > 0}
               onChange={setPen}
@@ -82,7 +85,11 @@ export function SheetAndTools({
           )}
           {mode === 'sticker' && (
             <>
-              <StickerTray width={layout.gridWidth} onPick={editing.place} />
+              <StickerTray
+                isOneRow={hasCompactTools}
+                width={layout.gridWidth}
+                onPick={editing.place}
+              />
               <StickerTools stickers={editing} />
             </>
           )}

@@ -22,7 +22,7 @@ interface SheetControlsProps {
 /** What stays in reach in every mode. Where room is tight, the counter moves beside the modes. */
 export function SheetControls({
   content,
-  layout: {isTight, rowWidth, gridWidth},
+  layout: {isTight, air, rowWidth, gridWidth},
   mode,
   isKeyboardUp,
   onChooseMode,
@@ -38,7 +38,7 @@ export function SheetControls({
       <View style={{width: gridWidth}}>
         <PaperRow chosen={content.paperColor} />
       </View>
-      <Modes style={{width: rowWidth}}>
+      <Modes style={{width: rowWidth, marginTop: air}}>
         <ModeSwitch chosen={mode} onChoose={onChooseMode} />
         <Row>
           {isTight && <CharacterCount text={content.text} />}

@@ -1,7 +1,7 @@
 import {Canvas} from '@shopify/react-native-skia';
 import React, {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {ClearLayer, Row} from '../../components/layout';
 import {Sticker} from '../../components/sheet/Sticker';
@@ -11,6 +11,7 @@ import {TOUCH_TARGET} from '../../theme/tokens';
 
 interface StickerTrayProps {
   width: number;
+  isOneRow: boolean;
   onPick(stickerId: string): void;
 }
 
@@ -20,18 +21,21 @@ const PICTURE_SIZE = 33;
 const ROWS = Array.from({length: STICKER_IDS.length / COLUMNS}, (_, row) =>
   STICKER_IDS.slice(row * COLUMNS, (row + 1) * COLUMNS),
 );
+const ONE_ROW = [STICKER_IDS];
+/** Half a sticker at the edge shows that the row scrolls. */
+const CELLS_IN_VIEW = 7.5;
 
 /** One canvas for all, as a browser allows only a few. */
-const Pictures = memo(({width}: {width: number}) => (
+const Pictures = memo(({width, rows}: {width: number; rows: string[][]}) => (
   <ClearLayer>
-    <Canvas style={{width, height: ROWS.length * TOUCH_TARGET}}>
-      {ROWS.flatMap((ids, row) =>
+    <Canvas style={{width, height: rows.length * TOUCH_TARGET}}>
+      {rows.flatMap((ids, row) =>
         ids.map((stickerId, column) => (
           <Sticker
             key={stickerId}
             sticker={{
               stickerId,
-              x: ((column + 0.5) * width) / COLUMNS,
+              x: ((column + 0.5) * width) / ids.length,
               y: (row + 0.5) * TOUCH_TARGET,
               scale: PICTURE_SIZE / STICKER_SIZE,
               rotation: 0,
@@ -45,31 +49,44 @@ const Pictures = memo(({width}: {width: number}) => (
 
 export function StickerTray({
   width,
+  isOneRow,
   onPick,
 }: StickerTrayProps): React.JSX.Element {
   const {t} = useTranslation();
   const {line} = useTheme();
+  const rows = isOneRow ? ONE_ROW : ROWS;
+  const rowWidth = isOneRow
+    ? Math.round((width / CELLS_IN_VIEW) * STICKER_IDS.length)
+    : width;
   return (
-    <View style={{width}}>
-      {ROWS.map(ids => (
-        <Row key={ids[0]}>
-          {ids.map(id => (
-            <Pressable
-              key={id}
-              testID={`sticker-${id}`}
-              role="button"
-              aria-label={t(`sticker.${id}`)}
-              onPress={() => onPick(id)}
-              style={({pressed}) => [
-                styles.cell,
-                pressed && {backgroundColor: line},
-              ]}
-            />
-          ))}
-        </Row>
-      ))}
-      <Pictures width={width} />
-    </View>
+    <ScrollView
+      testID="tray"
+      horizontal
+      scrollEnabled={isOneRow}
+      persistentScrollbar
+      keyboardShouldPersistTaps="always"
+      style={{width}}>
+      <View style={{width: rowWidth}}>
+        {rows.map(ids => (
+          <Row key={ids[0]}>
+            {ids.map(id => (
+              <Pressable
+                key={id}
+                testID={`sticker-${id}`}
+                role="button"
+                aria-label={t(`sticker.${id}`)}
+                onPress={() => onPick(id)}
+                style={({pressed}) => [
+                  styles.cell,
+                  pressed && {backgroundColor: line},
+                ]}
+              />
+            ))}
+          </Row>
+        ))}
+        <Pictures width={rowWidth} rows={rows} />
+      </View>
+    </ScrollView>
   );
 }
 

@@ -7,6 +7,10 @@ export const SHEET_WINDOW_PADDING = {top: 4, bottom: 8};
 export const CONTROLS_HEIGHT = 122;
 /** The tallest tools, the stickers'. Every mode leaves this much, so that the sheet keeps its size. */
 const TOOLS_HEIGHT = 4 * TOUCH_TARGET;
+/** The same where they are compact, which they are rather than squeeze the sheet below `ROOMY_SIDE`. */
+const COMPACT_TOOLS_HEIGHT = 2 * TOUCH_TARGET + 8;
+const ROOMY_SIDE = 260;
+const MOST_AIR = 14;
 const MARGIN = 16;
 const NARROWEST_ROW = 328;
 const EIGHT_TARGETS = 8 * TOUCH_TARGET;
@@ -33,6 +37,9 @@ export interface EditorLayout {
   shown: number;
   /** True when the sheet takes the tools' room. */
   isTight: boolean;
+  hasCompactTools: boolean;
+  /** Spare height, for each of the gaps round the controls. */
+  air: number;
   rowWidth: number;
   /** For rows of eight, whose outer pictures line up with the other rows. */
   gridWidth: number;
@@ -61,13 +68,17 @@ export function editorLayout(room: Room): EditorLayout {
   );
   const free = height - (room.isSideBySide ? 0 : room.controlsHeight);
   // A browser reports no keyboard, so a low window counts as one.
-  const isLow = height - CONTROLS_HEIGHT - TOOLS_HEIGHT < SMALLEST_SIDE;
+  const isLow = height - CONTROLS_HEIGHT - COMPACT_TOOLS_HEIGHT < SMALLEST_SIDE;
   const isTight =
     !room.isSideBySide && isTyping && (room.isKeyboardUp || isLow);
+  const hasCompactTools =
+    !room.isSideBySide && free - TOOLS_HEIGHT < Math.min(widest, ROOMY_SIDE);
+  const aboveTools =
+    free - (hasCompactTools ? COMPACT_TOOLS_HEIGHT : TOOLS_HEIGHT);
   const tallest =
     isTight || room.isSideBySide
       ? free
-      : Math.max(free - TOOLS_HEIGHT, Math.min(free, SMALLEST_SIDE));
+      : Math.max(aboveTools, Math.min(free, SMALLEST_SIDE));
   const shown = Math.floor(clamp(tallest, TOUCH_TARGET, widest));
   const isTooSmall = isTight && shown * room.textSize < SMALLEST_TYPED_TEXT;
   const side = isTooSmall ? widest : shown;
@@ -75,6 +86,8 @@ export function editorLayout(room: Room): EditorLayout {
     side,
     shown,
     isTight,
+    hasCompactTools,
+    air: isTight ? 0 : Math.floor(clamp((aboveTools - side) / 4, 0, MOST_AIR)),
     ...(room.isSideBySide ? rowsFor(0, panelWidth) : rowsFor(side, width)),
   };
 }
