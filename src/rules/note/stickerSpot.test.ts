@@ -54,9 +54,15 @@ test('on a sheet full of words, all fifty are whole on the sheet and none hides 
   ).toBeLessThan(1 - HALF);
 });
 
+test('a sticker leaves air beside the words of the last lines', () => {
+  const words = [{left: 0.07, top: 0.07, right: 0.4, bottom: 0.98}];
+  const {x} = newSticker('cat', {stickers: [], drawing: []}, words);
+  expect(x - HALF).toBeGreaterThan(0.435);
+});
+
 test('a sticker keeps off a drawing', () => {
-  const points = Array.from({length: 21}, (_, i) => [i / 20, 0.6]);
+  const points = Array.from({length: 21}, (_, i) => [i / 20, 0.82]);
   const drawing = [{points, color: 0, width: 1, eraser: false}];
   const {y} = newSticker('cat', {stickers: [], drawing}, []);
-  expect(Math.abs(y - 0.6)).toBeGreaterThan(HALF);
+  expect(Math.abs(y - 0.82)).toBeGreaterThan(HALF);
 });

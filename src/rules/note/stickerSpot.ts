@@ -6,7 +6,10 @@ import type {WordBox} from './wordBoxes';
 type Spot = Pick<PlacedSticker, 'x' | 'y'>;
 
 /** All lengths are in sheet sides. */
-const FIRST_CHOICE = {x: 0.5, y: 0.6};
+const FIRST_CHOICE = {x: 0.18, y: 0.82};
+const AIR_ROUND_WORDS = 0.03;
+/** Words that come later fill the sheet from the top, so a step up counts for more than one across. */
+const RISE_WEIGHT = 4;
 /** Where a centre can be with the whole sticker on the sheet. */
 const PLACES = Array.from({length: 39}, (_, i) =>
   toThreeDecimals(0.12 + 0.02 * i),
@@ -20,8 +23,8 @@ const INK_GRID = 10;
 
 const apart = (a: Spot, b: Spot): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-function boxOf({x, y, scale}: Spot & {scale: number}): WordBox {
-  const reach = reachOf({scale});
+function boxOf({x, y, scale}: Spot & {scale: number}, air = 0): WordBox {
+  const reach = reachOf({scale}) + air;
   return {left: x - reach, top: y - reach, right: x + reach, bottom: y + reach};
 }
 
@@ -47,24 +50,28 @@ const overlap = (a: WordBox, b: WordBox): number =>
   Math.max(0, Math.min(a.right, b.right) - Math.max(a.left, b.left)) *
   Math.max(0, Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top));
 
-/** A sticker on the free paper nearest to the middle, or else where it covers least. */
+/** A sticker on the free paper nearest to the lower left, or else where it covers least. */
 export function newSticker(
   stickerId: string,
   {stickers: placed, drawing}: Pick<SheetContent, 'stickers' | 'drawing'>,
   words: WordBox[],
 ): PlacedSticker {
-  const taken = [...placed.map(boxOf), ...inkBoxes(drawing)];
+  const taken = [...placed.map(each => boxOf(each)), ...inkBoxes(drawing)];
   let best = {spot: FIRST_CHOICE, covered: Infinity, distance: 0};
   for (const spot of PLACES.flatMap(y => PLACES.map(x => ({x, y})))) {
-    const distance = apart(spot, FIRST_CHOICE);
+    const distance = Math.hypot(
+      spot.x - FIRST_CHOICE.x,
+      RISE_WEIGHT * (spot.y - FIRST_CHOICE.y),
+    );
     if (best.covered === 0 && distance >= best.distance) {
       continue;
     }
-    const box = boxOf({...spot, scale: 1});
-    const areaOver = (boxes: WordBox[]): number =>
-      sum(boxes.map(other => overlap(box, other)));
+    const areaOver = (boxes: WordBox[], air = 0): number => {
+      const box = boxOf({...spot, scale: 1}, air);
+      return sum(boxes.map(other => overlap(box, other)));
+    };
     const covered = toThreeDecimals(
-      100 * (WORDS_WEIGHT * areaOver(words) + areaOver(taken)),
+      100 * (WORDS_WEIGHT * areaOver(words, AIR_ROUND_WORDS) + areaOver(taken)),
     );
     const isBetter =
       covered < best.covered ||
