@@ -3,8 +3,8 @@ import {BackHandler} from 'react-native';
 import {textsIn} from '../src/i18n/texts';
 import {PAPERS} from '../src/theme/papers';
 import {phoneStore} from './fakes/memoryStore';
+import {touchesOn} from './fakes/touches';
 import {
-  gesture,
   isShown,
   launch,
   storedNotes,
@@ -20,8 +20,6 @@ import {
   resumeWith,
   sheetSide,
 } from './support/editor';
-
-const at = (x, y) => ({x: x * sheetSide(), y: y * sheetSide()});
 
 test('switching modes and papers, and a kill, lose nothing', async () => {
   await openEditor();
@@ -64,7 +62,7 @@ test.each(PAPERS.map((paper, index) => [paper.name, paper, index]))(
     expect(screen.getByTestId('paper-name')).toHaveTextContent(
       new RegExp(name, 'i'),
     );
-    expect(screen.getByTestId('sheet')).toHaveStyle({
+    expect(screen.getByTestId('sheet').findAllByType('View')[1]).toHaveStyle({
       backgroundColor: paper.sheet,
     });
     expect(screen.getByTestId('note-text')).toHaveStyle({color: paper.text});
@@ -155,20 +153,28 @@ test('the 51st sticker is refused with a message', async () => {
 
 test('stickers are dragged, pinched, turned and deleted by gestures', async () => {
   await openEditor('mode-sticker', 'sticker-cat');
-  await gesture('sticker-long-press', [at(0.5, 0.6)]);
+  const hand = touchesOn('stickers', sheetSide());
+  const isDim = () =>
+    screen.getByTestId('sheet').findAll(node => node.props.layer?.props)
+      .length > 0;
+  const press = hand.land([0.18, 0.82]);
+  await wait(900);
+  expect([
+    isDim(),
+    screen.getByTestId('keep').props.accessibilityState.disabled,
+  ]).toEqual([true, false]);
+  press.lift();
+  await wait();
   expect(screen.getByTestId('keep')).toBeDisabled();
   await tap('sticker-dog');
-  const far = at(3, -0.2);
-  await gesture('sticker-drag', [
-    at(0.5, 0.6),
-    {translationX: far.x, translationY: far.y},
-  ]);
-  await gesture('sticker-pinch', [{scale: 1}, {scale: 1}, {scale: 5}]);
-  await gesture('sticker-turn', [
-    {rotation: 0},
-    {rotation: 0},
-    {rotation: Math.PI / 2},
-  ]);
+  expect(isDim()).toBe(false);
+  const drag = hand.land([0.18, 0.82]);
+  drag.move([3, 0.4]);
+  drag.lift();
+  const [thumb, finger] = [hand.land([0.3, 0.3]), hand.land([0.4, 0.3])];
+  finger.move([0.3, 0.8]);
+  [thumb, finger].forEach(each => each.lift());
+  await wait();
   expect((await keptNote()).stickers).toEqual([
     {stickerId: 'dog', x: 0.95, y: 0.4, scale: 2, rotation: 90},
   ]);
@@ -189,7 +195,7 @@ test('stickers are sized, turned, moved and deleted by taps alone', async () => 
     'placed-up',
   );
   expect((await keptNote()).stickers).toEqual([
-    {stickerId: 'cat', x: 0.45, y: 0.55, scale: 0.8, rotation: 15},
+    {stickerId: 'cat', x: 0.13, y: 0.77, scale: 0.8, rotation: 15},
   ]);
 });
 

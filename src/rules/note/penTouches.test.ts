@@ -1,42 +1,120 @@
 import fc from 'fast-check';
-import {landTouch, liftTouch, moveTouch} from './penTouches';
+import {followPen} from './penTouches';
 
-test('whatever other touches do during a line, that line is the only mark', () => {
-  const place = fc.double({min: 0, max: 1, noNaN: true});
-  const stray = fc.record({
-    id: fc.integer({min: 1, max: 3}),
-    x: place,
-    y: place,
-    lifts: fc.boolean(),
-  });
+const anySide = fc.constantFrom(155, 265, 488);
+const within = reach =>
+  fc
+    .tuple(
+      fc.double({min: 0, max: reach, noNaN: true}),
+      fc.double({min: 0, max: 7, noNaN: true}),
+    )
+    .map(([far, angle]) => [far * Math.cos(angle), far * Math.sin(angle)]);
+
+/** Plays [phase, id, [x, y], milliseconds later] in turn, and gives the marks that are left. */
+function marksOf(side, touches) {
+  const contacts = [];
+  let at = 0;
+  const marks = touches.map(([phase, id, [x, y], later = 16]) =>
+    followPen(
+      contacts,
+      {phase, id, x, y, at: (at += later)},
+      {side, points: 999},
+    ),
+  );
+  expect(contacts).toEqual([]);
+  return marks.filter(Boolean);
+}
+
+const ring = radius =>
+  Array.from({length: 25}, (_, i) => [
+    50 + radius * Math.cos(i / 4),
+    50 + radius * Math.sin(i / 4),
+  ]);
+const stroke = (id, [first, ...rest], pause) => [
+  ['land', id, first],
+  ...rest.map(place => ['move', id, place]),
+  ['lift', id, rest.at(-1) ?? first, pause],
+];
+
+test('a hand that settles before a ring and drifts after it changes nothing, on any sheet', () => {
   fc.assert(
-    fc.property(fc.array(stray), strays => {
-      const [contacts, down, marks] = [[], new Set(), []];
-      landTouch(contacts, {id: 0, x: 0.1, y: 0.1}, 99, 0);
-      moveTouch(contacts, {id: 0, x: 0.5, y: 0.9}, 99);
-      for (const {lifts, ...touch} of strays) {
-        if (!down.has(touch.id)) {
-          landTouch(contacts, touch, 99, 0);
-          down.add(touch.id);
-        } else if (lifts) {
-          marks.push(liftTouch(contacts, touch, 99, 0));
-          down.delete(touch.id);
-        } else {
-          moveTouch(contacts, touch, 99);
-        }
-      }
-      marks.push(liftTouch(contacts, {id: 0, x: 0.9, y: 0.1}, 99, 0));
-      down.forEach(id =>
-        marks.push(liftTouch(contacts, {id, x: 1, y: 1}, 99, 0)),
-      );
-      expect(marks.filter(Boolean)).toEqual([
-        [
-          [0.1, 0.1],
-          [0.5, 0.9],
-          [0.9, 0.1],
-        ],
-      ]);
-      expect(contacts).toEqual([]);
+    fc.property(
+      anySide,
+      fc.array(within(11)),
+      fc.array(within(60)),
+      fc.nat(3000),
+      fc.integer({min: 7, max: 40}),
+      (side, settling, drifting, pause, radius) => {
+        const palm = places =>
+          places.map(([x, y]) => ['move', 0, [130 + x, 130 + y]]);
+        const [landing, ...rest] = stroke(1, ring(radius));
+        expect(
+          marksOf(side, [
+            ['land', 0, [130, 130]],
+            ...palm(settling),
+            [...landing, pause],
+            ...rest.slice(0, 15),
+            ...palm(drifting),
+            ...rest.slice(15),
+            ...palm(drifting),
+            ['lift', 0, [130, 130]],
+          ]),
+        ).toEqual(marksOf(side, stroke(1, ring(radius))));
+      },
+    ),
+  );
+});
+
+test('whatever lands during a line, that line is the only mark', () => {
+  fc.assert(
+    fc.property(
+      anySide,
+      fc.array(fc.array(within(90), {minLength: 1})),
+      (side, strays) => {
+        const line = stroke(0, ring(30));
+        const others = strays.flatMap(places => stroke(1, places));
+        expect(
+          marksOf(side, [...line.slice(0, 9), ...others, ...line.slice(9)]),
+        ).toEqual(marksOf(side, line));
+      },
+    ),
+  );
+});
+
+test('with no other touch, the shortest stroke draws, however long it is held', () => {
+  fc.assert(
+    fc.property(
+      anySide,
+      fc.array(within(11)),
+      fc.nat(5000),
+      (side, moves, pause) => {
+        const places = [[0, 0], ...moves].map(([x, y]) => [60 + x, 60 + y]);
+        expect(marksOf(side, stroke(0, places, pause))).toHaveLength(1);
+      },
+    ),
+  );
+});
+
+test('a hand that rests in two places leaves nothing', () => {
+  expect(
+    marksOf(265, [
+      ['land', 0, [200, 200]],
+      ['land', 1, [230, 180]],
+      ['lift', 1, [232, 184], 900],
+      ['lift', 0, [203, 200]],
+    ]),
+  ).toEqual([]);
+});
+
+test('a line that the system cancels stays only past its first 24 points', () => {
+  fc.assert(
+    fc.property(anySide, fc.integer({min: 0, max: 60}), (side, travel) => {
+      const swipe = [
+        ['land', 0, [1, 80]],
+        ['move', 0, [1 + travel, 80]],
+        ['cancel', 0, [0, 0]],
+      ];
+      expect(marksOf(side, swipe)).toHaveLength(travel > 24 ? 1 : 0);
     }),
   );
 });

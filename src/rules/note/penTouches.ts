@@ -1,78 +1,81 @@
-// Tells the pen from a palm. Touches carry no size, so the first one to move owns the line,
-// and a dot is a short touch that overlapped no line.
+// Tells the pen from a resting hand. Touches carry no size, so the first to travel owns the line.
 import type {Point} from '../../types/note';
+import type {SheetTouch} from '../../types/touch';
 import {extendLine} from './stroke';
 
-/** In sheet sides: about 5 points, more than a resting hand trembles. */
-const TREMBLE = 0.015;
-/** In milliseconds. */
+/** In points: further than a hand settles, and than a Back swipe goes before the system takes it. */
+const PEN_TRAVEL = 12;
+const SYSTEM_SWIPE = 24;
+/** In milliseconds: beside another touch, one that stays longer without travelling is a hand. */
 const LONGEST_DOT = 500;
 
-/** The place is in sheet sides. */
-export interface SheetTouch {
-  id: number;
-  x: number;
-  y: number;
-}
-
-interface Contact {
+export interface Contact {
   start: SheetTouch;
-  since: number;
+  /** Its greatest distance from the start. */
+  travel: number;
   points: Point[];
-  role: 'undecided' | 'pen' | 'palm';
+  /** 'alone' and 'beside' have yet to travel. Only the first has had the sheet to itself. */
+  role: 'alone' | 'beside' | 'pen' | 'palm';
 }
 
-/** Whatever touches the sheet. The functions below change it in place. */
-export type Contacts = Contact[];
+export interface PenRoom {
+  side: number;
+  /** How many more points the note holds. */
+  points: number;
+}
 
 /** The line that is being drawn, if any. */
-export function lineOf(contacts: Contacts): Point[] | undefined {
+export function lineOf(contacts: Contact[]): Point[] | undefined {
   'worklet';
-  return contacts.find(({role}) => role === 'pen')?.points;
+  return contacts.find(({role}) => role === 'pen' || role === 'alone')?.points;
 }
 
-export function moveTouch(
-  contacts: Contacts,
-  {id, x, y}: SheetTouch,
-  room: number,
-): void {
+function land(contacts: Contact[], start: SheetTouch): void {
   'worklet';
-  const contact = contacts.find(({start}) => start.id === id);
-  if (!contact || contact.role === 'palm') {
-    return;
-  }
-  extendLine(contact.points, x, y, room);
-  if (Math.hypot(x - contact.start.x, y - contact.start.y) > TREMBLE) {
-    contacts.forEach(each => (each.role = each === contact ? 'pen' : 'palm'));
-  }
+  contacts.forEach(
+    each => (each.role = each.role === 'alone' ? 'beside' : each.role),
+  );
+  const role = contacts.some(each => each.role === 'pen')
+    ? 'palm'
+    : contacts.length > 0
+    ? 'beside'
+    : 'alone';
+  contacts.push({start, travel: 0, points: [], role});
 }
 
-export function landTouch(
-  contacts: Contacts,
+/** Changes the contacts in place. Gives the line or dot that the touch has finished, if any. */
+export function followPen(
+  contacts: Contact[],
   touch: SheetTouch,
-  room: number,
-  now: number,
-): void {
-  'worklet';
-  const role = lineOf(contacts) ? 'palm' : 'undecided';
-  contacts.push({start: touch, since: now, points: [], role});
-  moveTouch(contacts, touch, room);
-}
-
-/** Gives the line or the dot that the touch leaves, if any. */
-export function liftTouch(
-  contacts: Contacts,
-  touch: SheetTouch,
-  room: number,
-  now: number,
+  room: PenRoom,
 ): Point[] | undefined {
   'worklet';
-  moveTouch(contacts, touch, room);
-  const index = contacts.findIndex(({start}) => start.id === touch.id);
-  if (index < 0) {
-    return undefined;
+  const {phase, id, x, y, at} = touch;
+  if (phase === 'cancel') {
+    return contacts
+      .splice(0)
+      .find(({role, travel}) => role === 'pen' && travel > SYSTEM_SWIPE)
+      ?.points;
   }
-  const {role, since, points} = contacts.splice(index, 1)[0];
-  const isDot = role === 'undecided' && now - since <= LONGEST_DOT;
-  return role === 'pen' || isDot ? points : undefined;
+  if (phase === 'land') {
+    land(contacts, touch);
+  }
+  const contact = contacts.find(({start}) => start.id === id);
+  if (contact && contact.role !== 'palm') {
+    const {start, role} = contact;
+    extendLine(contact.points, x / room.side, y / room.side, room.points);
+    contact.travel = Math.max(
+      contact.travel,
+      Math.hypot(x - start.x, y - start.y),
+    );
+    const isDot =
+      phase === 'lift' && (role === 'alone' || at - start.at <= LONGEST_DOT);
+    if (isDot || contact.travel >= PEN_TRAVEL) {
+      contacts.forEach(each => (each.role = each === contact ? 'pen' : 'palm'));
+    }
+  }
+  if (contact && phase === 'lift') {
+    contacts.splice(contacts.indexOf(contact), 1);
+    return contact.role === 'pen' ? contact.points : undefined;
+  }
 }

@@ -9,7 +9,7 @@ import {reachOf} from '../../rules/note/sticker';
 import type {Paper} from '../../theme/papers';
 import type {PlacedSticker} from '../../types/note';
 import {useHeldSticker} from './useHeldSticker';
-import {useStickerGestures} from './useStickerGestures';
+import {useStickerGesture} from './useStickerGesture';
 import type {StickerEditing} from './useStickers';
 
 interface StickerHandlesProps {
@@ -48,7 +48,7 @@ export function StickerHandles(props: StickerHandlesProps): React.JSX.Element {
   const {stickers, editing, side} = props;
   const {t} = useTranslation();
   return (
-    <GestureDetector gesture={useStickerGestures(stickers, editing, side)}>
+    <GestureDetector gesture={useStickerGesture(editing, side)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         {stickers.map(
           (sticker, index) =>

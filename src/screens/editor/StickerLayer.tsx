@@ -1,3 +1,4 @@
+import {Group, Paint} from '@shopify/react-native-skia';
 import React, {memo} from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
 import {SheetMarks} from '../../components/sheet/SheetMarks';
@@ -13,13 +14,19 @@ interface StickerLayerProps {
   side: number;
 }
 
+const DIM = 0.35;
+
 function SelectedSticker({
   stickers,
-  editing: {selected, moved},
+  editing: {selected, moved, isDim},
 }: StickerLayerProps): React.JSX.Element {
   const held = useHeldSticker(stickers[selected], selected, moved);
   const transform = useDerivedValue(() => stickerTransform(held.value));
-  return <Sticker sticker={stickers[selected]} transform={transform} />;
+  return (
+    <Group layer={isDim && <Paint opacity={DIM} />}>
+      <Sticker sticker={stickers[selected]} transform={transform} />
+    </Group>
+  );
 }
 
 /** The draft's stickers. The selected one follows the fingers with no React render. */

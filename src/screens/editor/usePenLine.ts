@@ -4,15 +4,16 @@ import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import type {DerivedValue} from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {MAX_POINTS, countPoints} from '../../rules/note/noteLimits';
-import {lineOf} from '../../rules/note/penTouches';
-import type {Contacts} from '../../rules/note/penTouches';
+import {followPen, lineOf} from '../../rules/note/penTouches';
+import type {Contact} from '../../rules/note/penTouches';
 import {smoothPath} from '../../rules/note/stroke';
 import type {Pen} from '../../rules/note/stroke';
 import {useDiaryDispatch} from '../../store/hooks';
 import {noticeShown} from '../../store/slices/notice';
 import {editDraft} from '../../store/thunks/draft';
 import type {Point, Stroke} from '../../types/note';
-import {usePenGesture} from './usePenGesture';
+import type {SheetTouch} from '../../types/touch';
+import {useSheetTouches} from './useSheetTouches';
 
 interface PenLine {
   gesture: ManualGesture;
@@ -25,7 +26,7 @@ interface PenLine {
 /** Hands each finished line to the draft, and keeps it up until the draft's ink is on screen. */
 export function usePenLine(pen: Pen, drawing: Stroke[], side: number): PenLine {
   const dispatch = useDiaryDispatch();
-  const liveContacts = useSharedValue<Contacts>([]);
+  const liveContacts = useSharedValue<Contact[]>([]);
   const lifted = useSharedValue<{serial: number; path: string}[]>([]);
   const lastLifted = useSharedValue(0);
   const [lastAnswered, setLastAnswered] = useState(0);
@@ -54,8 +55,19 @@ export function usePenLine(pen: Pen, drawing: Stroke[], side: number): PenLine {
     scheduleOnRN(finish, line, serial);
   };
 
+  const onTouch = (touch: SheetTouch): void => {
+    'worklet';
+    liveContacts.modify(contacts => {
+      const line = followPen(contacts, touch, {side, points: room});
+      if (line) {
+        onLift(line);
+      }
+      return contacts;
+    });
+  };
+
   return {
-    gesture: usePenGesture({liveContacts, side, room, onLift}),
+    gesture: useSheetTouches('pen', onTouch),
     path: useDerivedValue(
       () =>
         lifted.value.map(({path}) => path).join('') +

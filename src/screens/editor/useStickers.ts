@@ -1,9 +1,9 @@
 import {useMemo, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
-import {changeSticker} from '../../rules/note/sticker';
-import type {StickerChange} from '../../rules/note/sticker';
+import {changeSticker, stickerAt} from '../../rules/note/sticker';
 import {newSticker} from '../../rules/note/stickerSpot';
+import type {StickerSheet} from '../../rules/note/stickerTouches';
 import {wordBoxes} from '../../rules/note/wordBoxes';
 import {useDiaryDispatch, useDiaryStore} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
@@ -14,24 +14,21 @@ interface Moved {
   sticker: PlacedSticker;
 }
 
-export interface StickerEditing {
+export interface StickerEditing extends Omit<StickerSheet, 'side'> {
   /** -1 for none. */
   selected: number;
+  /** The selected one will be deleted if the finger lifts now. */
+  isDim: boolean;
   /** Where the fingers last had a sticker. It outlasts the release, as a canvas gets the draft late. */
   moved: SharedValue<Moved | null>;
-  /** Also puts back a sticker that was held and not released. */
-  select(index: number): void;
   place(stickerId: string): void;
-  /** Changes the selected sticker on screen only, with no React render, until `release`. */
-  hold(change: StickerChange): void;
-  release(): void;
-  remove(index: number): void;
 }
 
 export function useStickers(): StickerEditing {
   const dispatch = useDiaryDispatch();
   const store = useDiaryStore();
   const [selected, setSelected] = useState(-1);
+  const [isDim, dim] = useState(false);
   const moved = useSharedValue<Moved | null>(null);
   // Gesture events can come faster than renders, so they work on the ref.
   const selection = useRef<{index: number; held?: PlacedSticker}>({index: -1});
@@ -49,8 +46,12 @@ export function useStickers(): StickerEditing {
     }
     return {
       selected,
+      isDim,
       moved,
       select,
+      dim,
+      latestSelected: () => selection.current.index,
+      stickerAt: (x, y) => stickerAt(current(), x, y),
       place(stickerId) {
         const isPlaced = edit(sheet => [
           ...sheet.stickers,
@@ -86,5 +87,5 @@ export function useStickers(): StickerEditing {
         select(-1);
       },
     };
-  }, [dispatch, store, moved, selected]);
+  }, [dispatch, store, moved, selected, isDim]);
 }
