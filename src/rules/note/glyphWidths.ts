@@ -48,7 +48,8 @@ function clusterWidth(cluster: string, previous: string): number {
   const {advances, kerning} = tablesOf(SCRIPT_WIDTHS);
   // Tamil's joining sign ends a character, and the next one still fits itself to its letter.
   let [width, letter] = [0, previous.endsWith('\u0bcd') ? previous[0] : ''];
-  for (const part of cluster) {
+  // A doubled letter that is joined on hangs under the first.
+  for (const part of cluster.replace(/^(\p{L})\p{M}(\p{L})\p{M}\2/u, '$1')) {
     width += (advances.get(part) ?? 0) + (kerning.get(letter + part) ?? 0);
     letter = /\p{L}/u.test(part) ? part : letter;
   }

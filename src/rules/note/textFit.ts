@@ -29,7 +29,7 @@ const STEPS: TextFit[] = [
 const LAST_STEP = STEPS[STEPS.length - 1];
 
 /** A kept note may shrink only if part of it is out of sight, so it must be even with lines this much longer. */
-const DOUBT = 1.007;
+const DOUBT = 1.003;
 
 /** The largest size below the steps at which every line lies between the margins. */
 function shrunkToFit(paragraphs: Paragraph[]): TextFit {
