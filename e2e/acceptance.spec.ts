@@ -194,7 +194,7 @@ test('12. Japanese changes every label and date, and all works offline', async (
       ),
     ].join(),
   );
-  expect([...new Set(wording.match(/[A-Za-z]{3,}/g))]).toEqual(['Android']);
+  expect([...new Set(wording.match(/[A-Za-z]{3,}/g))]).toEqual([]);
   expect(
     await page.evaluate(
       () => [...document.fonts].filter(font => font.status === 'error').length,

@@ -6,7 +6,8 @@ export const backup = inEveryLanguage({
     'backup.span': '{{notes}}, {{first}} to {{last}}',
     'backup.day': '{{notes}}, {{first}}',
     'backup.deviceNote':
-      "Your phone's own cloud or computer backup may include the diary and its lock. It is no substitute for an export: Android's stops at 25 MB.",
+      "Your phone's own cloud or computer backup may include the diary and its lock. It is no substitute for an export.",
+    'backup.deviceNote.android': "Android's stops at 25 MB.",
     'export.title': 'Export backup',
     'export.nothing': 'Nothing to back up yet',
     'export.notEncrypted': 'The file is not encrypted.',
@@ -74,7 +75,8 @@ export const backup = inEveryLanguage({
     'backup.span': '{{notes}}, {{first}} ~ {{last}}',
     'backup.day': '{{notes}} ({{first}})',
     'backup.deviceNote':
-      '휴대폰의 클라우드 또는 컴퓨터 백업에 일기와 잠금이 포함될 수 있어요. 다만 내보내기를 대신할 수는 없어요. Android는 25MB까지만 백업해요.',
+      '휴대폰의 클라우드 또는 컴퓨터 백업에 일기와 잠금이 포함될 수 있어요. 다만 내보내기를 대신할 수는 없어요.',
+    'backup.deviceNote.android': 'Android는 25MB까지만 백업해요.',
     'export.title': '백업 내보내기',
     'export.nothing': '아직 백업할 쪽지가 없어요',
     'export.notEncrypted': '파일은 암호화되지 않아요.',
@@ -137,7 +139,8 @@ export const backup = inEveryLanguage({
     'backup.span': '{{notes}}、{{first}}〜{{last}}',
     'backup.day': '{{notes}}、{{first}}',
     'backup.deviceNote':
-      '端末のクラウドやパソコンへのバックアップには、日記とロックが含まれることがあります。ただし書き出しの代わりにはなりません（Androidは25MBまで）。',
+      '端末のクラウドやパソコンへのバックアップには、日記とロックが含まれることがあります。ただし書き出しの代わりにはなりません。',
+    'backup.deviceNote.android': 'Androidは25MBまでです。',
     'export.title': 'バックアップを書き出す',
     'export.nothing': 'バックアップするふせんがまだありません',
     'export.notEncrypted': 'ファイルは暗号化されません。',
@@ -202,7 +205,8 @@ export const backup = inEveryLanguage({
     'backup.span': '{{notes}}，{{first}} 至 {{last}}',
     'backup.day': '{{notes}}，{{first}}',
     'backup.deviceNote':
-      '手機本身的雲端或電腦備份可能包含日記與密碼鎖，但無法取代匯出：Android 最多只備份 25 MB。',
+      '手機本身的雲端或電腦備份可能包含日記與密碼鎖，但無法取代匯出。',
+    'backup.deviceNote.android': 'Android 最多只備份 25 MB。',
     'export.title': '匯出備份',
     'export.nothing': '還沒有可備份的內容',
     'export.notEncrypted': '檔案不會加密。',

@@ -10,7 +10,9 @@ export const lock = inEveryLanguage({
     'lock.changeFailed': "Couldn't change the lock",
     'lock.biometric': 'Face or fingerprint',
     'lock.biometricMissing':
-      'No face or fingerprint is set up for this app on this device. Most Android face unlock is not secure enough to count.',
+      'No face or fingerprint is set up for this app on this device.',
+    'lock.biometricMissing.android':
+      'Most Android face unlock is not secure enough to count.',
     'lock.biometricNeedsCode': 'Set a passcode or pattern first.',
     'lock.biometricPrompt': 'Unlock your diary',
     'lock.warningTitle': "A forgotten code can't be recovered",
@@ -46,7 +48,9 @@ export const lock = inEveryLanguage({
     'lock.changeFailed': '잠금을 변경하지 못했어요',
     'lock.biometric': '얼굴 또는 지문',
     'lock.biometricMissing':
-      '이 기기에서 이 앱이 사용할 수 있는 얼굴이나 지문이 없어요. Android의 얼굴 인식은 대부분 보안 수준이 낮아 쓸 수 없어요.',
+      '이 기기에서 이 앱이 사용할 수 있는 얼굴이나 지문이 없어요.',
+    'lock.biometricMissing.android':
+      'Android의 얼굴 인식은 대부분 보안 수준이 낮아 쓸 수 없어요.',
     'lock.biometricNeedsCode': '먼저 비밀번호나 패턴을 설정해 주세요.',
     'lock.biometricPrompt': '일기 잠금 해제',
     'lock.warningTitle': '잊어버린 비밀번호나 패턴은 찾을 수 없어요',
@@ -81,7 +85,9 @@ export const lock = inEveryLanguage({
     'lock.changeFailed': 'ロックを変更できませんでした',
     'lock.biometric': '顔認証・指紋認証',
     'lock.biometricMissing':
-      'この端末には、このアプリで使える顔や指紋が登録されていません。Androidの顔認証の多くは安全性が足りず、使えません。',
+      'この端末には、このアプリで使える顔や指紋が登録されていません。',
+    'lock.biometricMissing.android':
+      'Androidの顔認証の多くは安全性が足りず、使えません。',
     'lock.biometricNeedsCode': '先にパスコードかパターンを設定してください。',
     'lock.biometricPrompt': '日記のロックを解除',
     'lock.warningTitle': '忘れたコードは復元できません',
@@ -116,8 +122,9 @@ export const lock = inEveryLanguage({
     'lock.change': '變更密碼',
     'lock.changeFailed': '無法變更密碼鎖',
     'lock.biometric': '臉部或指紋辨識',
-    'lock.biometricMissing':
-      '這部裝置沒有可供此 App 使用的臉部或指紋資料。多數 Android 的臉部解鎖安全性不足，無法使用。',
+    'lock.biometricMissing': '這部裝置沒有可供此 App 使用的臉部或指紋資料。',
+    'lock.biometricMissing.android':
+      '多數 Android 的臉部解鎖安全性不足，無法使用。',
     'lock.biometricNeedsCode': '請先設定數字或圖形密碼。',
     'lock.biometricPrompt': '解鎖日記',
     'lock.warningTitle': '忘記密碼將無法找回',

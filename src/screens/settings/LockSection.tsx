@@ -8,6 +8,7 @@ import {choosePreference} from '../../store/thunks/saving';
 import {useIsEnrolled} from '../lock/useIsEnrolled';
 import {Section} from './Section';
 import {SettingRow} from './SettingRow';
+import {withAndroidClause} from './withAndroidClause';
 
 const LOCKS = [
   ['off', 'lock-open'],
@@ -26,7 +27,7 @@ export function LockSection(): React.JSX.Element {
   const isEnrolled = useIsEnrolled();
   const isOn = current !== 'off';
   const obstacle = !isEnrolled
-    ? t('lock.biometricMissing')
+    ? withAndroidClause(t, 'lock.biometricMissing')
     : !isOn
     ? t('lock.biometricNeedsCode')
     : undefined;

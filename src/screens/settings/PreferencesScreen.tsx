@@ -11,6 +11,7 @@ import {LanguagePrompt} from './LanguagePrompt';
 import {LockSection} from './LockSection';
 import {Section} from './Section';
 import {SettingRow} from './SettingRow';
+import {withAndroidClause} from './withAndroidClause';
 
 export function PreferencesScreen(): React.JSX.Element {
   const {t} = useTranslation();
@@ -21,7 +22,9 @@ export function PreferencesScreen(): React.JSX.Element {
   return (
     <TabScreen>
       <ScrollView contentContainerStyle={styles.cards}>
-        <Section title={t('backup.title')} note={t('backup.deviceNote')}>
+        <Section
+          title={t('backup.title')}
+          note={withAndroidClause(t, 'backup.deviceNote')}>
           <ExportRow testID="export" />
           <SettingRow
             testID="import"
