@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {i18n} from '../src/i18n';
+import {Platform} from 'react-native';
 import {phoneStore} from './fakes/memoryStore';
 import {
   fakeBiometrics,
@@ -337,7 +338,7 @@ describe('biometrics', () => {
     await launchWithPasscode();
     await tap('tab-settings');
     expect(screen.getByTestId('biometric')).toBeDisabled();
-    expect(screen.getByText(/No face .* Android face unlock/)).toBeVisible();
+    expect(screen.getByText(/^No face or fingerprint is set up/)).toBeVisible();
   });
 
   test('can be turned off after their enrolment is removed, and are then not offered', async () => {
@@ -352,4 +353,39 @@ describe('biometrics', () => {
     await launch();
     expectShut();
   });
+});
+
+test.each([
+  ['passcode', ['key-1', 'key-2', 'key-3', 'key-4']],
+  ['pattern', ['pattern-0', 'pattern-1', 'pattern-2', 'pattern-5']],
+])(
+  'leaving the app empties a pad that holds the right %s',
+  async (kind, code) => {
+    await launch();
+    await tap(
+      'tab-settings',
+      `lock-${kind}`,
+      'confirm',
+      ...code,
+      'key-ok',
+      ...code,
+      'key-ok',
+    );
+    await launch();
+    await tap(...code);
+    await leaveFor(3_600_000);
+    expect(screen.getByTestId('key-ok')).toBeDisabled();
+  },
+);
+
+test.each([
+  ['ios', 0],
+  ['android', 2],
+])('on %s, Settings names Android %i times', async (system, times) => {
+  fakeBiometrics.setEnrolled(false);
+  await launch();
+  const platform = jest.replaceProperty(Platform, 'OS', system);
+  await tap('tab-settings');
+  platform.restore();
+  expect(screen.queryAllByText(/Android/)).toHaveLength(times);
 });

@@ -28,7 +28,7 @@ export function CodeCheck({
   const [isChecking, setIsChecking] = useState(false);
   const [remark, setRemark] = useState<string>();
 
-  // The pause speaks for the wrong code that began it.
+  // The countdown replaces the message about the wrong code, which shouldn't return when it ends.
   if (pause > 0 && remark && !isChecking) {
     setRemark(undefined);
   }

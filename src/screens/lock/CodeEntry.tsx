@@ -1,10 +1,12 @@
-import React, {useRef, useState} from 'react';
+import React, {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {SHORTEST_CODE} from '../../rules/lock/lockCode';
+import {useDiarySelector} from '../../store/hooks';
 import type {CodeKind} from '../../types/settings';
 import {PasscodePad} from './PasscodePad';
 import type {PadProps} from './PasscodePad';
@@ -31,8 +33,17 @@ export function CodeEntry({
   const {t} = useTranslation();
   const [slip, setSlip] = useState<'pattern.short' | 'passcode.long'>();
   const {height} = useWindowDimensions();
-  const words = useRef<ScrollView>(null);
+  const isLargeText = useIsLargeText();
+  const inBackground = useDiarySelector(state => state.session.inBackground);
+  const screen = useRef<ScrollView>(null);
+  const message = slip ? t(slip) : problem;
   const Pad = kind === 'passcode' ? PasscodePad : PatternPad;
+
+  useEffect(() => {
+    if (message) {
+      screen.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [message]);
 
   // A slip of the finger is no attempt.
   function enter(code: string): void {
@@ -42,24 +53,17 @@ export function CodeEntry({
     }
   }
 
-  // The words take the room that the pad leaves, and scroll there, so no message moves a key.
+  // The words take the room that the pad leaves, so a message moves no key unless it needs more.
   return (
     <ScrollView
+      ref={screen}
       alwaysBounceVertical={false}
       contentContainerStyle={[
         styles.content,
         {paddingBottom: Math.max(12, (height - SMALL_PHONE_HEIGHT) / 2)},
       ]}>
-      <ScrollView
-        ref={words}
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        style={styles.wordsRoom}
-        contentContainerStyle={styles.words}
-        onContentSizeChange={() =>
-          words.current?.scrollToEnd({animated: false})
-        }>
-        <Glyph name="lock-outline" size={32} />
+      <View style={styles.words}>
+        {!isLargeText && <Glyph name="lock-outline" size={32} />}
         <Label role="heading" $size={18} $bold $centred>
           {title}
         </Label>
@@ -70,10 +74,12 @@ export function CodeEntry({
           $size={14}
           $tone="danger"
           $centred>
-          {slip ? t(slip) : problem}
+          {message}
         </Problem>
-      </ScrollView>
+      </View>
       <Pad
+        // Leaving the app empties it, or someone else could tap OK on the right code.
+        key={String(inBackground)}
         disabled={disabled}
         onEnter={enter}
         onOverflow={() => setSlip('passcode.long')}
@@ -89,8 +95,8 @@ const Problem = styled(Label)`
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, alignItems: 'center', gap: 12},
-  wordsRoom: {alignSelf: 'stretch', flexGrow: 1, height: 100},
   words: {
+    alignSelf: 'stretch',
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',

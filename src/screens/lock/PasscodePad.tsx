@@ -5,6 +5,7 @@ import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {LONGEST_PASSCODE, SHORTEST_CODE} from '../../rules/lock/lockCode';
 
 export interface PadProps {
@@ -15,6 +16,8 @@ export interface PadProps {
 }
 
 const KEY_SIZE = 72;
+/** Large text needs the room for the words above. */
+const LOW_KEY = {height: 52};
 const KEY_GAP = 20;
 
 export function PasscodePad({
@@ -24,9 +27,11 @@ export function PasscodePad({
 }: PadProps): React.JSX.Element {
   const {t} = useTranslation();
   const [code, setCode] = useState('');
+  const keyStyle = useIsLargeText() && LOW_KEY;
 
   const digitKey = (digit: string): React.JSX.Element => (
     <Key
+      style={keyStyle}
       key={digit}
       testID={`key-${digit}`}
       disabled={disabled}
@@ -59,6 +64,7 @@ export function PasscodePad({
       <Keys>
         {[...'123456789'].map(digitKey)}
         <Key
+          style={keyStyle}
           testID="key-erase"
           aria-label={t('passcode.erase')}
           disabled={disabled || code === ''}
@@ -67,6 +73,7 @@ export function PasscodePad({
         </Key>
         {digitKey('0')}
         <Key
+          style={keyStyle}
           testID="key-ok"
           disabled={disabled || code.length < SHORTEST_CODE}
           onPress={enter}>
