@@ -1,6 +1,16 @@
 import {screen} from '@testing-library/react-native';
 import {phoneStore} from './fakes/memoryStore';
-import {isShown, launch, setPresence, tap, type, wait} from './support/app';
+import {
+  enterPasscode,
+  isShown,
+  launch,
+  leaveFor,
+  setPasscode,
+  setPresence,
+  tap,
+  type,
+  wait,
+} from './support/app';
 import {held} from './support/lock';
 
 const toast = () => screen.getByTestId('toast');
@@ -35,4 +45,22 @@ test('a message that was showing when the app left is there on its return', asyn
   await wait(60_000);
   await setPresence('active');
   expect(toast()).toHaveTextContent(/Couldn't save your settings/);
+});
+
+test('a message that was seen before the lock closed is not shown again', async () => {
+  await launch();
+  await setPasscode('1234');
+  await tap('lock-off');
+  phoneStore.onWrite = () => {
+    if (phoneStore.values.get('settings').includes('failedAttempts":"1')) {
+      phoneStore.breakWrite(0, 'fails');
+      phoneStore.onWrite = () => phoneStore.breakWrite(0, 'fails');
+    }
+  };
+  await enterPasscode('1234');
+  expect(toast()).toHaveTextContent(/Couldn't change the lock/);
+  phoneStore.mend();
+  await leaveFor(61_000);
+  await enterPasscode('1234');
+  expect([isShown('jar'), isShown('toast')]).toEqual([true, false]);
 });

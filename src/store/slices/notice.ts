@@ -1,6 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import type {Notice} from '../../types/notice';
+import {sessionChanged} from './session';
 
 interface NoticeState {
   onScreen: Notice | null;
@@ -37,6 +38,11 @@ export const noticeSlice = createSlice({
       state.onScreen = null;
     },
   },
+  // One that has been seen is stale by the time that the diary is unlocked again.
+  extraReducers: builder =>
+    builder.addCase(sessionChanged, (state, {payload}) => {
+      state.onScreen = payload.locked ? null : state.onScreen;
+    }),
 });
 
 export const {noticeShown, noticeTaken, noticeWithdrawn, noticeHidden} =
