@@ -109,7 +109,7 @@ test('Replace says what it deletes, and spares good copies, settings and the dra
   await tap('replace');
   expect(
     screen.getByText(
-      '6 notes in your diary are not in this file and will be deleted.',
+      '7 notes in your diary are not in this file and will be deleted.',
     ),
   ).toBeVisible();
   await tap('dismiss');

@@ -81,6 +81,9 @@ test('it runs from the period’s end back through the months, and a tap opens t
 });
 
 test('it reads a month only as it comes near, and scrolling leaves the grid’s page', async () => {
+  // The check after a launch reads every page, so it is left waiting for its list of keys.
+  phoneStore.onRead = keys =>
+    keys.length === 0 && phoneStore.values.size > 0 && new Promise(() => {});
   await launch(
     makeDiary(2400, {lastDay: TODAY, days: 720, drawings: 0, stickers: 0}),
   );

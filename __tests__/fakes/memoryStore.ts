@@ -24,6 +24,8 @@ export function createMemoryStore(initial = {}) {
     /** How often all keys were listed. */
     listings: 0,
     isFull: false,
+    /** Any call that names one of these keys rejects, until that key is written. */
+    unreadable: new Set(),
     /** Called with the keys of each read; it may throw, or return a promise to hold the read. */
     onRead: null,
     /** The same for each write, before it lands. */
@@ -41,6 +43,7 @@ export function createMemoryStore(initial = {}) {
     },
     mend() {
       Object.assign(store, {isFull: false, onRead: null, onWrite: null});
+      store.unreadable.clear();
       planned = null;
     },
     reset(values = {}) {
@@ -76,6 +79,9 @@ export function createMemoryStore(initial = {}) {
           throw new Error('too many SQL variables');
         }
         await store.onRead?.(keys);
+        if (keys.some(key => store.unreadable.has(key))) {
+          throw new Error('Failed to read large IndexedDB value');
+        }
         store.keysRead.push(...keys);
         return own === run ? answer() : never();
       }
@@ -100,6 +106,7 @@ export function createMemoryStore(initial = {}) {
         }
         if (fault !== 'stops before it') {
           for (const [key, value] of entries) {
+            store.unreadable.delete(key);
             value === null
               ? store.values.delete(key)
               : store.values.set(key, value);

@@ -6,7 +6,7 @@ import {readBackup} from '../../src/services/backupReader';
 import {writeBackup} from '../../src/services/backupWriter';
 import {createMemoryStore} from '../fakes/memoryStore';
 import {fileOf} from '../support/files';
-import {diaryOn, ignore, notesIn} from '../support/storage';
+import {diaryOn, idsIn, ignore, notesIn} from '../support/storage';
 
 /** Small enough to cut characters and escapes. */
 const PIECE_BYTES = 7;
@@ -24,7 +24,13 @@ export async function main({drafts, moments, strangeFiles}) {
     rename: ignore,
     append: (_, text) => (file += text),
   };
-  const {names} = await writeBackup(diary, files, moments[0], ignore);
+  const {names} = await writeBackup(
+    diary,
+    await idsIn(diary),
+    files,
+    moments[0],
+    ignore,
+  );
 
   const read = bytes => readBackup(fileOf(bytes, PIECE_BYTES), ignore);
   const backup = await read(utf8fromString(file));

@@ -9,9 +9,17 @@ export const diaryOn = store =>
 
 export const byId = notes => [...notes].sort((a, b) => (a.id < b.id ? -1 : 1));
 
-export async function notesIn(diary) {
-  const entries = await diary.allEntries();
-  return byId(await diary.notes(entries.map(entry => entry.id)));
+export const idsIn = async diary =>
+  (await diary.allEntries()).map(({id}) => id);
+
+export const notesIn = async diary =>
+  byId(await diary.notes(await idsIn(diary)));
+
+export function editStored(store, key, edit) {
+  store.values.set(
+    key,
+    JSON.stringify(edit(JSON.parse(store.values.get(key)))),
+  );
 }
 
 /** Sets fields of the stored settings or draft, each to the JSON text given; undefined removes one. */
@@ -20,11 +28,23 @@ export function damageFields(store, slice, fields) {
   store.values.set(slice, JSON.stringify({...stored, ...fields}));
 }
 
-export function dropCatalogueLine(store, line, generation = 1) {
-  const key = `g${generation}/catalogue`;
-  const lines = JSON.parse(store.values.get(key));
-  lines.splice(line, 1);
-  store.values.set(key, JSON.stringify(lines));
-}
+export const dropCatalogueLine = (store, line) =>
+  editStored(store, 'g1/catalogue', lines =>
+    lines.filter(each => each !== lines.at(line)),
+  );
 
 export const ioError = () => Promise.reject(new Error('disk I/O error'));
+
+/** The next change of the notes lands but reports failure, and can't be read back. */
+export function leaveNextChangeUnconfirmed(store) {
+  store.onWrite = keys => {
+    if (keys.includes('root')) {
+      store.onWrite = null;
+      store.breakWrite(0, 'fails though written');
+      store.onRead = () => {
+        store.onRead = null;
+        return ioError();
+      };
+    }
+  };
+}

@@ -5,7 +5,13 @@ import {fakeShare} from '../../__tests__/fakes/native';
 import {anyDiary} from '../../__tests__/support/arbitraries';
 import {backupOf, makeDiary} from '../../__tests__/support/diaries';
 import {fileOf} from '../../__tests__/support/files';
-import {byId, diaryOn, ignore, notesIn} from '../../__tests__/support/storage';
+import {
+  byId,
+  diaryOn,
+  idsIn,
+  ignore,
+  notesIn,
+} from '../../__tests__/support/storage';
 import {files} from '../device/files';
 import {readBackup} from './backupReader';
 import {writeBackup} from './backupWriter';
@@ -17,6 +23,7 @@ async function exported(notes, maxBytes) {
   await diary.merge(notes, ignore);
   const {names} = await writeBackup(
     diary,
+    await idsIn(diary),
     files,
     {at: Date.UTC(2024, 6, 1, 20), offset: 0},
     ignore,

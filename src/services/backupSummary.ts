@@ -1,30 +1,38 @@
 import {tallyOf} from '../rules/calendar/dayIndex';
+import {isSameNote} from '../rules/note/note';
 import type {BackupContents, ImportSummary} from '../types/backup';
 import type {OnProgress} from '../types/diary';
 import type {NoteStorage} from './storage';
 import {NOTES_PER_CALL, inBatches} from './storage/batches';
 
-/** What the file would do to the diary. A note that storage has damaged is new, as Merge mends it. */
+/** What the file would do to the diary, whose notes have these ids. A note that storage has damaged is new, as Merge mends it. */
 export async function summarise(
   {notes, damagedIds, skipped, repeated, shortened}: BackupContents,
   diary: NoteStorage,
+  ids: string[],
   onProgress: OnProgress,
 ): Promise<ImportSummary> {
-  const inFile = new Set(notes.map(note => note.id));
-  const ids = (await diary.allEntries()).map(entry => entry.id);
+  const inFile = new Map(notes.map(note => [note.id, note]));
   const batches = inBatches(
     ids.filter(id => inFile.has(id)),
     NOTES_PER_CALL,
   );
   let alreadyHere = 0;
+  let notInFile = ids.filter(
+    id => !inFile.has(id) && !damagedIds.has(id),
+  ).length;
   for (const [done, batch] of batches.entries()) {
-    alreadyHere += (await diary.notes(batch)).filter(Boolean).length;
+    const own = (await diary.notes(batch)).filter(note => note !== null);
+    alreadyHere += own.length;
+    notInFile += own.filter(
+      note => !isSameNote(note, inFile.get(note.id)!),
+    ).length;
     onProgress((done + 1) / batches.length);
   }
   return {
     tally: tallyOf(notes),
     alreadyHere,
-    notInFile: ids.filter(id => !inFile.has(id) && !damagedIds.has(id)).length,
+    notInFile,
     skipped,
     repeated,
     shortened,

@@ -12,9 +12,10 @@ export interface WrittenBackup {
   unreadable: number;
 }
 
-/** Writes the diary in pieces, as files that are each a whole backup within `maxBytes`. */
+/** Writes the notes of these ids in pieces, as files that are each a whole backup within `maxBytes`. */
 export async function writeBackup(
   diary: NoteStorage,
+  ids: string[],
   files: Files,
   now: Moment,
   onProgress: OnProgress,
@@ -23,7 +24,6 @@ export async function writeBackup(
   const {head, tail} = backupEnvelope(now.at);
   const stem = `sticky-note-diary-${dayKeyOf(now)}`;
   const unfinished = (part: number): string => `${stem}-${part}.json`;
-  const ids = (await diary.allEntries()).map(entry => entry.id);
   const batches = inBatches(ids, NOTES_PER_CALL);
   let part = 1;
   let piece = head;

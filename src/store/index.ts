@@ -6,7 +6,6 @@ import {createPersistence} from './persistence';
 import {calendarSlice} from './slices/calendar';
 import {diarySlice} from './slices/diary';
 import {draftSlice} from './slices/draft';
-import {failedKeepsSlice} from './slices/failedKeeps';
 import {noticeSlice} from './slices/notice';
 import {sessionSlice} from './slices/session';
 import {settingsSlice} from './slices/settings';
@@ -24,7 +23,6 @@ export function createDiaryStore(device: Device): DiaryStore {
   const reducer = {
     settings: persistence.wrap('settings', settingsSlice.reducer),
     draft: persistence.wrap('draft', draftSlice.reducer),
-    failedKeeps: failedKeepsSlice.reducer,
     diary: diarySlice.reducer,
     calendar: calendarSlice.reducer,
     session: sessionSlice.reducer,

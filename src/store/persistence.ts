@@ -1,12 +1,16 @@
 import type {Reducer, Store} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import type {PersistedState, Persistor} from 'redux-persist';
+import {isEmptySheet} from '../rules/note/note';
 import {createQueue} from '../services/queue';
+import {Unreadable, readValues, textOf} from '../services/storage/readValues';
 import type {KeyValueStore} from '../types/device';
 import type {Settings} from '../types/settings';
 import {storedDraft, storedLanguage, storedSettings} from './storedSlices';
 
 export type PersistedSlice = 'settings' | 'draft';
+
+export type DraftFault = 'draftDamaged' | 'draftUnreadable';
 
 export interface SaveListener {
   onSaved(slice: PersistedSlice): void;
@@ -16,7 +20,7 @@ export interface SaveListener {
 export interface Persistence {
   wrap<State>(slice: PersistedSlice, reducer: Reducer<State>): Reducer<State>;
   /** Rejects rather than give defaults, which redux-persist would then save over the data. */
-  load(): Promise<{draftWasDamaged: boolean}>;
+  load(): Promise<DraftFault | null>;
   /** The chosen language, for what shows before `start`. Null after it, or if it can't be read. */
   peekLanguage(): Promise<Settings['language'] | null>;
   /** Puts what was loaded into the store and saves every change from then on. */
@@ -34,6 +38,8 @@ export function createPersistence(storage: KeyValueStore): Persistence {
   let inStorage: Record<string, string | null> = {};
   let persistor: Persistor | undefined;
   let listener: SaveListener;
+  /** A draft that can't be read may read next time, so only one with something on it may take its place. */
+  let isDraftSetAside = false;
 
   async function write(slice: PersistedSlice, value: string): Promise<void> {
     inStorage[slice] = null;
@@ -51,6 +57,13 @@ export function createPersistence(storage: KeyValueStore): Persistence {
   const save = (slice: PersistedSlice): Promise<void> =>
     queue(async () => {
       const value = latest.get(slice);
+      if (slice === 'draft' && isDraftSetAside) {
+        const draft = storedDraft(value ?? '');
+        if (!draft || isEmptySheet(draft)) {
+          return;
+        }
+        isDraftSetAside = false;
+      }
       if (value !== undefined && value !== inStorage[slice]) {
         await write(slice, value);
       }
@@ -85,14 +98,24 @@ export function createPersistence(storage: KeyValueStore): Persistence {
 
     async load() {
       if (persistor) {
-        return {draftWasDamaged: false};
+        return null;
       }
-      inStorage = await storage.getMany(['settings', 'draft']);
-      const {settings, draft} = inStorage;
+      const [settings, draft] = await readValues(storage, [
+        'settings',
+        'draft',
+      ]);
+      if (settings instanceof Unreadable) {
+        throw settings.reason;
+      }
+      inStorage = {settings, draft: textOf(draft)};
       loaded.settings =
-        typeof settings === 'string' ? storedSettings(settings) : undefined;
-      loaded.draft = typeof draft === 'string' ? storedDraft(draft) : undefined;
-      return {draftWasDamaged: typeof draft === 'string' && !loaded.draft};
+        settings === null ? undefined : storedSettings(settings);
+      loaded.draft = storedDraft(textOf(draft) ?? '');
+      isDraftSetAside = draft instanceof Unreadable;
+      if (draft === null || loaded.draft) {
+        return null;
+      }
+      return isDraftSetAside ? 'draftUnreadable' : 'draftDamaged';
     },
 
     peekLanguage: () =>

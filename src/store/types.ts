@@ -11,7 +11,6 @@ import type {Persistence} from './persistence';
 import type {calendarSlice} from './slices/calendar';
 import type {diarySlice} from './slices/diary';
 import type {draftSlice} from './slices/draft';
-import type {failedKeepsSlice} from './slices/failedKeeps';
 import type {noticeSlice} from './slices/notice';
 import type {sessionSlice} from './slices/session';
 import type {settingsSlice} from './slices/settings';
@@ -20,7 +19,6 @@ import type {transferSlice} from './slices/transfer';
 export interface DiaryAppState {
   settings: ReturnType<typeof settingsSlice.reducer>;
   draft: ReturnType<typeof draftSlice.reducer>;
-  failedKeeps: ReturnType<typeof failedKeepsSlice.reducer>;
   diary: ReturnType<typeof diarySlice.reducer>;
   calendar: ReturnType<typeof calendarSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;

@@ -43,7 +43,7 @@ export const browsing = inEveryLanguage({
     'day.delete': 'Delete note',
     'day.deleteTitle': 'Delete this note?',
     'day.deleteBody': "This can't be undone.",
-    'day.deleteFailed': "Couldn't delete your note, try again",
+    'delete.failed': "Couldn't delete your note, try again",
     'day.damaged':
       'This note is damaged. Merging a backup that has it brings it back.',
   },
@@ -86,7 +86,7 @@ export const browsing = inEveryLanguage({
     'day.delete': '쪽지 삭제',
     'day.deleteTitle': '이 쪽지를 삭제할까요?',
     'day.deleteBody': '삭제하면 되돌릴 수 없어요.',
-    'day.deleteFailed': '쪽지를 삭제하지 못했어요. 다시 시도해 주세요',
+    'delete.failed': '쪽지를 삭제하지 못했어요. 다시 시도해 주세요',
     'day.damaged':
       '이 쪽지는 손상되었어요. 이 쪽지가 든 백업을 합치면 되살릴 수 있어요.',
   },
@@ -129,7 +129,7 @@ export const browsing = inEveryLanguage({
     'day.delete': 'ふせんを削除',
     'day.deleteTitle': 'このふせんを削除しますか？',
     'day.deleteBody': 'この操作は取り消せません。',
-    'day.deleteFailed': 'ふせんを削除できませんでした。もう一度お試しください',
+    'delete.failed': 'ふせんを削除できませんでした。もう一度お試しください',
     'day.damaged':
       'このふせんは壊れています。これを含むバックアップを統合すると元に戻ります。',
   },
@@ -172,7 +172,7 @@ export const browsing = inEveryLanguage({
     'day.delete': '刪除便利貼',
     'day.deleteTitle': '要刪除這張便利貼嗎？',
     'day.deleteBody': '刪除後無法復原。',
-    'day.deleteFailed': '無法刪除便利貼，請再試一次',
+    'delete.failed': '無法刪除便利貼，請再試一次',
     'day.damaged': '這張便利貼已損毀。合併含有它的備份即可找回。',
   },
 });

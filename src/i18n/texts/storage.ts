@@ -11,7 +11,15 @@ export const storage = inEveryLanguage({
     'unsaved.draft': "Couldn't save your draft",
     'unsaved.discard': "Couldn't erase your draft, so it may come back",
     'unsaved.settings': "Couldn't save your settings",
-    'editor.keepFailed': "Couldn't keep your note, try again",
+    'keep.failed': "Couldn't keep your note, try again",
+    'keep.unconfirmed':
+      "Couldn't tell whether your note was kept. Tap Keep again to be sure",
+    'delete.unconfirmed':
+      "Couldn't tell whether your note was deleted. Check its day",
+    'launch.withoutSettings':
+      "Without its settings the app can't tell whether your diary is locked, so it stays shut. Try again, or restart your device. If that never helps, start afresh by clearing the app's storage or reinstalling. That deletes every note; you can then import a backup.",
+    'editor.draftUnreadable':
+      "Couldn't read your unfinished note. It may come back, unless you write a new one",
     'editor.draftDamaged':
       "Your unfinished note was damaged and couldn't be opened",
   },
@@ -26,7 +34,15 @@ export const storage = inEveryLanguage({
     'unsaved.draft': '작성 중인 쪽지를 저장하지 못했어요',
     'unsaved.discard': '작성 중인 쪽지를 지우지 못해 다시 나타날 수 있어요',
     'unsaved.settings': '설정을 저장하지 못했어요',
-    'editor.keepFailed': '쪽지를 담지 못했어요. 다시 시도해 주세요',
+    'keep.failed': '쪽지를 담지 못했어요. 다시 시도해 주세요',
+    'keep.unconfirmed':
+      '쪽지가 담겼는지 알 수 없어요. 한 번 더 담아서 확인해 주세요',
+    'delete.unconfirmed':
+      '쪽지가 삭제되었는지 알 수 없어요. 그날의 쪽지를 확인해 주세요',
+    'launch.withoutSettings':
+      '설정을 읽지 못하면 일기가 잠겨 있는지 알 수 없어 열지 않아요. 다시 시도하거나 기기를 재시작해 보세요. 그래도 안 되면 앱의 저장 공간을 지우거나 앱을 다시 설치해 새로 시작할 수 있어요. 그러면 모든 쪽지가 삭제되며, 그 뒤에 백업을 가져올 수 있어요.',
+    'editor.draftUnreadable':
+      '작성 중이던 쪽지를 읽지 못했어요. 새로 쓰지 않으면 다음에 돌아올 수 있어요',
     'editor.draftDamaged': '작성 중이던 쪽지가 손상되어 열 수 없어요',
   },
   ja: {
@@ -42,7 +58,15 @@ export const storage = inEveryLanguage({
     'unsaved.discard':
       '下書きを消去できませんでした。また表示されることがあります',
     'unsaved.settings': '設定を保存できませんでした',
-    'editor.keepFailed': 'ふせんをしまえませんでした。もう一度お試しください',
+    'keep.failed': 'ふせんをしまえませんでした。もう一度お試しください',
+    'keep.unconfirmed':
+      'ふせんをしまえたか確認できませんでした。もう一度しまって確かめてください',
+    'delete.unconfirmed':
+      'ふせんを削除できたか確認できませんでした。その日を確かめてください',
+    'launch.withoutSettings':
+      '設定を読めないとロック中かどうか分からないため、日記は開きません。再試行するか、端末を再起動してください。それでも直らない場合は、アプリのストレージを消去するか再インストールして最初からやり直せます。その場合ふせんはすべて削除されます。あとでバックアップを読み込めます。',
+    'editor.draftUnreadable':
+      '書きかけのふせんを読み込めませんでした。新しく書かなければ、次回戻ることがあります',
     'editor.draftDamaged': '書きかけのふせんが壊れていて開けませんでした',
   },
   'zh-Hant': {
@@ -54,7 +78,13 @@ export const storage = inEveryLanguage({
     'unsaved.draft': '無法儲存草稿',
     'unsaved.discard': '無法清除草稿，它可能會再次出現',
     'unsaved.settings': '無法儲存設定',
-    'editor.keepFailed': '無法收好便利貼，請再試一次',
+    'keep.failed': '無法收好便利貼，請再試一次',
+    'keep.unconfirmed': '無法確認便利貼是否已收好，請再收一次以確認',
+    'delete.unconfirmed': '無法確認便利貼是否已刪除，請查看那一天',
+    'launch.withoutSettings':
+      '讀不到設定就無法得知日記是否上鎖，因此不會開啟。請重試或重新啟動裝置。若仍無效，可清除 App 的儲存空間或重新安裝以從頭開始。這會刪除所有便利貼，之後可匯入備份。',
+    'editor.draftUnreadable':
+      '無法讀取未完成的便利貼。只要不寫新的，下次仍可能恢復',
     'editor.draftDamaged': '未完成的便利貼已損毀，無法開啟',
   },
 });

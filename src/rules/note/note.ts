@@ -54,7 +54,13 @@ export const contentOf = remembered(
   }),
 );
 
-export const hasSameContent = (a: Note, b: Note): boolean =>
-  (['paperColor', 'fontId', 'text', 'drawing', 'stickers'] as const).every(
-    field => a[field] === b[field],
+/** Whether the second has all the fields of the first, with the same values. */
+const holdsAllOf = (part: Partial<Note>, note: Note): boolean =>
+  (Object.keys(part) as (keyof Note)[]).every(
+    field => part[field] === note[field],
   );
+
+export const isSameNote: (a: Note, b: Note) => boolean = holdsAllOf;
+
+export const showsSheet = (note: Note, sheet: SheetContent): boolean =>
+  holdsAllOf(storedContent(sheet), note);

@@ -81,6 +81,35 @@ test.each([0, 7, -1])(
   },
 );
 
+test('a root that names the diary before a Replace loses nothing to the sweep', async () => {
+  const file = makeDiary(5, {lastDay: '2021-01-01', seed: 4});
+  store.onWrite = keys =>
+    keys.includes('g3/catalogue') && store.breakWrite(0, 'stops after it');
+  diaryOn(store).replace(file, new Set(), ignore);
+  await new Promise(resolve => setTimeout(resolve));
+  store.values.set('root', '{"format":1,"generation":2}');
+  const diary = diaryOn(store);
+  expect(await notesIn(diary)).toEqual(byId(file));
+  await diary.tidy();
+  expect(await notesIn(diaryOn(store))).toEqual(byId(file));
+});
+
+test('an unreadable root over keys that are unknown is no empty diary', async () => {
+  store.reset({root: '{"format":2}', 'later/key': '1'});
+  store.unreadable.add('root');
+  await expect(diaryOn(store).add(deleted)).rejects.toThrow('Failed to read');
+  expect(store.values.size).toBe(2);
+});
+
+test('Replace stops if a note that it would spare is unreadable', async () => {
+  store.unreadable.add(`g2/note/${notes[0].id}`);
+  await expect(
+    diaryOn(store).replace([deleted], new Set([notes[0].id]), ignore),
+  ).rejects.toThrow('Failed to read');
+  store.mend();
+  expect(await notesIn(diaryOn(store))).toEqual(byId(notes));
+});
+
 test.each(['?', '{"format":1,"generation":9}'])(
   'a root of %s never leads to an unfinished Replace',
   async root => {

@@ -2,6 +2,7 @@ import {isRecord, parseJson} from '../../rules/json';
 import type {KeyValueStore} from '../../types/device';
 import {KEYS_PER_CALL, inBatches} from './batches';
 import {ROOT_KEY, SWEEP_KEY, catalogueKey, generationOf} from './keys';
+import {Unreadable, readValues, textOf} from './readValues';
 
 const STORAGE_FORMAT = 1;
 
@@ -15,33 +16,51 @@ const generationsIn = (keys: string[]): number[] =>
     .filter(generation => generation !== null)
     .sort((a, b) => a - b);
 
-/** The generation that the root names. Null where it is missing or damaged. */
-export async function namedGeneration(
-  storage: KeyValueStore,
-): Promise<number | null> {
-  const root = parseJson(await storage.getItem(ROOT_KEY));
-  if (!isRecord(root) || typeof root.format !== 'number') {
-    return null;
-  }
-  if (root.format > STORAGE_FORMAT) {
-    throw new NewerDiaryError();
-  }
-  return Number.isInteger(root.generation) ? (root.generation as number) : null;
+export interface Root {
+  /** The generation that the root names. Null where it is missing, damaged or unreadable. */
+  named: number | null;
+  isSweepDue: boolean;
+  unreadable?: Unreadable;
 }
 
-/** The named generation if it has keys. Null for a diary that has never been written. */
-export async function liveGeneration(
-  storage: KeyValueStore,
-): Promise<number | null> {
-  const named = await namedGeneration(storage);
-  const keys = await storage.getAllKeys();
-  const present = generationsIn(keys);
-  if (named !== null && present.includes(named)) {
-    return named;
+export async function readRoot(storage: KeyValueStore): Promise<Root> {
+  const [value, sweepMark] = await readValues(storage, [ROOT_KEY, SWEEP_KEY]);
+  const root = parseJson(textOf(value));
+  const {format, generation} = isRecord(root)
+    ? root
+    : ({} as Record<string, unknown>);
+  if (typeof format === 'number' && format > STORAGE_FORMAT) {
+    throw new NewerDiaryError();
   }
+  return {
+    named:
+      typeof format === 'number' && Number.isInteger(generation)
+        ? Number(generation)
+        : null,
+    isSweepDue: sweepMark !== null,
+    unreadable: value instanceof Unreadable ? value : undefined,
+  };
+}
+
+/** Null for a diary that has never been written. */
+export function liveGeneration(
+  {named, isSweepDue, unreadable}: Root,
+  keys: string[],
+): number | null {
+  const present = generationsIn(keys);
   // A catalogue is written last, so it marks a whole generation.
-  const whole = present.filter(each => keys.includes(catalogueKey(each)));
-  return whole.pop() ?? present[0] ?? null;
+  const newestWhole = present
+    .filter(each => keys.includes(catalogueKey(each)))
+    .pop();
+  if (named !== null && present.includes(named)) {
+    // A damaged root can name the diary that a Replace has yet to clear away.
+    return isSweepDue ? Math.max(named, newestWhole ?? named) : named;
+  }
+  // It may be a later format's root, so this is no empty diary.
+  if (unreadable && present.length === 0) {
+    throw unreadable.reason;
+  }
+  return newestWhole ?? present[0] ?? null;
 }
 
 export async function unusedGeneration(
@@ -55,13 +74,13 @@ export async function sweep(
   storage: KeyValueStore,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  if ((await storage.getItem(SWEEP_KEY)) === null) {
+  const root = await readRoot(storage);
+  if (!root.isSweepDue || root.unreadable) {
     return;
   }
-  const live = await liveGeneration(storage);
-  const dead = (await storage.getAllKeys()).filter(
-    key => (generationOf(key) ?? live) !== live,
-  );
+  const keys = await storage.getAllKeys();
+  const live = liveGeneration(root, keys);
+  const dead = keys.filter(key => (generationOf(key) ?? live) !== live);
   const batches = inBatches(dead, KEYS_PER_CALL);
   for (const [done, batch] of batches.entries()) {
     await storage.removeMany(batch);

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {isRealDay, monthOf} from '../../rules/calendar/dates';
 import {summaryOf} from '../../rules/calendar/dayIndex';
 import {parseJson} from '../../rules/json';
 import {FONT_COUNT, PAPER_COUNT} from '../../rules/note/note';
@@ -9,14 +10,7 @@ export class DamagedIndexError extends Error {}
 
 const text = v.string();
 const number = v.number();
-/** Far past any diary's, but few enough to look through. */
-const MAX_PAGE = 100_000;
-const pageNumber = v.pipe(
-  number,
-  v.integer(),
-  v.minValue(1),
-  v.maxValue(MAX_PAGE),
-);
+const pageNumber = v.pipe(number, v.safeInteger(), v.minValue(1));
 const catalogueSchema = v.array(
   v.tuple([
     pageNumber,
@@ -36,10 +30,19 @@ export const encodeCatalogue = (catalogue: PageSummary[]): string =>
     catalogue.map(s => [s.page, s.firstDay, s.lastDay, s.newestAt, s.papers]),
   );
 
+const spansOneMonth = (firstDay: string, lastDay: string): boolean =>
+  isRealDay(firstDay) &&
+  isRealDay(lastDay) &&
+  monthOf(firstDay) === monthOf(lastDay);
+
 /** Null for one that is missing or damaged. */
 export function decodeCatalogue(value: string | null): PageSummary[] | null {
   const rows = parseJson(value);
-  if (!v.is(catalogueSchema, rows)) {
+  if (
+    !v.is(catalogueSchema, rows) ||
+    new Set(rows.map(([page]) => page)).size < rows.length ||
+    !rows.every(([, firstDay, lastDay]) => spansOneMonth(firstDay, lastDay))
+  ) {
     return null;
   }
   return rows.map(([page, firstDay, lastDay, newestAt, papers]) => ({

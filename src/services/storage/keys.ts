@@ -5,11 +5,8 @@ export const SWEEP_KEY = 'sweep';
 export const catalogueKey = (generation: number): string =>
   `g${generation}/catalogue`;
 
-export const pagePrefix = (generation: number): string =>
-  `g${generation}/page/`;
-
 export const pageKey = (generation: number, page: number): string =>
-  pagePrefix(generation) + page;
+  `g${generation}/page/${page}`;
 
 export const notePrefix = (generation: number): string =>
   `g${generation}/note/`;
@@ -18,6 +15,11 @@ export const notePrefix = (generation: number): string =>
 export const noteKey = (generation: number, id: string): string =>
   notePrefix(generation) +
   id.replace(/[^A-Za-z0-9-]/g, unit => `%${unit.charCodeAt(0).toString(16)};`);
+
+export const idOfNoteKey = (key: string): string =>
+  key
+    .slice(key.lastIndexOf('/') + 1)
+    .replace(/%(\w+);/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
 
 /** Null for a key outside the generations. */
 export function generationOf(key: string): number | null {

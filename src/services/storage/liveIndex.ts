@@ -4,10 +4,11 @@ import {storedNote} from '../../rules/note/noteCheck';
 import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, PageSummary} from '../../types/diary';
 import type {Note} from '../../types/note';
-import {readValues} from './batches';
 import {decodePage} from './indexFormat';
 import {headValues, pageValues, writePages} from './indexWrites';
 import {catalogueKey, noteKey, pageKey} from './keys';
+import {readValues, textOf} from './readValues';
+import type {StoredValue} from './readValues';
 
 /** The live generation's index. Pages are read when first needed. */
 export interface LiveIndex {
@@ -15,7 +16,8 @@ export interface LiveIndex {
   catalogue: PageSummary[];
   readPages(summaries: PageSummary[]): Promise<Pages>;
   readEntries(summaries: PageSummary[]): Promise<IndexEntry[]>;
-  /** Null in the place of a note that is missing or damaged. */
+  readNoteValues(ids: string[]): Promise<StoredValue[]>;
+  /** Null in the place of a note that is missing, damaged or unreadable. */
   readNotes(ids: string[]): Promise<(Note | null)[]>;
   /** Writes the values and then the index, in one transaction. */
   commit(values: Record<string, string>, changed: Pages): Promise<void>;
@@ -23,6 +25,12 @@ export interface LiveIndex {
   mend(changed: Pages): Promise<void>;
   /** True while a mend awaits room, and so no commit has been tried since. */
   isAheadOfStorage(): boolean;
+}
+
+/** One that bears another id is damaged: in a backup it could displace the note of that id. */
+export function noteIn(value: StoredValue, id: string): Note | null {
+  const note = storedNote(textOf(value));
+  return note?.id === id ? note : null;
 }
 
 export function createLiveIndex(
@@ -54,7 +62,7 @@ export function createLiveIndex(
       const missing = summaries.filter(({page}) => !loaded.has(page));
       const keys = missing.map(({page}) => pageKey(generation, page));
       (await readValues(storage, keys)).forEach((value, i) =>
-        loaded.set(missing[i].page, decodePage(value, missing[i])),
+        loaded.set(missing[i].page, decodePage(textOf(value), missing[i])),
       );
       return new Map(summaries.map(({page}) => [page, loaded.get(page)!]));
     },
@@ -63,9 +71,15 @@ export function createLiveIndex(
       return [...(await index.readPages(summaries)).values()].flat();
     },
 
+    readNoteValues: ids =>
+      readValues(
+        storage,
+        ids.map(id => noteKey(generation, id)),
+      ),
+
     async readNotes(ids) {
-      const keys = ids.map(id => noteKey(generation, id));
-      return (await readValues(storage, keys)).map(storedNote);
+      const values = await index.readNoteValues(ids);
+      return values.map((value, i) => noteIn(value, ids[i]));
     },
 
     async commit(values, changed) {

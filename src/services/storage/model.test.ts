@@ -4,6 +4,7 @@ import {makeDiary} from '../../../__tests__/support/diaries';
 import {
   byId,
   diaryOn,
+  dropCatalogueLine,
   ignore,
   notesIn,
 } from '../../../__tests__/support/storage';
@@ -41,6 +42,7 @@ const step = fc.record({
   ),
   fault: fc.option(fc.tuple(fc.nat(5), fc.constantFrom(...FAULTS)), {freq: 2}),
   restarts: fc.boolean(),
+  unreadable: fc.option(fc.nat(), {freq: 2}),
 });
 
 const adding = (list, notes) => {
@@ -100,8 +102,17 @@ test('through keeps, deletes, imports, failures and restarts, the diary is a pla
         const store = createMemoryStore();
         let diary = diaryOn(store);
         let list = [];
-        for (const {action, fault, restarts} of steps) {
+        for (const {action, fault, restarts, unreadable} of steps) {
           const [job, done] = plan(action, list);
+          if (unreadable !== null && !action.merge) {
+            const keys = [...store.values.keys()];
+            const ofIndex = keys.filter(key => !key.includes('/note/'));
+            const ofOthers = keys.filter(key => !key.endsWith(action.keep?.id));
+            [ofIndex, ofOthers].forEach(some =>
+              store.unreadable.add(some[unreadable % some.length]),
+            );
+            diary = diaryOn(store);
+          }
           if (fault) {
             store.breakWrite(...fault);
           }
@@ -121,6 +132,7 @@ test('through keeps, deletes, imports, failures and restarts, the diary is a pla
             diary = diaryOn(store);
             await diary.tidy();
           }
+          await diary.check();
           if (outcome !== 'done' && action.merge) {
             await job(diary);
           }
@@ -134,5 +146,48 @@ test('through keeps, deletes, imports, failures and restarts, the diary is a pla
       },
     ),
     {numRuns: 40},
+  );
+});
+
+test('keeps and deletes between the slices of a check all stand, and lost notes come back', async () => {
+  const between = fc.option(
+    fc.oneof(
+      fc.record({keep: fc.constantFrom(...pool)}),
+      fc.record({remove: fc.nat()}),
+    ),
+    {freq: 2},
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(between, {minLength: 4}),
+      fc.nat(2),
+      async (actions, lostLine) => {
+        const store = createMemoryStore();
+        let list = pool.filter((_, i) => i % 4);
+        await diaryOn(store).merge(list, ignore);
+        const [lostPage] = JSON.parse(store.values.get('g1/catalogue'))[
+          lostLine
+        ];
+        const lost = store.values.get(`g1/page/${lostPage}`);
+        dropCatalogueLine(store, lostLine);
+        const diary = diaryOn(store);
+        const toCome = [...actions];
+        await diary.check(async () => {
+          const action = toCome.shift();
+          if (action) {
+            const isLost = ({id}) => lost.includes(id);
+            const [job, done] = plan(
+              action,
+              list.filter(note => action.keep || !isLost(note)),
+            );
+            await job(diary);
+            list = adding(done, list.filter(isLost));
+          }
+        });
+        await expectSame(diary, list);
+        await expectSame(diaryOn(store), list);
+      },
+    ),
+    {numRuns: 30},
   );
 });

@@ -6,7 +6,7 @@ import {
   placeEntries,
 } from '../../rules/calendar/dayIndex';
 import type {Pages} from '../../rules/calendar/dayIndex';
-import type {IndexEntry} from '../../types/diary';
+import type {IndexEntry, PageSummary} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
@@ -22,16 +22,14 @@ export const noteValues = (
     notes.map(note => [noteKey(generation, note.id), JSON.stringify(note)]),
   );
 
-async function pagesWithout(
+/** Those of the pages that list any of these notes, without them. */
+export async function pagesWithout(
   index: LiveIndex,
-  removed: IndexEntry[],
+  summaries: PageSummary[],
+  ids: Set<string>,
 ): Promise<Pages> {
-  const ids = new Set(removed.map(({id}) => id));
-  const summaries = removed.flatMap(({dayKey}) =>
-    pagesBetween(index.catalogue, dayKey, dayKey),
-  );
   const changed: Pages = new Map();
-  (await index.readPages([...new Set(summaries)])).forEach((entries, page) => {
+  (await index.readPages(summaries)).forEach((entries, page) => {
     const rest = entries.filter(({id}) => !ids.has(id));
     if (rest.length < entries.length) {
       changed.set(page, rest);
@@ -47,7 +45,17 @@ export async function changeNotes(
   removed: IndexEntry[],
 ): Promise<void> {
   const {generation} = index;
-  const thinned = await pagesWithout(index, removed);
+  const thinned = await pagesWithout(
+    index,
+    [
+      ...new Set(
+        removed.flatMap(({dayKey}) =>
+          pagesBetween(index.catalogue, dayKey, dayKey),
+        ),
+      ),
+    ],
+    new Set(removed.map(({id}) => id)),
+  );
   const catalogue =
     thinned.size > 0
       ? catalogueWith(index.catalogue, thinned)

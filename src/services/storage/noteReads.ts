@@ -14,7 +14,6 @@ import type {
 } from '../../types/diary';
 import type {Note} from '../../types/note';
 import type {IndexAccess} from './indexAccess';
-import {noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
 import {BLANK} from './noteChanges';
 import {
@@ -34,7 +33,7 @@ export interface NoteReads {
   /** The months that have notes, oldest first. It reads no page. */
   months(): Promise<MonthTally[]>;
   allEntries(): Promise<IndexEntry[]>;
-  /** Null in the place of a note that is missing or damaged. */
+  /** Null in the place of a note that is missing, damaged or unreadable. */
   notes(ids: string[]): Promise<(Note | null)[]>;
   wasDeleted(id: string): Promise<boolean>;
   /** One note from before today, other than `shownId`, or null when there is none. */
@@ -71,7 +70,7 @@ async function previousDayEnd(
   return entries[rank - firstRank];
 }
 
-export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
+export function createNoteReads({withIndex}: IndexAccess): NoteReads {
   return {
     overview: today =>
       withIndex(async index => {
@@ -113,10 +112,7 @@ export function createNoteReads({storage, withIndex}: IndexAccess): NoteReads {
     notes: ids => withIndex(index => index.readNotes(ids)),
 
     wasDeleted: id =>
-      withIndex(
-        async index =>
-          (await storage.getItem(noteKey(index.generation, id))) === BLANK,
-      ),
+      withIndex(async index => (await index.readNoteValues([id]))[0] === BLANK),
 
     randomOlder: (today, recentIds, random, shownId) =>
       withIndex(async index => {

@@ -8,19 +8,22 @@ import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {NOTES_PER_CALL, inBatches} from './batches';
+import {checkIndex} from './checkIndex';
+import type {Checked, Pause} from './checkIndex';
 import {confirmed} from './confirmedWrite';
-import {namedGeneration, sweep, unusedGeneration} from './generations';
+import {rootValue, sweep, unusedGeneration} from './generations';
 import type {IndexAccess} from './indexAccess';
 import {headValues, writePages} from './indexWrites';
-import {SWEEP_KEY, noteKey} from './keys';
+import {ROOT_KEY, SWEEP_KEY, noteKey} from './keys';
+import {noteIn} from './liveIndex';
 import type {LiveIndex} from './liveIndex';
-import {mayHaveLostNotes, relistLostNotes} from './lostNotes';
 import {BLANK, changeNotes, noteValues} from './noteChanges';
+import {Unreadable} from './readValues';
 
 /** A kept note never changes, so there is no update. */
 export interface NoteWrites {
-  /** Does nothing when the diary has a note with this id. Takes the place of `failedKeeps` that landed. */
-  add(note: Note, failedKeeps?: IndexEntry[]): Promise<void>;
+  /** False, with nothing written, where the id is taken. */
+  add(note: Note): Promise<boolean>;
   remove(entry: IndexEntry): Promise<void>;
   /** Adds the notes that aren't here, and gives their number. */
   merge(notes: Note[], onProgress: OnProgress): Promise<number>;
@@ -30,10 +33,8 @@ export interface NoteWrites {
     sparedIds: Set<string>,
     onProgress: OnProgress,
   ): Promise<void>;
-  /** A quick look, which says whether `recover` is worth its time. */
-  mayHaveLostNotes(): Promise<boolean>;
-  /** Lists the stored notes that the index has lost. True if it changed the index. */
-  recover(): Promise<boolean>;
+  /** Mends the index where it disagrees with the stored notes. */
+  check(pause?: Pause): Promise<Checked>;
   /** Finishes the clean-up of a Replace that was cut short. Never rejects. */
   tidy(): Promise<void>;
 }
@@ -60,6 +61,16 @@ async function addMissing(
   return missing.length;
 }
 
+/** One that can't be read may be whole, so Replace stops rather than go on without it. */
+async function sparedNotes(index: LiveIndex, ids: string[]): Promise<Note[]> {
+  return (await index.readNoteValues(ids)).flatMap((value, i) => {
+    if (value instanceof Unreadable) {
+      throw value.reason;
+    }
+    return noteIn(value, ids[i]) ?? [];
+  });
+}
+
 /** Its last write makes the generation live. */
 async function writeGeneration(
   storage: KeyValueStore,
@@ -76,38 +87,52 @@ async function writeGeneration(
   await writePages(storage, generation, pages);
   await confirmed(
     storage.setMany(headValues(generation, catalogueWith([], pages))),
-    async () => (await namedGeneration(storage)) === generation,
+    async () => (await storage.getItem(ROOT_KEY)) === rootValue(generation),
   );
 }
 
-export function createNoteWrites({
-  storage,
-  withIndex,
-  forgetIndex,
-}: IndexAccess): NoteWrites {
+export function createNoteWrites(access: IndexAccess): NoteWrites {
+  const {storage, withIndex, forgetIndex} = access;
+
   /** Dead keys only take room, and the marker brings the next launch back to them. */
   const trySweep = (onProgress?: OnProgress): Promise<void> =>
     sweep(storage, onProgress).catch(() => undefined);
 
+  const confirmChange = (
+    write: Promise<void>,
+    key: string,
+    value: string,
+  ): Promise<void> =>
+    confirmed(write, async () => {
+      const hasLanded = (await storage.getItem(key)) === value;
+      if (hasLanded) {
+        forgetIndex();
+      }
+      return hasLanded;
+    });
+
   return {
-    add: (note, failedKeeps = []) =>
+    add: note =>
       withIndex(async index => {
-        const [present] = await index.readNotes([note.id]);
+        const [present] = await index.readNoteValues([note.id]);
         if (!present) {
-          await changeNotes(index, [note], failedKeeps);
+          const changing = changeNotes(index, [note], []);
+          await confirmChange(
+            changing,
+            noteKey(index.generation, note.id),
+            JSON.stringify(note),
+          );
         }
+        return !present;
       }),
 
     remove: entry =>
       withIndex(index =>
-        confirmed(changeNotes(index, [], [entry]), async () => {
-          const key = noteKey(index.generation, entry.id);
-          const isGone = (await storage.getItem(key)) === BLANK;
-          if (isGone) {
-            forgetIndex();
-          }
-          return isGone;
-        }),
+        confirmChange(
+          changeNotes(index, [], [entry]),
+          noteKey(index.generation, entry.id),
+          BLANK,
+        ),
       ),
 
     merge: (notes, onProgress) =>
@@ -134,10 +159,12 @@ export function createNoteWrites({
     replace: (notes, sparedIds, onProgress) =>
       withIndex(async index => {
         const incoming = new Set(notes.map(note => note.id));
-        const spared = await index.readNotes(
-          [...sparedIds].filter(id => !incoming.has(id)),
+        const all = notes.concat(
+          await sparedNotes(
+            index,
+            [...sparedIds].filter(id => !incoming.has(id)),
+          ),
         );
-        const all = notes.concat(spared.filter(note => note !== null));
         await index.commit({[SWEEP_KEY]: '1'}, new Map());
         try {
           await writeGeneration(storage, all, written =>
@@ -151,10 +178,7 @@ export function createNoteWrites({
         }
       }),
 
-    mayHaveLostNotes: () =>
-      withIndex(index => mayHaveLostNotes(storage, index)),
-
-    recover: () => withIndex(index => relistLostNotes(storage, index)),
+    check: pause => checkIndex(access, pause),
 
     tidy: () => withIndex(() => trySweep()).catch(() => undefined),
   };

@@ -1,10 +1,11 @@
 import type {KeyValueStore} from '../../types/device';
-import {liveGeneration, namedGeneration} from './generations';
+import {liveGeneration, readRoot} from './generations';
 import {decodeCatalogue} from './indexFormat';
 import {catalogueKey} from './keys';
 import {createLiveIndex} from './liveIndex';
 import type {LiveIndex} from './liveIndex';
-import {relistLostNotes} from './lostNotes';
+import {mendIndex} from './mendIndex';
+import {readValues, textOf} from './readValues';
 
 /** Null where the generation has no catalogue with a line in it. */
 async function storedIndex(
@@ -14,9 +15,8 @@ async function storedIndex(
   if (generation === null) {
     return null;
   }
-  const catalogue = decodeCatalogue(
-    await storage.getItem(catalogueKey(generation)),
-  );
+  const [value] = await readValues(storage, [catalogueKey(generation)]);
+  const catalogue = decodeCatalogue(textOf(value));
   return catalogue?.length
     ? createLiveIndex(storage, generation, catalogue)
     : null;
@@ -25,27 +25,33 @@ async function storedIndex(
 async function indexOfNotes(
   storage: KeyValueStore,
   generation: number | null,
+  keys: string[],
 ): Promise<LiveIndex> {
   const index = createLiveIndex(storage, generation ?? 1, []);
-  if (generation !== null) {
-    await relistLostNotes(storage, index);
-  }
+  await mendIndex(index, keys, slice => slice());
   return index;
 }
 
-/** Lists the keys only where the root leads to no notes. */
+/** Lists the keys only where the root leads to no notes, or a Replace has left keys behind. */
 export async function openIndex(storage: KeyValueStore): Promise<LiveIndex> {
-  const named = await storedIndex(storage, await namedGeneration(storage));
+  const root = await readRoot(storage);
+  const named = !root.isSweepDue && (await storedIndex(storage, root.named));
   if (named) {
     return named;
   }
-  const generation = await liveGeneration(storage);
+  const keys = await storage.getAllKeys();
+  const generation = liveGeneration(root, keys);
   return (
     (await storedIndex(storage, generation)) ??
-    indexOfNotes(storage, generation)
+    indexOfNotes(storage, generation, keys)
   );
 }
 
-export const rebuildIndex = async (
-  storage: KeyValueStore,
-): Promise<LiveIndex> => indexOfNotes(storage, await liveGeneration(storage));
+export async function rebuildIndex(storage: KeyValueStore): Promise<LiveIndex> {
+  const keys = await storage.getAllKeys();
+  return indexOfNotes(
+    storage,
+    liveGeneration(await readRoot(storage), keys),
+    keys,
+  );
+}

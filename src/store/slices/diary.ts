@@ -34,6 +34,7 @@ export const diarySlice = createSlice({
       {payload}: PayloadAction<Omit<DiaryState, 'revision' | 'sheetPlace'>>,
     ) => ({
       ...payload,
+      arrival: payload.arrival ?? state.arrival,
       sheetPlace: state.sheetPlace,
       revision: state.revision + 1,
     }),

@@ -6,6 +6,8 @@ interface SessionState {
   phase: 'loading' | 'openElsewhere' | 'ready';
   /** Why the diary can't be shown. */
   failure: Failure | null;
+  /** False until they have been read. */
+  hasSettings: boolean;
   locked: boolean;
   inBackground: boolean;
   keeping: boolean;
@@ -14,6 +16,7 @@ interface SessionState {
 const initialState: SessionState = {
   phase: 'loading',
   failure: null,
+  hasSettings: false,
   locked: true,
   inBackground: false,
   keeping: false,

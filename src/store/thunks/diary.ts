@@ -4,11 +4,13 @@ import type {IndexEntry} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {failureOf} from '../failure';
 import {diaryRead} from '../slices/diary';
-import {noticeShown, noticeWithdrawn} from '../slices/notice';
+import {draftChanged} from '../slices/draft';
 import {sessionChanged} from '../slices/session';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
 import {followToday, showToday} from './calendar';
+import {trySaving} from './saving';
+import {tellFailure, withdrawFailure} from './writeFailures';
 
 export const readDiary =
   (arrival: Note | null = null): Thunk<Promise<void>> =>
@@ -34,15 +36,18 @@ export const refreshDiary =
 /** True when the note has gone. */
 export const deleteNote =
   (entry: IndexEntry): Thunk<Promise<boolean>> =>
-  async (dispatch, _getState, {diary}) => {
+  async (dispatch, getState, {device, diary}) => {
+    // A launch drops a draft that bears a deleted note's id.
+    if (getState().draft.noteId === entry.id) {
+      dispatch(draftChanged({noteId: device.cryptography.randomUuid()}));
+      await dispatch(trySaving('draft'));
+    }
     try {
       await diary.remove(entry);
-      dispatch(noticeWithdrawn('day.deleteFailed'));
+      dispatch(withdrawFailure('delete'));
       return true;
     } catch (error) {
-      dispatch(
-        noticeShown({text: 'day.deleteFailed', failure: failureOf(error)}),
-      );
+      dispatch(tellFailure('delete', error));
       return false;
     } finally {
       await dispatch(refreshDiary());

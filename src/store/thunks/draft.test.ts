@@ -6,11 +6,12 @@ import {
   diaryOn,
   ignore,
   ioError,
+  leaveNextChangeUnconfirmed,
   notesIn,
 } from '../../../__tests__/support/storage';
 import {createDiaryStore} from '..';
 import {createDevice} from '../../device';
-import {deleteNote} from './diary';
+import {deleteNote, refreshDiary} from './diary';
 import {discardDraft, editDraft, keepDraft, openDraft} from './draft';
 import {openDiary} from './launch';
 
@@ -88,10 +89,18 @@ describe('a draft that was kept but not closed is dropped at launch', () => {
   });
 });
 
-describe('after a Keep that only seemed to fail', () => {
+test('a Keep that landed closes the draft, whatever its write reported', async () => {
+  await write('first');
+  await keepBreaking('fails though written');
+  expect(await found()).toEqual({notes: ['first'], draft: ''});
+});
+
+describe('after a Keep that landed and could not be read back', () => {
   beforeEach(async () => {
     await write('first');
-    await keepBreaking('fails though written');
+    jest.setSystemTime(Date.now() + 60_000);
+    leaveNextChangeUnconfirmed(phoneStore);
+    await run(keepDraft());
   });
 
   test('a restart finds the note alone', async () => {
@@ -99,25 +108,28 @@ describe('after a Keep that only seemed to fail', () => {
     expect(await found()).toEqual({notes: ['first'], draft: ''});
   });
 
-  test('more edits and more such failures end in one note', async () => {
-    await write('second');
-    await keepBreaking('fails though written');
-    await write('third');
-    await keepBreaking('fails');
-    await write('fourth');
+  test('another Keep makes no second note', async () => {
     await run(keepDraft());
-    expect(await found()).toEqual({notes: ['fourth'], draft: ''});
+    expect(await found()).toEqual({notes: ['first'], draft: ''});
   });
 
-  test('new words outlast a delete of the note and a clock set back', async () => {
+  test('new words outlast a clock set back, and are kept beside the note', async () => {
     jest.setSystemTime(Date.now() - HOUR);
     await write('second');
+    await restart();
+    await run(keepDraft());
+    expect(await found()).toEqual({notes: ['first', 'second'], draft: ''});
+  });
+
+  test('new words outlast a delete of the note', async () => {
+    await write('second');
+    await run(refreshDiary());
     await deleteNewest();
     await restart();
     expect(await found()).toEqual({notes: [], draft: 'second'});
   });
 
-  test('the jar shows the note, and the next draft leaves it alone', async () => {
+  test('after Discard the jar shows the note, and the next draft leaves it alone', async () => {
     await run(discardDraft());
     expect(store.getState().diary.todayCount).toBe(1);
     await write('unrelated');

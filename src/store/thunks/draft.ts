@@ -1,20 +1,14 @@
 import {instantOf} from '../../rules/calendar/dates';
-import {entryOf} from '../../rules/calendar/dayIndex';
-import {
-  isEmptySheet,
-  hasSameContent,
-  noteFromDraft,
-} from '../../rules/note/note';
+import {isEmptySheet, noteFromDraft, showsSheet} from '../../rules/note/note';
 import {limitPassedBySheet} from '../../rules/note/noteLimits';
 import {startingChoices} from '../../rules/note/startingChoices';
 import type {Note, SheetContent} from '../../types/note';
-import {failureOf} from '../failure';
 import {draftChanged, draftClosed} from '../slices/draft';
-import {keepFailed} from '../slices/failedKeeps';
-import {noticeShown, noticeWithdrawn} from '../slices/notice';
+import {noticeShown} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import type {Thunk} from '../types';
 import {readDiary, refreshDiary} from './diary';
+import {tellFailure, withdrawFailure} from './writeFailures';
 import {saveOrTell, trySaving} from './saving';
 
 const FOLD_SEEDS = 1_000_000;
@@ -41,25 +35,19 @@ export const openDraft =
 /** False when the edit is refused. */
 export const editDraft =
   (edit: (sheet: SheetContent) => Partial<SheetContent>): Thunk<boolean> =>
-  (dispatch, getState, {device}) => {
-    const {draft, session, failedKeeps} = getState();
+  (dispatch, getState) => {
+    const {draft, session} = getState();
     if (draft.noteId === null || session.keeping) {
       return false;
     }
     const change = edit(draft);
     const limit = limitPassedBySheet({...draft, ...change});
-    // A failed keep may have landed, and its id then belongs to that note.
-    const noteId = failedKeeps.some(({id}) => id === draft.noteId)
-      ? device.cryptography.randomUuid()
-      : draft.noteId;
+    // It never goes back with the clock: a launch tells by it whether the draft is newer than its note.
+    const at = Math.max(Date.now(), instantOf(draft.updatedAt) + 1 || 0);
     dispatch(
       limit
         ? noticeShown({text: `limit.${limit}`})
-        : draftChanged({
-            ...change,
-            noteId,
-            updatedAt: new Date().toISOString(),
-          }),
+        : draftChanged({...change, updatedAt: new Date(at).toISOString()}),
     );
     return !limit;
   };
@@ -72,28 +60,26 @@ export const discardDraft = (): Thunk => (dispatch, getState) => {
 };
 
 const storeDraftAsNote =
-  (noteId: string): Thunk<Promise<Note>> =>
+  (): Thunk<Promise<Note>> =>
   async (dispatch, getState, {device, diary}) => {
-    const note = noteFromDraft(getState().draft, noteId, device.readClock());
-    const [twin] = await diary.notes([noteId]);
-    if (twin && hasSameContent(twin, note)) {
-      return twin;
-    }
-    if (twin) {
-      note.id = device.cryptography.randomUuid();
-      dispatch(draftChanged({noteId: note.id}));
-    }
+    const {draft} = getState();
+    const note = noteFromDraft(draft, draft.noteId!, device.readClock());
     // With the id stored first, a launch after a kill can tell whether the note made it.
     await dispatch(trySaving('draft'));
-    try {
-      await diary.add(note, getState().failedKeeps);
-    } catch (error) {
-      dispatch(keepFailed(entryOf(note)));
+    const isAdded = await diary.add(note).catch(async error => {
+      // It may have landed, so later edits must count as newer than it.
+      dispatch(draftChanged({updatedAt: note.createdAt}));
+      await dispatch(trySaving('draft'));
       // The jar shows it if it landed, but a failed read must not take the editor away.
       await dispatch(readDiary()).catch(() => undefined);
       throw error;
+    });
+    const [stored] = isAdded ? [note] : await diary.notes([note.id]);
+    if (stored && showsSheet(stored, draft)) {
+      return stored;
     }
-    return note;
+    dispatch(draftChanged({noteId: device.cryptography.randomUuid()}));
+    return dispatch(storeDraftAsNote());
   };
 
 export const keepDraft =
@@ -104,16 +90,12 @@ export const keepDraft =
     }
     dispatch(sessionChanged({keeping: true}));
     try {
-      await dispatch(
-        refreshDiary(await dispatch(storeDraftAsNote(draft.noteId))),
-      );
-      dispatch(noticeWithdrawn('editor.keepFailed'));
+      await dispatch(refreshDiary(await dispatch(storeDraftAsNote())));
+      dispatch(withdrawFailure('keep'));
       dispatch(draftClosed());
       dispatch(trySaving('draft'));
     } catch (error) {
-      dispatch(
-        noticeShown({text: 'editor.keepFailed', failure: failureOf(error)}),
-      );
+      dispatch(tellFailure('keep', error));
     }
     dispatch(sessionChanged({keeping: false}));
   };
@@ -121,22 +103,17 @@ export const keepDraft =
 /** After a kill between storing a note and closing its draft, only the note may stay. */
 export const dropKeptDraft =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, {device, diary}) => {
+  async (dispatch, getState, {diary}) => {
     const {draft} = getState();
     if (draft.noteId === null) {
       return;
     }
     const [note] = await diary.notes([draft.noteId]);
     const wasKept = note
-      ? hasSameContent(
-          note,
-          noteFromDraft(draft, note.id, device.readClock()),
-        ) || instantOf(draft.updatedAt) <= instantOf(note.createdAt)
+      ? showsSheet(note, draft) ||
+        instantOf(draft.updatedAt) <= instantOf(note.createdAt)
       : await diary.wasDeleted(draft.noteId);
     if (wasKept) {
       dispatch(draftClosed());
-    } else if (note) {
-      // Under the note's id, the draft would go when the note is deleted.
-      dispatch(draftChanged({noteId: device.cryptography.randomUuid()}));
     }
   };

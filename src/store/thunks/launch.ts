@@ -32,11 +32,12 @@ export const openDiary =
         dispatch(sessionChanged({phase: 'openElsewhere'}));
         dispatch(speakChosenLanguage());
       });
-      const {draftWasDamaged} = await persistence.load();
+      const draftFault = await persistence.load();
+      dispatch(sessionChanged({hasSettings: true}));
       await dispatch(readDiary());
       await persistence.start(store, createSaveListener(dispatch, getState));
-      if (draftWasDamaged) {
-        dispatch(noticeShown({text: 'editor.draftDamaged'}));
+      if (draftFault) {
+        dispatch(noticeShown({text: `editor.${draftFault}`}));
       }
       await dispatch(dropKeptDraft());
       const locked = getState().settings.lockType !== 'off';

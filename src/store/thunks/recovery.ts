@@ -1,25 +1,36 @@
+import type {Pause} from '../../services/storage/checkIndex';
 import type {Thunk} from '../types';
 import {refreshDiary} from './diary';
 
-/** Lists every stored note that the index has lost. Rejects if the diary can't be read. */
-export const recoverNotes =
-  (): Thunk<Promise<void>> =>
+/** In milliseconds. A write is the user's doing, so the screen is left alone for a while after it. */
+const IDLE_WAITS = {slice: 25, restart: 4000};
+
+const waitForIdle: Pause = before =>
+  new Promise(resolve => setTimeout(resolve, IDLE_WAITS[before]));
+
+const checkDiary =
+  (pause?: Pause): Thunk<Promise<string[]>> =>
   async (dispatch, _getState, {diary}) => {
-    if (await diary.recover()) {
+    const {hasChanged, setAsideIds} = await diary.check(pause);
+    if (hasChanged) {
       await dispatch(refreshDiary());
     }
+    return setAsideIds;
   };
 
-/** The diary's upkeep, which costs little unless something is amiss. */
+/** Of every stored note, in reading order and with the damaged ones that have no place in it last. */
+export const storedNoteIds =
+  (): Thunk<Promise<string[]>> =>
+  async (dispatch, _getState, {diary}) => {
+    const setAsideIds = await dispatch(checkDiary());
+    return (await diary.allEntries()).map(({id}) => id).concat(setAsideIds);
+  };
+
+/** The upkeep after a launch. */
 export const tidyDiary =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, {diary}) => {
-    try {
-      if (await diary.mayHaveLostNotes()) {
-        await dispatch(recoverNotes());
-      }
-      await diary.tidy();
-    } catch {
-      // Nobody asked for this read. The next launch, Export or Import looks again.
-    }
+    await diary.tidy();
+    // Nobody asked for this read. The next launch, Export or Import checks again.
+    await dispatch(checkDiary(waitForIdle)).catch(() => undefined);
   };

@@ -10,7 +10,7 @@ import {transferMoved} from '../slices/transfer';
 import type {FailedJob, Transfer} from '../slices/transfer';
 import type {Thunk} from '../types';
 import {refreshDiary} from './diary';
-import {recoverNotes} from './recovery';
+import {storedNoteIds} from './recovery';
 import {startJob} from './transferJob';
 
 /** The rest of a reading's progress is the comparison with the diary. */
@@ -47,9 +47,9 @@ export const exportDiary =
     }
     try {
       const {onProgress} = dispatch(startJob('export'));
-      await dispatch(recoverNotes());
       const {names, unreadable} = await writeBackup(
         diary,
+        await dispatch(storedNoteIds()),
         device.files,
         device.readClock(),
         onProgress,
@@ -96,8 +96,8 @@ const offerFile =
         dispatch(transferMoved({step: 'refused', refusal: backup}));
         return;
       }
-      await dispatch(recoverNotes());
-      const summary = await summarise(backup, diary, compared =>
+      const ids = await dispatch(storedNoteIds());
+      const summary = await summarise(backup, diary, ids, compared =>
         onProgress(FILE_SHARE + compared * (1 - FILE_SHARE)),
       );
       if (!isCancelled()) {
