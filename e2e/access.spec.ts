@@ -1,6 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
-import {enterPasscode, openApp, setLanguage, tap} from './support/actions';
+import {
+  enterPasscode,
+  openApp,
+  outwaitGuard,
+  setLanguage,
+  tap,
+} from './support/actions';
 import {SMALL_PHONE} from './support/chromium';
+import {simulateLargeText} from './support/largeText';
 import {expect, test} from './support/test';
 import {tour} from './support/tour';
 
@@ -84,34 +91,75 @@ test('a note is written, found and deleted with the keyboard alone', async ({
   await expect(page.getByTestId('lock-pattern')).toBeChecked();
 });
 
-/** A browser has no setting for it, so every text is doubled where it stands. */
-const doubleText = locator =>
-  locator.evaluateAll(texts =>
-    texts
-      .map(text => [text, parseFloat(getComputedStyle(text).fontSize)])
-      .forEach(([text, size]) => (text.style.fontSize = `${2 * size}px`)),
-  );
+const FULL_DISK = () => {
+  IDBObjectStore.prototype.put = () => {
+    throw new DOMException('The disk is full', 'QuotaExceededError');
+  };
+};
 
-test('at 200% in Japanese, the Calendar tab is whole and a mismatch hides no key', async ({
-  page,
-}) => {
-  await openApp(page);
-  await setLanguage(page, 'ja');
-  const label = page.getByTestId('tab-calendar').getByText('カレンダー');
-  await doubleText(label);
-  expect(
-    await label.evaluate(text => text.scrollWidth - text.clientWidth),
-  ).toBe(0);
-
-  await tap(page, 'lock-passcode', 'confirm');
-  await enterPasscode(page, '1234');
-  const problem = page.getByTestId('code-problem');
-  await doubleText(page.getByRole('heading').or(problem));
-  const keyBefore = await page.getByTestId('key-ok').boundingBox();
-  await enterPasscode(page, '1235');
-  await expect(problem).toContainText('一致しません');
-  for (const shown of [problem, page.getByTestId('key-ok')]) {
-    await expect(shown).toBeInViewport({ratio: 0.98});
+async function expectWhole(...parts) {
+  for (const part of parts) {
+    await expect(part).toBeInViewport({ratio: 0.98});
   }
-  expect(await page.getByTestId('key-ok').boundingBox()).toEqual(keyBefore);
+}
+
+test.describe('at 200%', () => {
+  test.beforeEach(async ({page}) => {
+    await simulateLargeText(page);
+    await openApp(page);
+  });
+
+  for (const language of ['en', 'ja']) {
+    test(`in ${language}, the Calendar tab and the words over the pad are whole, and a mismatch moves no key`, async ({
+      page,
+    }) => {
+      await setLanguage(page, language);
+      const label = page
+        .getByTestId('tab-calendar')
+        .getByText(/Calendar|カレンダー/);
+      expect(
+        await label.evaluate(text => text.scrollWidth - text.clientWidth),
+      ).toBe(0);
+
+      await tap(page, 'lock-passcode', 'confirm');
+      await enterPasscode(page, '1234');
+      const [problem, ok] = ['code-problem', 'key-ok'].map(id =>
+        page.getByTestId(id),
+      );
+      const title = page.getByRole('heading').last();
+      const keyBefore = await ok.boundingBox();
+      await enterPasscode(page, '1235');
+      await expect(problem).toContainText(/match|一致/);
+      await expectWhole(title, problem, ok);
+      expect(await ok.boundingBox()).toEqual(keyBefore);
+
+      await enterPasscode(page, '1234');
+      await enterPasscode(page, '1234');
+      await page.getByTestId('change-code').waitFor();
+      await page.reload();
+      await page.evaluate(FULL_DISK);
+      await enterPasscode(page, '1234');
+      await expect(problem).toContainText('10');
+      await expectWhole(title, problem);
+    });
+  }
+
+  test('a toast leaves a dialog’s buttons clear, and a double tap on it only clears it', async ({
+    page,
+  }) => {
+    await tap(page, 'new-note');
+    await page.getByTestId('note-text').fill('Precious');
+    await page.evaluate(FULL_DISK);
+    await tap(page, 'keep', 'cancel');
+    const toast = await page.getByTestId('toast').boundingBox();
+    for (const button of ['confirm', 'dismiss']) {
+      expect((await page.getByTestId(button).boundingBox()).y).toBeGreaterThan(
+        toast.y + toast.height,
+      );
+    }
+    await outwaitGuard(page);
+    await page.mouse.dblclick(toast.x + 40, toast.y + 10, {delay: 60});
+    await expect(page.getByTestId('toast')).toHaveCount(0);
+    await expect(page.getByTestId('confirm')).toBeVisible();
+  });
 });

@@ -29,6 +29,7 @@ export function ReadFailure({
       <TextButton
         testID="retry"
         kind="primary"
+        actsOnce
         title={t('retry')}
         onPress={onRetry}
       />

@@ -13,8 +13,26 @@ const GUARD_TIME = 450;
 
 const RaiseGuard = createContext<() => void>(() => undefined);
 
-/** Call the result when a tap puts something new under the finger. */
+/** Call the result when a screen or a dialog comes or goes. */
 export const useTapGuard = (): (() => void) => useContext(RaiseGuard);
+
+export interface ActsOnce {
+  /** For a control that puts something new under the finger: the second half of a double tap is swallowed. */
+  actsOnce?: boolean;
+}
+
+export function useGuardedPress<Event>(
+  onPress: ((event: Event) => void) | null | undefined,
+  actsOnce?: boolean,
+): (event: Event) => void {
+  const raise = useTapGuard();
+  return event => {
+    if (actsOnce) {
+      raise();
+    }
+    onPress?.(event);
+  };
+}
 
 /** Once raised, takes every touch for long enough to swallow a double tap's second half. */
 export function TapGuard({

@@ -2,19 +2,24 @@ import React from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
 import {TOUCH_TARGET} from '../theme/tokens';
+import {useGuardedPress} from './TapGuard';
+import type {ActsOnce} from './TapGuard';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
+export interface TappableProps extends Omit<PressableProps, 'style'>, ActsOnce {
   style?: StyleProp<ViewStyle>;
 }
 
 /** A thumb-sized button that dims while it is pressed. */
 export const Tappable = ({
   style,
+  onPress,
+  actsOnce,
   ...rest
 }: TappableProps): React.JSX.Element => (
   <Pressable
     role="button"
     {...rest}
+    onPress={useGuardedPress(onPress, actsOnce)}
     style={({pressed}) => [
       styles.target,
       style,

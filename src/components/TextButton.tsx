@@ -2,8 +2,10 @@ import {Button} from '@rneui/themed';
 import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'styled-components/native';
+import {useGuardedPress} from './TapGuard';
+import type {ActsOnce} from './TapGuard';
 
-export interface TextButtonProps {
+export interface TextButtonProps extends ActsOnce {
   title: string;
   onPress(): void;
   kind?: 'plain' | 'primary' | 'danger';
@@ -13,6 +15,8 @@ export interface TextButtonProps {
 
 export function TextButton({
   kind = 'plain',
+  onPress,
+  actsOnce,
   ...rest
 }: TextButtonProps): React.JSX.Element {
   const theme = useTheme();
@@ -24,6 +28,7 @@ export function TextButton({
   return (
     <Button
       {...rest}
+      onPress={useGuardedPress(onPress, actsOnce)}
       type={kind === 'primary' ? 'solid' : 'clear'}
       containerStyle={styles.container}
       titleStyle={[styles.title, {color}]}

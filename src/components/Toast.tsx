@@ -1,15 +1,23 @@
 import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, KeyboardAvoidingView} from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import type {Notice} from '../types/notice';
 import {Cause} from './Cause';
 import {Label} from './Label';
-import {ClearLayer} from './layout';
+import {useGuardedPress} from './TapGuard';
 
 interface ToastProps {
   notice: Notice | null;
+  /** Keeps it in the screen's upper half, where a dialog has no buttons. */
+  isOnTop: boolean;
   onDone(): void;
 }
 
@@ -18,12 +26,18 @@ const TAB_BAR = 64;
 
 /**
  * At the foot of the screen or on top of the keyboard, far from Keep and a
- * note's first line. It stays mounted, or it would miss the keyboard's rise.
+ * note's first line. A tap clears it. It stays mounted, or it would miss the keyboard's rise.
  */
-export function Toast({notice, onDone}: ToastProps): React.JSX.Element {
+export function Toast({
+  notice,
+  isOnTop,
+  onDone,
+}: ToastProps): React.JSX.Element {
   const {t} = useTranslation();
-  const clearance = useSafeAreaInsets().bottom + TAB_BAR;
+  const {top, bottom} = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
   const text = notice && t(notice.text);
+  const clear = useGuardedPress(onDone, true);
 
   useEffect(() => {
     if (text) {
@@ -34,34 +48,47 @@ export function Toast({notice, onDone}: ToastProps): React.JSX.Element {
   }, [notice, text, onDone]);
 
   return (
-    <ClearLayer>
-      <Foot behavior="padding" style={{marginBottom: clearance}}>
-        {notice && (
-          <Bubble testID="toast" role="alert">
-            <Label $tone="onToast" $bold>
-              {text}
-            </Label>
-            {notice.failure && (
-              <Cause failure={notice.failure} tone="onToast" />
-            )}
-          </Bubble>
-        )}
-      </Foot>
-    </ClearLayer>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.room,
+        {top, bottom: bottom + TAB_BAR},
+        isOnTop && styles.onTop,
+      ]}>
+      {notice && (
+        <Bubble
+          testID="toast"
+          role="alert"
+          onPress={clear}
+          style={isOnTop && {maxHeight: height / 2 - top}}>
+          <Label $tone="onToast" $bold>
+            {text}
+          </Label>
+          {notice.failure && <Cause failure={notice.failure} tone="onToast" />}
+        </Bubble>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
-const Foot = styled(KeyboardAvoidingView)`
-  flex: 1;
-  align-items: center;
-  justify-content: flex-end;
-`;
-
-const Bubble = styled.View`
+const Bubble = styled(Pressable)`
   max-width: 92%;
   gap: 2px;
   margin-bottom: 4px;
   padding: 12px 16px;
   border-radius: 8px;
+  overflow: hidden;
   background-color: ${({theme}) => theme.toast};
 `;
+
+const styles = StyleSheet.create({
+  room: {
+    position: 'absolute',
+    right: 0,
+    left: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  onTop: {justifyContent: 'flex-start'},
+});

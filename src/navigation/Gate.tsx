@@ -5,6 +5,7 @@ import {useStore} from 'react-redux';
 import styled from 'styled-components/native';
 import {Label} from '../components/Label';
 import {Centred, ClearLayer} from '../components/layout';
+import {TapGuard} from '../components/TapGuard';
 import {Waiting} from '../components/Waiting';
 import {chooseLanguage} from '../rules/language';
 import {LockScreen} from '../screens/lock/LockScreen';
@@ -20,7 +21,7 @@ export function Gate({children}: React.PropsWithChildren): React.JSX.Element {
   const store = useStore();
   const dispatch = useDiaryDispatch();
   const device = useDevice();
-  const {phase, failure, locked, inBackground} = useDiarySelector(
+  const {phase, failure, hasSettings, locked, inBackground} = useDiarySelector(
     state => state.session,
   );
   const lockType = useDiarySelector(state => state.settings.lockType);
@@ -53,8 +54,11 @@ export function Gate({children}: React.PropsWithChildren): React.JSX.Element {
         <FailureScreen
           title={t('launch.failed')}
           failure={failure}
-          onRetry={() => dispatch(openDiary(store))}
-        />
+          onRetry={() => dispatch(openDiary(store))}>
+          {!hasSettings && (
+            <Advice $size={14}>{t('launch.withoutSettings')}</Advice>
+          )}
+        </FailureScreen>
       );
     }
     if (phase === 'loading') {
@@ -78,7 +82,9 @@ export function Gate({children}: React.PropsWithChildren): React.JSX.Element {
 
   return (
     <Ground role="main">
-      <ErrorBoundary FallbackComponent={Thrown}>{content()}</ErrorBoundary>
+      <TapGuard>
+        <ErrorBoundary FallbackComponent={Thrown}>{content()}</ErrorBoundary>
+      </TapGuard>
       {/* Hides the first frame of a return, before it is known whether to lock. */}
       {inBackground && hasLock && <Cover testID="cover" />}
     </Ground>
@@ -88,6 +94,10 @@ export function Gate({children}: React.PropsWithChildren): React.JSX.Element {
 const Ground = styled.View`
   flex: 1;
   background-color: ${({theme}) => theme.background};
+`;
+
+const Advice = styled(Label)`
+  padding: 16px;
 `;
 
 const Cover = styled(ClearLayer)`

@@ -4,7 +4,11 @@ import {useDiaryDispatch, useDiarySelector} from '../store/hooks';
 import {noticeHidden, noticeTaken} from '../store/slices/notice';
 
 /** Shows each notice in turn, and only while someone can read it. */
-export function NoticeToast(): React.JSX.Element {
+export function NoticeToast({
+  hasDialog,
+}: {
+  hasDialog: boolean;
+}): React.JSX.Element {
   const dispatch = useDiaryDispatch();
   const {onScreen, waiting} = useDiarySelector(state => state.notice);
   const isHidden = useDiarySelector(state => state.session.inBackground);
@@ -16,5 +20,11 @@ export function NoticeToast(): React.JSX.Element {
     }
   }, [isHidden, onScreen, waiting, dispatch]);
 
-  return <Toast notice={isHidden ? null : onScreen} onDone={hide} />;
+  return (
+    <Toast
+      notice={isHidden ? null : onScreen}
+      isOnTop={hasDialog}
+      onDone={hide}
+    />
+  );
 }

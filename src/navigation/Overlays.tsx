@@ -1,6 +1,5 @@
 import React from 'react';
 import {DialogHost} from '../components/dialog/DialogHost';
-import {TapGuard} from '../components/TapGuard';
 import {TransferPrompt} from '../screens/settings/TransferPrompt';
 import {useDevice} from '../store/hooks';
 import {NoticeToast} from './NoticeToast';
@@ -11,12 +10,9 @@ export function Overlays({
 }: React.PropsWithChildren): React.JSX.Element {
   const {holdFocus} = useDevice();
   return (
-    <TapGuard>
-      <DialogHost holdFocus={holdFocus}>
-        {children}
-        <TransferPrompt />
-      </DialogHost>
-      <NoticeToast />
-    </TapGuard>
+    <DialogHost holdFocus={holdFocus} Above={NoticeToast}>
+      {children}
+      <TransferPrompt />
+    </DialogHost>
   );
 }

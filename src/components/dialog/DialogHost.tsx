@@ -16,6 +16,8 @@ import type {DialogProps} from './DialogCard';
 
 interface DialogHostProps extends React.PropsWithChildren {
   holdFocus: HoldFocus;
+  /** Drawn over the dialog too. */
+  Above: React.ComponentType<{hasDialog: boolean}>;
 }
 
 /** Opens or updates the dialog of this id; null closes it. */
@@ -35,6 +37,7 @@ const stepOf = (id: string, {actions = []}: DialogProps): string =>
  */
 export function DialogHost({
   holdFocus,
+  Above,
   children,
 }: DialogHostProps): React.JSX.Element {
   const raiseGuard = useTapGuard();
@@ -83,6 +86,7 @@ export function DialogHost({
       {newest && (
         <DialogCard key={step} ref={card} headingRef={heading} {...newest[1]} />
       )}
+      <Above hasDialog={Boolean(newest)} />
     </SetDialog>
   );
 }

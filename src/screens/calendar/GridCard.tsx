@@ -6,7 +6,6 @@ import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
-import {useTapGuard} from '../../components/TapGuard';
 import {Tappable} from '../../components/Tappable';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import type {Period, PeriodUnit} from '../../rules/calendar/periods';
@@ -34,7 +33,6 @@ export function GridCard({
 }: GridCardProps): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
-  const raiseGuard = useTapGuard();
   const isMonth = unit === 'month';
   return (
     <Card containerStyle={styles.card}>
@@ -70,22 +68,15 @@ export function GridCard({
         <Inline
           testID="calendar-toggle"
           aria-expanded={isMonth}
-          onPress={() => {
-            raiseGuard();
-            onUnit(isMonth ? 'week' : 'month');
-          }}>
+          actsOnce
+          onPress={() => onUnit(isMonth ? 'week' : 'month')}>
           <Label $size={14} $tone="accentText">
             {t(isMonth ? 'calendar.showWeek' : 'calendar.showMonth')}
           </Label>
           <Glyph name={isMonth ? 'expand-less' : 'expand-more'} size={20} />
         </Inline>
         {onToday && (
-          <Inline
-            testID="go-today"
-            onPress={() => {
-              raiseGuard();
-              onToday();
-            }}>
+          <Inline testID="go-today" actsOnce onPress={onToday}>
             <Glyph name="today" size={20} />
             <Label $size={14} $tone="accentText" $bold>
               {t('calendar.today')}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
+import type {ActsOnce} from '../../components/TapGuard';
 import {Tappable} from '../../components/Tappable';
 import {useIsLargeText} from '../../components/useIsLargeText';
 
@@ -10,34 +11,37 @@ const MODES = ['text', 'draw', 'sticker'] as const;
 
 export type Mode = (typeof MODES)[number];
 
-interface ModeSwitchProps {
+interface ModeSwitchProps extends ActsOnce {
   chosen: Mode;
   onChoose(mode: Mode): void;
 }
 
-export const ModeSwitch = memo(({chosen, onChoose}: ModeSwitchProps) => {
-  const {t} = useTranslation();
-  return (
-    <Pill role="tablist" $hasOwnLine={useIsLargeText()}>
-      {MODES.map(mode => (
-        <Segment
-          key={mode}
-          testID={`mode-${mode}`}
-          role="tab"
-          aria-selected={mode === chosen}
-          onPress={() => onChoose(mode)}>
-          <Label
-            $size={14}
-            $bold
-            $centred
-            $tone={mode === chosen ? 'onAccent' : 'text'}>
-            {t(`mode.${mode}`)}
-          </Label>
-        </Segment>
-      ))}
-    </Pill>
-  );
-});
+export const ModeSwitch = memo(
+  ({chosen, onChoose, actsOnce}: ModeSwitchProps) => {
+    const {t} = useTranslation();
+    return (
+      <Pill role="tablist" $hasOwnLine={useIsLargeText()}>
+        {MODES.map(mode => (
+          <Segment
+            key={mode}
+            testID={`mode-${mode}`}
+            role="tab"
+            actsOnce={actsOnce}
+            aria-selected={mode === chosen}
+            onPress={() => onChoose(mode)}>
+            <Label
+              $size={14}
+              $bold
+              $centred
+              $tone={mode === chosen ? 'onAccent' : 'text'}>
+              {t(`mode.${mode}`)}
+            </Label>
+          </Segment>
+        ))}
+      </Pill>
+    );
+  },
+);
 
 /** Sized by what it holds, it would take a whole line on a phone, since its segments grow. */
 const Pill = styled(Row)<{$hasOwnLine: boolean}>`

@@ -39,13 +39,18 @@ export function SheetControls({
         <PaperRow chosen={content.paperColor} />
       </View>
       <Modes style={{width: rowWidth, marginTop: air}}>
-        <ModeSwitch chosen={mode} onChoose={onChooseMode} />
+        <ModeSwitch
+          actsOnce={isKeyboardUp}
+          chosen={mode}
+          onChoose={onChooseMode}
+        />
         <Row>
           {isTight && <CharacterCount text={content.text} />}
           {isKeyboardUp && (
             // The keyboard covers the fonts, and Return only starts a line.
             <IconButton
               icon="keyboard-hide"
+              actsOnce
               label={t('editor.hideKeyboard')}
               onPress={Keyboard.dismiss}
             />

@@ -44,6 +44,7 @@ export function RediscoverCard({
     title: t('rediscover.another'),
     testID: 'another',
     kind: 'primary',
+    actsOnce: true,
     disabled: !onAnother,
     onPress: () => onAnother?.(),
   };

@@ -1,6 +1,7 @@
 import React, {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SafeScreen} from '../../components/layout';
+import {useTapGuard} from '../../components/TapGuard';
 import {TextButton} from '../../components/TextButton';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {tryBiometric, unlock} from '../../store/thunks/lock';
@@ -13,6 +14,7 @@ export function LockScreen({kind}: {kind: CodeKind}): React.JSX.Element {
   const dispatch = useDiaryDispatch();
   const isEnabled = useDiarySelector(state => state.settings.biometricEnabled);
   const hasBiometric = useIsEnrolled() && isEnabled;
+  const raiseGuard = useTapGuard();
   const wasOffered = useRef(false);
 
   const offerBiometric = useCallback(
@@ -31,9 +33,14 @@ export function LockScreen({kind}: {kind: CodeKind}): React.JSX.Element {
     }
   }, [hasBiometric, offerBiometric]);
 
+  function pass(): void {
+    raiseGuard();
+    dispatch(unlock());
+  }
+
   return (
     <SafeScreen testID="lock-screen">
-      <CodeCheck kind={kind} onPass={() => dispatch(unlock())}>
+      <CodeCheck kind={kind} onPass={pass}>
         {hasBiometric && (
           <TextButton
             testID="use-biometric"

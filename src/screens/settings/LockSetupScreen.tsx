@@ -4,7 +4,6 @@ import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {SafeScreen} from '../../components/layout';
-import {useTapGuard} from '../../components/TapGuard';
 import {TextButton} from '../../components/TextButton';
 import {TitleBar} from '../../components/TitleBar';
 import type {RootScreenProps} from '../../navigation/types';
@@ -24,7 +23,6 @@ export function LockSetupScreen({
   const {lockType} = route.params;
   const {t} = useTranslation();
   const dispatch = useDiaryDispatch();
-  const raiseGuard = useTapGuard();
   const [current] = useState(
     useDiarySelector(state => state.settings.lockType),
   );
@@ -63,10 +61,8 @@ export function LockSetupScreen({
               testID="confirm"
               kind="primary"
               title={t('lock.continue')}
-              onPress={() => {
-                raiseGuard();
-                setIsAdmitted(true);
-              }}
+              actsOnce
+              onPress={() => setIsAdmitted(true)}
             />
           </Footer>
         </ScrollView>

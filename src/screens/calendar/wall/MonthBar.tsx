@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Glyph} from '../../../components/Glyph';
 import {Label} from '../../../components/Label';
-import {useTapGuard} from '../../../components/TapGuard';
 import {Tappable} from '../../../components/Tappable';
 import {useDateLabels} from '../../../i18n/useDateLabels';
 
@@ -16,16 +15,13 @@ interface MonthBarProps {
 export function MonthBar({month, onPress}: MonthBarProps): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
-  const raiseGuard = useTapGuard();
   return (
     <Bar>
       <Title
         testID="wall-month"
         accessibilityHint={t('calendar.showGrid')}
-        onPress={() => {
-          raiseGuard();
-          onPress(month);
-        }}>
+        actsOnce
+        onPress={() => onPress(month)}>
         <Label $bold $tone="accentText" numberOfLines={1}>
           {dates.day(month, 'month')}
         </Label>
