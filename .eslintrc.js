@@ -3,7 +3,7 @@ const SHARED = ['types', 'rules', 'assets'];
 const DISPLAY = [...SHARED, 'theme', 'i18n'];
 const SCREEN = [...DISPLAY, 'components', 'store', 'navigation/types.ts'];
 const LAYERS = {
-  types: ['rules', 'i18n'],
+  types: [],
   rules: SHARED,
   theme: SHARED,
   i18n: SHARED,

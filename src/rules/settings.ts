@@ -1,8 +1,11 @@
 import * as v from 'valibot';
+import {LANGUAGES} from '../types/settings';
+import type {Settings} from '../types/settings';
 import {timestampSchema} from './note/schemas';
+import type {FieldsOf} from './note/schemas';
 
 export const languageSchema = v.fallback(
-  v.picklist(['system', 'ko', 'en', 'ja', 'zh-Hant']),
+  v.picklist(['system', ...LANGUAGES]),
   'system',
 );
 
@@ -23,7 +26,7 @@ export const settingsSchema = v.pipe(
     lockoutUntil: v.fallback(v.nullable(timestampSchema), null),
     language: languageSchema,
     lastRediscoveredIds: v.fallback(v.array(v.string()), () => []),
-  }),
+  } satisfies FieldsOf<Settings>),
   v.check(
     ({lockType, lockHash, lockSalt}) =>
       lockType === 'off' || (lockHash !== '' && lockSalt !== ''),

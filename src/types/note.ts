@@ -1,22 +1,45 @@
-import type {InferOutput} from 'valibot';
-import type {
-  draftSchema,
-  drawingSchema,
-  noteSchema,
-  stickersSchema,
-} from '../rules/note/schemas';
-
-export type Stroke = InferOutput<typeof drawingSchema>[number];
 /** Both coordinates run from 0 to 1 across the sheet. */
-export type Point = Stroke['points'][number];
-export type PlacedSticker = InferOutput<typeof stickersSchema>[number];
+export type Point = [x: number, y: number];
 
-/** A kept note, exactly as it is stored and exported. */
-export type Note = InferOutput<typeof noteSchema>;
-export type Draft = InferOutput<typeof draftSchema>;
+export interface Stroke {
+  points: Point[];
+  color: number;
+  width: number;
+  eraser: boolean;
+}
 
-/** What is on a sheet, ready to draw. */
-export type SheetContent = Pick<
-  Draft,
-  'paperColor' | 'fontId' | 'text' | 'drawing' | 'stickers'
->;
+export interface PlacedSticker {
+  stickerId: string;
+  x: number;
+  y: number;
+  scale: number;
+  rotation: number;
+}
+
+/** What is on a sheet, ready to draw. `tsc` leads from a new field here to every place that needs it. */
+export interface SheetContent {
+  paperColor: number;
+  fontId: number;
+  text: string;
+  drawing: Stroke[];
+  stickers: PlacedSticker[];
+}
+
+/** A kept note, exactly as it is stored and exported. Its drawing and stickers are JSON. */
+export interface Note extends Omit<SheetContent, 'drawing' | 'stickers'> {
+  id: string;
+  createdAt: string;
+  dayKey: string;
+  drawing: string;
+  stickers: string;
+  foldSeed: number;
+  schemaVersion: number;
+}
+
+export interface Draft
+  extends SheetContent,
+    Pick<Note, 'foldSeed' | 'schemaVersion'> {
+  /** The id that the note will get; null while there is no draft. */
+  noteId: string | null;
+  updatedAt: string;
+}

@@ -1,8 +1,14 @@
 import * as v from 'valibot';
+import type {Draft, Note, Point} from '../../types/note';
 import {isRealDay, isTimestamp} from '../calendar/dates';
 import {FONT_COUNT, PAPER_COUNT, SCHEMA_VERSION} from './note';
 import {MAX_STICKER_SCALE, MIN_STICKER_SCALE} from './sticker';
 import {INK_COUNT, PEN_WIDTHS} from './stroke';
+
+/** Holds a schema to its type: neither can gain a field without the other. */
+export type FieldsOf<Type> = {
+  [Field in keyof Type]-?: v.GenericSchema<unknown, Type[Field]>;
+};
 
 const MAX_ID_LENGTH = 128;
 
@@ -49,7 +55,7 @@ export const timestampSchema = textThat(isTimestamp);
 
 export const drawingSchema = v.array(
   v.object({
-    points: v.custom<[x: number, y: number][]>(arePoints),
+    points: v.custom<Point[]>(arePoints),
     color: indexBelow(INK_COUNT),
     width: v.picklist(PEN_WIDTHS),
     eraser: v.boolean(),
@@ -74,17 +80,14 @@ export const noteSchema = v.object({
   paperColor: indexBelow(PAPER_COUNT),
   fontId: indexBelow(FONT_COUNT),
   text: v.string(),
-  /** JSON of `Stroke[]`. */
   drawing: v.string(),
-  /** JSON of `PlacedSticker[]`. */
   stickers: v.string(),
   foldSeed: v.pipe(v.number(), v.integer()),
   schemaVersion: v.literal(SCHEMA_VERSION),
-});
+} satisfies FieldsOf<Note>);
 
-/** Only damage to what she wrote or drew loses a draft. */
+/** Only damage to its words, ink or stickers loses a draft. */
 export const draftSchema = v.object({
-  /** The id that the note will get; null while there is no draft. */
   noteId: v.fallback(v.nullable(noteSchema.entries.id), null),
   paperColor: v.fallback(noteSchema.entries.paperColor, 0),
   fontId: v.fallback(noteSchema.entries.fontId, 0),
@@ -94,4 +97,4 @@ export const draftSchema = v.object({
   foldSeed: v.fallback(noteSchema.entries.foldSeed, 0),
   schemaVersion: v.fallback(noteSchema.entries.schemaVersion, SCHEMA_VERSION),
   updatedAt: v.fallback(v.string(), ''),
-});
+} satisfies FieldsOf<Draft>);

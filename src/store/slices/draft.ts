@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import {draftSchema} from '../../rules/note/schemas';
 import type {Draft} from '../../types/note';
 
-const initialState = v.parse(draftSchema, {
+const initialState: Draft = v.parse(draftSchema, {
   text: '',
   drawing: [],
   stickers: [],
