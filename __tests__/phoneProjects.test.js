@@ -5,6 +5,7 @@ const path = require('node:path');
 const {XMLParser} = require('fast-xml-parser');
 const plist = require('plist');
 const {PNG} = require('pngjs');
+const {LANGUAGES} = require('../src/types/settings');
 const app = require('../app.json');
 const {devDependencies, version} = require('../package.json');
 
@@ -17,6 +18,12 @@ const NAMES = [
   ['ja', 'values-ja', 'ふせん日記'],
   ['zh-Hant', 'values-b+zh+Hant', '便利貼日記'],
 ];
+
+test('the app has a name in each of its languages', () => {
+  expect(NAMES.map(([language]) => language).sort()).toEqual(
+    [...LANGUAGES].sort(),
+  );
+});
 
 const at = file => path.resolve(ROOT, file);
 const read = file => fs.readFileSync(at(file), 'utf8');

@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
+import {LANGUAGES} from '../types/settings';
 import type {Language} from '../types/settings';
 import {textsIn} from './texts';
 import type {English} from './texts';
@@ -22,12 +23,9 @@ i18n.init({
   initAsync: false,
   keySeparator: false,
   interpolation: {escapeValue: false},
-  resources: {
-    en: {translation: textsIn('en')},
-    ko: {translation: textsIn('ko')},
-    ja: {translation: textsIn('ja')},
-    'zh-Hant': {translation: textsIn('zh-Hant')},
-  },
+  resources: Object.fromEntries(
+    LANGUAGES.map(language => [language, {translation: textsIn(language)}]),
+  ),
 });
 
 declare module 'i18next' {

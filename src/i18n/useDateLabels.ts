@@ -1,14 +1,18 @@
 import dayjs from 'dayjs';
-import 'dayjs/locale/ja';
-import 'dayjs/locale/ko';
-import 'dayjs/locale/zh-tw';
+import en from 'dayjs/locale/en';
+import ja from 'dayjs/locale/ja';
+import ko from 'dayjs/locale/ko';
+import zhHant from 'dayjs/locale/zh-tw';
 import utc from 'dayjs/plugin/utc';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {clockOf, monthOf, startOfDay} from '../rules/calendar/dates';
 import {ageOf} from '../rules/calendar/days';
+import type {Language} from '../types/settings';
 
 dayjs.extend(utc);
+
+const LOCALES: Record<Language, ILocale> = {en, ja, ko, 'zh-Hant': zhHant};
 
 type DayFormat =
   | 'day'
@@ -32,7 +36,7 @@ export interface DateLabels {
 
 export function useDateLabels(): DateLabels {
   const {t, i18n} = useTranslation();
-  const locale = i18n.language === 'zh-Hant' ? 'zh-tw' : i18n.language;
+  const locale = LOCALES[i18n.language as Language].name;
   return useMemo(() => {
     const at = (dayKey: string): dayjs.Dayjs =>
       dayjs.utc(startOfDay(dayKey)).locale(locale);

@@ -20,6 +20,3 @@ export const textsIn = <Chosen extends Language>(language: Chosen) => ({
 });
 
 export type English = ReturnType<typeof textsIn<'en'>>;
-
-/** A text that needs no count. */
-export type TextKey = Exclude<keyof English, `${string}_${'one' | 'other'}`>;
