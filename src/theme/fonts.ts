@@ -1,3 +1,5 @@
+import type {FONT_COUNT} from '../rules/note/note';
+
 /** By `fontId`. Each is also the name of its file in `src/assets/fonts`. */
 export const FONTS = [
   'JarPen',
@@ -5,4 +7,4 @@ export const FONTS = [
   'JarMarker',
   'JarFelt',
   'JarRound',
-] as const;
+] as const satisfies {length: typeof FONT_COUNT};

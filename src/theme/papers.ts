@@ -1,3 +1,5 @@
+import type {PAPER_COUNT} from '../rules/note/note';
+
 /**
  * The order is part of the backup format: a note stores its paper as an index.
  * A sheet's face is darkest at its `glue` strip and lightest at its `lifted` lower edge.
@@ -99,7 +101,7 @@ export const PAPERS = [
     text: '#3c351d',
     inks: ['#110f07', '#e2381c', '#1e6de7', '#219764'],
   },
-] as const;
+] as const satisfies {length: typeof PAPER_COUNT};
 
 export type Paper = (typeof PAPERS)[number];
 
