@@ -19,7 +19,7 @@ import {BLANK} from './noteChanges';
 import {
   entriesBetween,
   entriesRanked,
-  notesBefore,
+  countBefore,
   sizeOf,
 } from './readingOrder';
 
@@ -60,12 +60,11 @@ async function newestEntries(index: LiveIndex): Promise<IndexEntry[]> {
   return overlapping.length > needed ? newestOf(overlapping) : newest;
 }
 
-async function previousDayEnd(
+/** Undefined for a rank that no note has. */
+async function entryAt(
   index: LiveIndex,
-  newest: IndexEntry[],
+  rank: number,
 ): Promise<IndexEntry | undefined> {
-  const dayKey = newest[newest.length - 1]?.dayKey ?? '';
-  const rank = (await notesBefore(index, dayKey)).count - 1;
   const {firstRank, entries} = await entriesRanked(index, rank, rank);
   return entries[rank - firstRank];
 }
@@ -75,11 +74,12 @@ export function createNoteReads({withIndex}: IndexAccess): NoteReads {
     overview: today =>
       withIndex(async index => {
         const newest = await newestEntries(index);
+        const earlier = await countBefore(index, newest.at(-1)?.dayKey ?? '');
         return {
           tally: tallyOfCatalogue(index.catalogue),
           newest,
           todayCount: (await entriesBetween(index, today, today)).length,
-          previousDayEnd: await previousDayEnd(index, newest),
+          previousDayEnd: await entryAt(index, earlier - 1),
         };
       }),
 
@@ -92,7 +92,7 @@ export function createNoteReads({withIndex}: IndexAccess): NoteReads {
       withIndex(async index => {
         const day = (await entriesBetween(index, dayKey, dayKey)).sort(byTime);
         const place = day.findIndex(entry => entry.id === id);
-        const {count} = await notesBefore(index, dayKey);
+        const count = await countBefore(index, dayKey);
         return day.length > 0 ? count + Math.max(0, place) : null;
       }),
 
@@ -101,8 +101,7 @@ export function createNoteReads({withIndex}: IndexAccess): NoteReads {
 
     months: () => withIndex(async index => monthsOf(index.catalogue)),
 
-    countBefore: dayKey =>
-      withIndex(async index => (await notesBefore(index, dayKey)).count),
+    countBefore: dayKey => withIndex(index => countBefore(index, dayKey)),
 
     allEntries: () =>
       withIndex(async index =>
@@ -116,21 +115,11 @@ export function createNoteReads({withIndex}: IndexAccess): NoteReads {
 
     randomOlder: (today, recentIds, random, shownId) =>
       withIndex(async index => {
-        const {pages, entries, count} = await notesBefore(index, today);
-
         async function noteAt(rank: number): Promise<Note | null> {
-          let page = 0;
-          let place = rank;
-          while (page < pages.length && place >= sizeOf(pages[page])) {
-            place -= sizeOf(pages[page++]);
-          }
-          const {id} = (
-            page < pages.length
-              ? await index.readEntries([pages[page]])
-              : entries
-          )[place];
+          const {id} = (await entryAt(index, rank))!;
           return id === shownId ? null : (await index.readNotes([id]))[0];
         }
+        const count = await countBefore(index, today);
         return pickFromPool(count, noteAt, recentIds, random);
       }),
   };

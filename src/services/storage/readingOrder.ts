@@ -16,17 +16,20 @@ export async function entriesBetween(
   );
 }
 
-/** The notes before a day: whole pages, left unread, and the entries of pages that reach into it. */
-export async function notesBefore(
+/** It reads only the pages that reach into the day. */
+export async function countBefore(
   index: LiveIndex,
   dayKey: string,
-): Promise<{pages: PageSummary[]; entries: IndexEntry[]; count: number}> {
+): Promise<number> {
   const started = index.catalogue.filter(page => page.firstDay < dayKey);
-  const pages = started.filter(page => page.lastDay < dayKey);
-  const entries = (
-    await index.readEntries(started.filter(page => page.lastDay >= dayKey))
-  ).filter(entry => entry.dayKey < dayKey);
-  return {pages, entries, count: sum(pages.map(sizeOf)) + entries.length};
+  const ended = started.filter(page => page.lastDay < dayKey);
+  const entries = await index.readEntries(
+    started.filter(page => page.lastDay >= dayKey),
+  );
+  return (
+    sum(ended.map(sizeOf)) +
+    entries.filter(entry => entry.dayKey < dayKey).length
+  );
 }
 
 /** The days that hold these ranks, from the few pages that can have them. */
@@ -46,7 +49,7 @@ export async function entriesRanked(
     }
     passed += sizeOf(page);
   }
-  const {count} = await notesBefore(index, firstDay);
+  const count = await countBefore(index, firstDay);
   const entries = await entriesBetween(index, firstDay, lastDay);
   return {firstRank: count, entries: entries.sort(byDayThenTime)};
 }
