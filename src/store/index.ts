@@ -3,13 +3,7 @@ import {createQueue} from '../services/queue';
 import {createNoteStorage} from '../services/storage';
 import type {Device} from '../types/device';
 import {createPersistence} from './persistence';
-import {calendarSlice} from './slices/calendar';
-import {diarySlice} from './slices/diary';
-import {draftSlice} from './slices/draft';
-import {noticeSlice} from './slices/notice';
-import {sessionSlice} from './slices/session';
-import {settingsSlice} from './slices/settings';
-import {transferSlice} from './slices/transfer';
+import {reducers} from './slices';
 import type {DiaryStore, Services} from './types';
 
 export function createDiaryStore(device: Device): DiaryStore {
@@ -21,13 +15,9 @@ export function createDiaryStore(device: Device): DiaryStore {
     offered: {backup: null},
   };
   const reducer = {
-    settings: persistence.wrap('settings', settingsSlice.reducer),
-    draft: persistence.wrap('draft', draftSlice.reducer),
-    diary: diarySlice.reducer,
-    calendar: calendarSlice.reducer,
-    session: sessionSlice.reducer,
-    transfer: transferSlice.reducer,
-    notice: noticeSlice.reducer,
+    ...reducers,
+    settings: persistence.wrap('settings', reducers.settings),
+    draft: persistence.wrap('draft', reducers.draft),
   };
   const store = configureStore({
     reducer,

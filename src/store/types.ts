@@ -1,4 +1,5 @@
 import type {
+  StateFromReducersMapObject,
   Store,
   ThunkAction,
   ThunkDispatch,
@@ -8,23 +9,9 @@ import type {NoteStorage} from '../services/storage';
 import type {BackupContents} from '../types/backup';
 import type {Device} from '../types/device';
 import type {Persistence} from './persistence';
-import type {calendarSlice} from './slices/calendar';
-import type {diarySlice} from './slices/diary';
-import type {draftSlice} from './slices/draft';
-import type {noticeSlice} from './slices/notice';
-import type {sessionSlice} from './slices/session';
-import type {settingsSlice} from './slices/settings';
-import type {transferSlice} from './slices/transfer';
+import type {reducers} from './slices';
 
-export interface DiaryAppState {
-  settings: ReturnType<typeof settingsSlice.reducer>;
-  draft: ReturnType<typeof draftSlice.reducer>;
-  diary: ReturnType<typeof diarySlice.reducer>;
-  calendar: ReturnType<typeof calendarSlice.reducer>;
-  session: ReturnType<typeof sessionSlice.reducer>;
-  transfer: ReturnType<typeof transferSlice.reducer>;
-  notice: ReturnType<typeof noticeSlice.reducer>;
-}
+export type DiaryAppState = StateFromReducersMapObject<typeof reducers>;
 
 export interface Services {
   device: Device;
