@@ -5,8 +5,6 @@ import type {Moment} from '../../types/device';
 dayjs.extend(utc);
 
 const DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
-/** Every month has these, so most dates in a backup need no arithmetic. */
-const SURE_DAY = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
 const TIMESTAMP =
   /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/;
 
@@ -44,10 +42,10 @@ export function startOfDay(dayKey: string): number {
 }
 
 export const isRealDay = (dayKey: string): boolean =>
-  SURE_DAY.test(dayKey) || !Number.isNaN(startOfDay(dayKey));
+  !Number.isNaN(startOfDay(dayKey));
 
 export const isTimestamp = (text: string): boolean =>
-  TIMESTAMP.test(text) && isRealDay(text.slice(0, 10));
+  !Number.isNaN(instantOf(text));
 
 /** NaN for anything but an ISO 8601 date and time. One without an offset counts as UTC. */
 export function instantOf(timestamp: string): number {

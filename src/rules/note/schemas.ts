@@ -19,32 +19,15 @@ const between = (low: number, high: number) =>
 const textThat = (holds: (text: string) => boolean) =>
   v.custom<string>(value => typeof value === 'string' && holds(value));
 
-/** A plain loop with no calls of its own, as a backup has millions of points. */
-function arePoints(points: unknown): boolean {
-  const {isArray} = Array;
-  if (!isArray(points)) {
-    return false;
-  }
-  for (let i = points.length - 1; i >= 0; i--) {
-    const point: unknown = points[i];
-    if (!isArray(point) || point.length !== 2) {
-      return false;
-    }
-    const x: unknown = point[0];
-    const y: unknown = point[1];
-    if (
-      typeof x !== 'number' ||
-      typeof y !== 'number' ||
-      x < 0 ||
-      x > 1 ||
-      y < 0 ||
-      y > 1
-    ) {
-      return false;
-    }
-  }
-  return true;
-}
+const isShare = (value: unknown): boolean =>
+  typeof value === 'number' && value >= 0 && value <= 1;
+
+/** Not a schema for each point, as a backup has millions. */
+const arePoints = (points: unknown): boolean =>
+  Array.isArray(points) &&
+  points.every(
+    point => Array.isArray(point) && point.length === 2 && point.every(isShare),
+  );
 
 const isId = (id: string): boolean =>
   id !== '' &&
