@@ -1,7 +1,7 @@
 import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
 import {Buffer} from 'node:buffer';
 import {PAPERS} from '../../theme/papers';
-import {paintMarks, snapshotMarks} from './paintMarks';
+import {snapshotMarks} from './paintMarks';
 
 const across = (y, more) => ({
   points: [
@@ -17,8 +17,7 @@ const across = (y, more) => ({
 test('marks are painted at the size asked for, and the eraser takes ink only', () => {
   const canvas = Skia.Surface.Make(200, 200).getCanvas();
   canvas.clear(Skia.Color('#123456'));
-  paintMarks(
-    canvas,
+  const marks = snapshotMarks(
     {
       paperColor: 3,
       drawing: [across(0.2), across(0.5), across(0.5, {eraser: true})],
@@ -26,6 +25,7 @@ test('marks are painted at the size asked for, and the eraser takes ink only', (
     },
     200,
   );
+  canvas.drawImage(marks, 0, 0);
   const colourAt = (x, y) =>
     `#${Buffer.from(
       canvas.readPixels(x, y, {

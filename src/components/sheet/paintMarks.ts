@@ -24,13 +24,23 @@ export function paintStroke(
   });
 }
 
-/** A note's ink and stickers, `pixels` wide from the origin. The eraser spares what the canvas held. */
-export function paintMarks(
-  canvas: SkCanvas,
-  {paperColor, drawing, stickers}: Omit<SheetContent, 'text' | 'fontId'>,
+/** One serves all: on a phone, a surface that is disposed keeps its pixels until a later collection. */
+let surface: SkSurface | undefined;
+
+/** A note's ink and stickers. The caller frees the image. */
+export function snapshotMarks(
+  {paperColor, drawing, stickers}: SheetContent,
   pixels: number,
-): void {
-  canvas.saveLayer();
+): SkImage {
+  if (!surface || surface.width() < pixels) {
+    surface?.dispose();
+    surface = Skia.Surface.Make(pixels, pixels)!;
+  }
+  const box = {x: 0, y: 0, width: pixels, height: pixels};
+  const canvas = surface.getCanvas();
+  canvas.save();
+  canvas.clipRect(box, ClipOp.Intersect, false);
+  canvas.clear(Skia.Color('transparent'));
   canvas.scale(pixels, pixels);
   drawing.forEach(stroke =>
     paintStroke(canvas, stroke, PAPERS[paperColor].inks),
@@ -43,24 +53,6 @@ export function paintMarks(
       canvas.restore();
     }
   }
-  canvas.restore();
-}
-
-/** One serves all: on a phone, a surface that is disposed keeps its pixels until a later collection. */
-let surface: SkSurface | undefined;
-
-/** The caller frees the image. */
-export function snapshotMarks(content: SheetContent, pixels: number): SkImage {
-  if (!surface || surface.width() < pixels) {
-    surface?.dispose();
-    surface = Skia.Surface.Make(pixels, pixels)!;
-  }
-  const box = {x: 0, y: 0, width: pixels, height: pixels};
-  const canvas = surface.getCanvas();
-  canvas.save();
-  canvas.clipRect(box, ClipOp.Intersect, false);
-  canvas.clear(Skia.Color('transparent'));
-  paintMarks(canvas, content, pixels);
   canvas.restore();
   return surface.makeImageSnapshot(box);
 }
