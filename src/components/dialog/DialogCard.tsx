@@ -74,9 +74,12 @@ export function DialogCard({
   );
 }
 
-export const PROMPT_WIDTH_SHARE = 0.9;
-export const WIDEST_PROMPT = 400;
-export const PROMPT_PADDING = 20;
+const WIDTH_SHARE = 0.9;
+const WIDEST = 400;
+const PADDING = 20;
+
+export const dialogBodyWidth = (windowWidth: number): number =>
+  Math.floor(Math.min(windowWidth * WIDTH_SHARE, WIDEST)) - 2 * PADDING;
 
 const Shade = styled(ClearLayer)`
   align-items: center;
@@ -86,8 +89,8 @@ const Shade = styled(ClearLayer)`
 `;
 
 const Card = styled.View`
-  width: ${PROMPT_WIDTH_SHARE * 100}%;
-  max-width: ${WIDEST_PROMPT}px;
+  width: ${WIDTH_SHARE * 100}%;
+  max-width: ${WIDEST}px;
   max-height: 86%;
   border-radius: 10px;
   background-color: ${({theme}) => theme.dialog};
@@ -102,5 +105,5 @@ const Actions = styled(Row)`
 `;
 
 const styles = StyleSheet.create({
-  body: {gap: 12, padding: PROMPT_PADDING, paddingBottom: 14},
+  body: {gap: 12, padding: PADDING, paddingBottom: 14},
 });

@@ -3,15 +3,11 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
+import {dialogBodyWidth} from '../../components/dialog/DialogCard';
 import {Glyph} from '../../components/Glyph';
 import {WhenFontsLoaded} from '../../components/WhenFontsLoaded';
 import {Label} from '../../components/Label';
-import {
-  PROMPT_PADDING,
-  PROMPT_WIDTH_SHARE,
-  Prompt,
-  WIDEST_PROMPT,
-} from '../../components/Prompt';
+import {Prompt} from '../../components/Prompt';
 import {ReadFailure} from '../../components/ReadFailure';
 import {ReadableSheet} from '../../components/sheet/ReadableSheet';
 import {Tappable} from '../../components/Tappable';
@@ -34,10 +30,7 @@ export function RediscoverCard({
   const {t} = useTranslation();
   const dates = useDateLabels();
   const navigation = useNavigation();
-  const {width} = useWindowDimensions();
-  const side =
-    Math.floor(Math.min(width * PROMPT_WIDTH_SHARE, WIDEST_PROMPT)) -
-    2 * PROMPT_PADDING;
+  const side = dialogBodyWidth(useWindowDimensions().width);
   const note = 'note' in rediscovery ? rediscovery.note : null;
   const onAnother = 'note' in rediscovery ? rediscovery.another : undefined;
   const another: TextButtonProps = {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Cause} from '../../components/Cause';
 import {Label} from '../../components/Label';
 import {Prompt} from '../../components/Prompt';
-import type {PromptProps} from '../../components/Prompt';
+import type {DialogProps} from '../../components/dialog/DialogCard';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {transferMoved} from '../../store/slices/transfer';
 import type {Transfer} from '../../store/slices/transfer';
@@ -21,9 +21,9 @@ function promptFor(
   transfer: Transfer,
   t: TFunction,
   dispatch: DiaryDispatch,
-): PromptProps | null {
+): DialogProps | null {
   const end = (): void => dispatch(endTransfer());
-  const message = (title: string, children?: React.ReactNode): PromptProps => ({
+  const message = (title: string, children?: React.ReactNode): DialogProps => ({
     title,
     children,
     onDismiss: end,
