@@ -22,7 +22,7 @@ export function pixelsOf(side, paint, ground = '#ffffff') {
 export function bytesApart(a, b, tolerance = 0) {
   let count = 0;
   for (let i = 0; i < a.length; i++) {
-    count += Math.max(a[i] - b[i], b[i] - a[i]) > tolerance ? 1 : 0;
+    count += a[i] - b[i] > tolerance || b[i] - a[i] > tolerance ? 1 : 0;
   }
   return count;
 }
