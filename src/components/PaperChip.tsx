@@ -9,7 +9,7 @@ interface PaperChipProps extends React.PropsWithChildren {
   testID?: string;
 }
 
-/** A sheet in small. Its edge carries it on light surfaces, its fill on dark ones. */
+/** A sheet in small. It stands out by its edge on light surfaces, and by its colour on dark ones. */
 export function PaperChip({
   paper,
   size,

@@ -74,7 +74,7 @@ export function createPersistence(storage: KeyValueStore): Persistence {
     value: string,
   ): Promise<void> {
     latest.set(slice, value);
-    // The listener has been told.
+    // The listener has already reported the failure.
     return save(slice).catch(() => undefined);
   }
 

@@ -27,7 +27,7 @@ export const SetDialog = createContext<
   throw new Error('A dialog needs a DialogHost above it');
 });
 
-/** A dialog with other buttons asks another question, whatever became of its title. */
+/** A dialog counts as a new one when its buttons change, but not when only its title does. */
 const stepOf = (id: string, {actions = []}: DialogProps): string =>
   [id, ...actions.map(action => action.testID)].join();
 

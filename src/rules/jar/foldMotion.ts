@@ -15,7 +15,7 @@ export const FOLD_DURATION = 1280;
 
 /** Where the folded note is handed to the pile: inside the jar, under its mouth. */
 export const DROP_POINT = {x: JAR_WIDTH / 2, y: 9, angle: 0.5};
-/** It takes its shape above the mouth, nearer the eye than the notes inside. */
+/** The note takes its shape above the mouth, drawn larger than the notes inside. */
 const HOVER = {y: -25, size: 1.6};
 /** The side, in jar units, of the square that is tucked into a shape. */
 const PACKET = 13;

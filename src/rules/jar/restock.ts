@@ -8,7 +8,7 @@ import type {Ends} from './skyline';
 const EASING_STEPS = 8;
 /** Closer than touching, so that easing spreads the notes into the gaps that stacking leaves. */
 const STACKED_APART = 1.55 * CIRCLE_RADIUS;
-/** A fill that changes by more is another diary's, and the pile is laid afresh. */
+/** A fill that changes by more than this follows an import, and the pile is then laid afresh. */
 const SAME_FILL = 2;
 
 type Place = Ends | undefined;

@@ -9,7 +9,7 @@ export type Skyline = number[];
 export type Ends = [x1: number, y1: number, x2: number, y2: number];
 
 const TRIES = 24;
-/** A place this much higher is as good, for each unit that it is nearer the middle. */
+/** Favours the middle, by this much height for each unit across, so that the pile forms a mound. */
 const MOUND = 0.16;
 
 export function bareSkyline(fill: number): Skyline {

@@ -21,7 +21,7 @@ export function checkNote(value: unknown): NoteCheck {
     return {fault: fields.issues[0].path?.[0].key as keyof Note};
   }
   const note = fields.output;
-  // One character can be endless, and past this length it is too heavy anyway.
+  // One character can have any number of accents, so the length is cut first. A text that long is refused below.
   note.text = capText(note.text.slice(0, MAX_NOTE_BYTES));
   if (isTooHeavy(note)) {
     return {fault: 'overLimit'};

@@ -5,7 +5,7 @@ type PaperAndFont = Pick<IndexEntry, 'paperColor' | 'fontId'>;
 
 /**
  * A new note takes the paper and font of the newest. A day's first moves on to the next paper,
- * unless two days running ended on this one. Undefined in an empty diary.
+ * unless the last two days with notes both ended on this one, which makes it a favourite. Undefined in an empty diary.
  */
 export function startingChoices({
   newest,

@@ -16,7 +16,7 @@ const PLACES = Array.from({length: 39}, (_, i) =>
 );
 /** However full the sheet, a sticker keeps this far from the centre of another. */
 const LEAST_APART = 0.03;
-/** A sticker stays recognisable under another's edge, but a word is lost. */
+/** Covering words costs more than covering ink or a sticker, since they become unreadable. */
 const WORDS_WEIGHT = 3;
 
 const INK_GRID = 10;

@@ -20,7 +20,7 @@ export const BODY = {x: 0, y: 0, width: JAR_WIDTH, height: JAR_HEIGHT};
 /** In points: how far a tap may miss a note, or drift. */
 const FINGERTIP = 12;
 
-/** Lies over the jar's picture. It speaks for it, and opens the loose note that is tapped. */
+/** Lies over the jar's picture. It labels it for screen readers, and opens the loose note that is tapped. */
 export function JarBody({view, pile}: JarBodyProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();

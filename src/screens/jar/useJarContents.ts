@@ -55,7 +55,7 @@ export function useJarContents(isFocused: boolean): JarContents {
   );
   const {pile, run} = usePileMotion(() => laidPile(notes, fill));
   const isAwaiting = arrival !== null;
-  // Behind 60 notes from the future, a new one belongs to the fill.
+  // Undefined if 60 notes are dated later than the kept one, which then joins the fill.
   const coming = notes.find(({id}) => id === arrival?.id);
 
   // Unlike a reaction, a mapper names the pile as its output. So the jar draws the note

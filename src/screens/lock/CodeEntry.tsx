@@ -45,7 +45,7 @@ export function CodeEntry({
     }
   }, [message]);
 
-  // A slip of the finger is no attempt.
+  // A pattern with too few dots doesn't count as an attempt.
   function enter(code: string): void {
     setSlip(code.length < SHORTEST_CODE ? 'pattern.short' : undefined);
     if (code.length >= SHORTEST_CODE) {

@@ -9,14 +9,14 @@ export interface Checked {
 }
 
 /** Waits before a slice of the check, or before the check starts again. */
-export type Pause = (before: 'slice' | 'restart') => Promise<void>;
+export type Wait = (before: 'slice' | 'restart') => Promise<void>;
 
 class Overtaken extends Error {}
 
 /** Compares the index with the stored keys and mends it. Other jobs go between its slices, and after a write it starts again. */
 export async function checkIndex(
   {storage, withIndex}: IndexAccess,
-  pause?: Pause,
+  wait?: Wait,
 ): Promise<Checked> {
   for (let isRestart = false; ; isRestart = true) {
     // Every write gives the index a new catalogue.
@@ -27,7 +27,7 @@ export async function checkIndex(
     // Outside the queue, since a long list would keep a tap waiting.
     const keys = await storage.getAllKeys();
     const runSlice = async (slice: () => Promise<void>): Promise<void> => {
-      await pause?.('slice');
+      await wait?.('slice');
       const wasRun = await withIndex(
         async live => live.catalogue === catalogue && slice().then(() => true),
       );
@@ -45,7 +45,7 @@ export async function checkIndex(
       if (!(error instanceof Overtaken)) {
         throw error;
       }
-      await pause?.('restart');
+      await wait?.('restart');
     }
   }
 }

@@ -23,7 +23,7 @@ export interface LiveIndex {
   commit(values: Record<string, string>, changed: Pages): Promise<void>;
   /** Takes effect even on a full disk, and is then stored before the next commit. */
   mend(changed: Pages): Promise<void>;
-  /** True while a mend awaits room, and so no commit has been tried since. */
+  /** True while a mend is in memory only. A commit stores it first, so none can have landed since. */
   isAheadOfStorage(): boolean;
 }
 

@@ -9,7 +9,7 @@ import type {IndexEntry, OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {NOTES_PER_CALL, inBatches} from './batches';
 import {checkIndex} from './checkIndex';
-import type {Checked, Pause} from './checkIndex';
+import type {Checked, Wait} from './checkIndex';
 import {confirmed} from './confirmedWrite';
 import {rootValue, sweep, unusedGeneration} from './generations';
 import type {IndexAccess} from './indexAccess';
@@ -34,7 +34,7 @@ export interface NoteWrites {
     onProgress: OnProgress,
   ): Promise<void>;
   /** Mends the index where it disagrees with the stored notes. */
-  check(pause?: Pause): Promise<Checked>;
+  check(wait?: Wait): Promise<Checked>;
   /** Finishes the clean-up of a Replace that was cut short. Never rejects. */
   tidy(): Promise<void>;
 }
@@ -94,7 +94,7 @@ async function writeGeneration(
 export function createNoteWrites(access: IndexAccess): NoteWrites {
   const {storage, withIndex, forgetIndex} = access;
 
-  /** Dead keys only take room, and the marker brings the next launch back to them. */
+  /** A failed sweep only wastes space, and the next launch tries it again. */
   const trySweep = (onProgress?: OnProgress): Promise<void> =>
     sweep(storage, onProgress).catch(() => undefined);
 
@@ -178,7 +178,7 @@ export function createNoteWrites(access: IndexAccess): NoteWrites {
         }
       }),
 
-    check: pause => checkIndex(access, pause),
+    check: wait => checkIndex(access, wait),
 
     tidy: () => withIndex(() => trySweep()).catch(() => undefined),
   };

@@ -7,7 +7,7 @@ import type {Thunk} from '../types';
 import {refreshDiary} from './diary';
 import {trySaving} from './saving';
 
-/** The date can also change with the time zone, so midnight isn't the only time to look. */
+/** The date can also change with the time zone, so midnight isn't the only time to check. */
 const LONGEST_WAIT = 60_000;
 
 export const readClocks = (): Clocks => ({

@@ -72,7 +72,7 @@ export const tryCode =
     if (isRight) {
       dispatch(settingsChanged(NO_FAILURES));
     }
-    // A phone that was put down meanwhile may be in other hands.
+    // If the check outlasted a long absence, someone else may have the phone by now.
     if (wasAwayTooLong(entered, readClocks())) {
       throw new Error('The answer came too late');
     }
@@ -99,7 +99,7 @@ export type NewLock = {kind: CodeKind; code: string} | null;
 
 /**
  * Null turns the lock off. A change is undone if it can't be stored, so that the
- * screen never promises more than a restart keeps, or if she went back meanwhile.
+ * screen never promises more than a restart keeps, or if the user has gone back.
  */
 export const changeLock =
   (lock: NewLock, isWanted: () => boolean): Thunk<Promise<void>> =>

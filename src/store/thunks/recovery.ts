@@ -1,17 +1,17 @@
-import type {Pause} from '../../services/storage/checkIndex';
+import type {Wait} from '../../services/storage/checkIndex';
 import type {Thunk} from '../types';
 import {refreshDiary} from './diary';
 
 /** In milliseconds. A write is the user's doing, so the screen is left alone for a while after it. */
 const IDLE_WAITS = {slice: 25, restart: 4000};
 
-const waitForIdle: Pause = before =>
+const waitForIdle: Wait = before =>
   new Promise(resolve => setTimeout(resolve, IDLE_WAITS[before]));
 
 const checkDiary =
-  (pause?: Pause): Thunk<Promise<string[]>> =>
+  (wait?: Wait): Thunk<Promise<string[]>> =>
   async (dispatch, _getState, {diary}) => {
-    const {hasChanged, setAsideIds} = await diary.check(pause);
+    const {hasChanged, setAsideIds} = await diary.check(wait);
     if (hasChanged) {
       await dispatch(refreshDiary());
     }
@@ -31,6 +31,6 @@ export const tidyDiary =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, {diary}) => {
     await diary.tidy();
-    // Nobody asked for this read. The next launch, Export or Import checks again.
+    // The user asked for nothing, so a failure isn't shown. The next launch, Export or Import checks again.
     await dispatch(checkDiary(waitForIdle)).catch(() => undefined);
   };

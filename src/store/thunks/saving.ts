@@ -31,7 +31,7 @@ export function createSaveListener(
     },
     onFailed(slice, error) {
       const {draft, session} = getState();
-      // An empty sheet has nothing to lose, and Keep gives its own answer.
+      // An empty draft needs no warning, and Keep reports its own failure.
       const isAtRisk = !isEmptySheet(draft) && !session.keeping;
       if (slice === 'draft' && isAtRisk && toldOfDraft !== draft.noteId) {
         toldOfDraft = draft.noteId;

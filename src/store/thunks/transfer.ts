@@ -79,7 +79,7 @@ export const exportDiary =
       dispatch(endTransfer());
       dispatch(noticeShown({text: 'export.failed', failure: failureOf(error)}));
     }
-    // Nobody got these files, and they may be what fills the disk. The next launch tries again.
+    // The files were never shared, and may be what fills the disk. The next launch tries again.
     await device.files.clear().catch(() => undefined);
   };
 
