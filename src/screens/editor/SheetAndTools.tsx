@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import React, {memo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Expanded} from '../../components/layout';
 import {useBox} from '../../components/useBox';
@@ -26,78 +26,77 @@ interface SheetAndToolsProps {
 const BAR_HEIGHT = 56;
 
 /** The sheet with the tools of the chosen mode. */
-export function SheetAndTools({
-  content,
-  isSideBySide,
-}: SheetAndToolsProps): React.JSX.Element {
-  const [{width, height}, onLayout] = useBox(BAR_HEIGHT);
-  const [controlsHeight, setControlsHeight] = useState(CONTROLS_HEIGHT);
-  const [mode, setMode] = useState<Mode>('text');
-  const [pen, setPen] = useState<Pen>({color: 0, width: 1, eraser: false});
-  const [caret, setCaret] = useState(0);
-  const editing = useStickers();
-  const isKeyboardUp = useKeyboardIsUp();
-  const layout = editorLayout({
-    ...{width, height, controlsHeight, isSideBySide, isKeyboardUp},
-    isTyping: mode === 'text',
-    textSize: fittedTextSize(content),
-  });
-  const {air, hasCompactTools} = layout;
+export const SheetAndTools = memo(
+  ({content, isSideBySide}: SheetAndToolsProps) => {
+    const [{width, height}, onLayout] = useBox(BAR_HEIGHT);
+    const [controlsHeight, setControlsHeight] = useState(CONTROLS_HEIGHT);
+    const [mode, setMode] = useState<Mode>('text');
+    const [pen, setPen] = useState<Pen>({color: 0, width: 1, eraser: false});
+    const [caret, setCaret] = useState(0);
+    const editing = useStickers();
+    const isKeyboardUp = useKeyboardIsUp();
+    const layout = editorLayout({
+      ...{width, height, controlsHeight, isSideBySide, isKeyboardUp},
+      isTyping: mode === 'text',
+      textSize: fittedTextSize(content),
+    });
+    const {air, hasCompactTools} = layout;
 
-  return (
-    <Expanded onLayout={onLayout} style={isSideBySide && styles.sideBySide}>
-      <SheetWindow layout={layout} caret={caret} text={content.text}>
-        <DraftSheet
-          {...{content, mode, pen, editing}}
-          side={layout.side}
-          onCaretMove={setCaret}
-        />
-      </SheetWindow>
-      <ScrollView
-        style={styles.panel}
-        contentContainerStyle={styles.centred}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="always">
-        <View
-          style={[styles.centred, {marginTop: air / 2, marginBottom: air}]}
-          onLayout={({nativeEvent}) =>
-            setControlsHeight(Math.round(nativeEvent.layout.height) - air)
-          }>
-          <SheetControls
-            {...{content, layout, mode, isKeyboardUp}}
-            onChooseMode={setMode}
+    return (
+      <Expanded onLayout={onLayout} style={isSideBySide && styles.sideBySide}>
+        <SheetWindow layout={layout} caret={caret} text={content.text}>
+          <DraftSheet
+            {...{content, mode, pen, editing}}
+            side={layout.side}
+            onCaretMove={setCaret}
           />
-        </View>
-        <View
-          style={{
-            gap: air / 2,
-            width: mode === 'sticker' ? layout.gridWidth : layout.rowWidth,
-          }}>
-          {mode === 'text' && <FontPicker chosen={content.fontId} />}
-          {mode === 'draw' && (
-            <PenTools
-              pen={pen}
-              isCompact={hasCompactTools}
-              paper={PAPERS[content.paperColor]}
-              canUndo={content.drawing.length > 0}
-              onChange={setPen}
+        </SheetWindow>
+        <ScrollView
+          style={styles.panel}
+          contentContainerStyle={styles.centred}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="always">
+          <View
+            style={[styles.centred, {marginTop: air / 2, marginBottom: air}]}
+            onLayout={({nativeEvent}) =>
+              setControlsHeight(Math.round(nativeEvent.layout.height) - air)
+            }>
+            <SheetControls
+              {...{content, layout, mode, isKeyboardUp}}
+              onChooseMode={setMode}
             />
-          )}
-          {mode === 'sticker' && (
-            <>
-              <StickerTray
-                isOneRow={hasCompactTools}
-                width={layout.gridWidth}
-                onPick={editing.place}
+          </View>
+          <View
+            style={{
+              gap: air / 2,
+              width: mode === 'sticker' ? layout.gridWidth : layout.rowWidth,
+            }}>
+            {mode === 'text' && <FontPicker chosen={content.fontId} />}
+            {mode === 'draw' && (
+              <PenTools
+                pen={pen}
+                isCompact={hasCompactTools}
+                paper={PAPERS[content.paperColor]}
+                canUndo={content.drawing.length > 0}
+                onChange={setPen}
               />
-              <StickerTools stickers={editing} />
-            </>
-          )}
-        </View>
-      </ScrollView>
-    </Expanded>
-  );
-}
+            )}
+            {mode === 'sticker' && (
+              <>
+                <StickerTray
+                  isOneRow={hasCompactTools}
+                  width={layout.gridWidth}
+                  onPick={editing.place}
+                />
+                <StickerTools stickers={editing} />
+              </>
+            )}
+          </View>
+        </ScrollView>
+      </Expanded>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   sideBySide: {flexDirection: 'row'},

@@ -39,7 +39,8 @@ export const diarySlice = createSlice({
       revision: state.revision + 1,
     }),
     sheetPlaced(state, {payload}: PayloadAction<SheetPlace>) {
-      state.sheetPlace = payload;
+      // Field by field, so that the same place is no change.
+      Object.assign(state.sheetPlace, payload);
     },
     noteLanded(state) {
       state.arrival = null;
