@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {makeNote} from '../__tests__/support/diaries';
+import {makeDiary, makeNote} from '../__tests__/support/diaries';
 import {
   enterPasscode,
   importNotes,
@@ -86,6 +86,28 @@ test('without Skia, the lock still asks, Export works and Retry recovers', async
   await page.unrouteAll();
   await tap(page, 'retry');
   await expect(page.getByTestId('jar')).toBeVisible();
+});
+
+test('a launch finds lost notes among more keys than one request lists', async ({
+  page,
+}) => {
+  await openApp(page);
+  await importNotes(
+    page,
+    makeDiary(900, {lastDay: '2024-06-01', days: 90, drawings: 0}),
+  );
+  await page.evaluate(`new Promise(resolve => {
+    indexedDB.open('diary').onsuccess = ({target}) => {
+      const table = target.result.transaction('entries', 'readwrite').objectStore('entries');
+      table.get('g1/catalogue').onsuccess = ({target: {result}}) =>
+        table.put(JSON.stringify(JSON.parse(result).slice(1)), 'g1/catalogue');
+      table.transaction.oncomplete = resolve;
+    };
+  })`);
+  await page.reload();
+  await expect(page.getByTestId('total')).toHaveText(
+    '900 notes since March 2024',
+  );
 });
 
 test('with WebGL refused, the cause shows and Export works', async ({page}) => {

@@ -1,4 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import throttle from 'lodash.throttle';
 import type {Device, Motion} from '../types/device';
 import {accelerometer} from './accelerometer';
@@ -12,6 +11,7 @@ import {readDateConventions} from './dateConventions';
 import {haptics} from './haptics';
 import {holdFocus} from './holdFocus';
 import {offerBack} from './offerBack';
+import {openStorage} from './openStorage';
 import {setSwitcherCover} from './switcherCover';
 import {systemLanguages} from './systemLanguages';
 
@@ -30,7 +30,7 @@ const motion: Motion = {
 };
 
 export const createDevice = (): Device => ({
-  storage: createAsyncStorage(DATABASE),
+  storage: openStorage(DATABASE),
   claimStorage,
   readClock,
   readDateConventions,

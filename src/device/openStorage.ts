@@ -1,0 +1,1 @@
+export {createAsyncStorage as openStorage} from '@react-native-async-storage/async-storage';
