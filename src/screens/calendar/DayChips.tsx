@@ -1,26 +1,47 @@
-import React, {useEffect, useRef} from 'react';
+import React, {memo, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import styled from 'styled-components/native';
 import {Choice} from '../../components/Choice';
 import {PaperChip} from '../../components/PaperChip';
 import {useBox} from '../../components/useBox';
 import {PAPERS} from '../../theme/papers';
+import type {Paper} from '../../theme/papers';
 import {TOUCH_TARGET} from '../../theme/tokens';
 import type {IndexEntry} from '../../types/diary';
 
 interface DayChipsProps {
   day: IndexEntry[];
+  /** The rank of the day's first note. */
+  dayRank: number;
   marked: number;
-  onChoose(index: number): void;
+  onChoose(rank: number): void;
 }
 
+interface ChipProps extends Pick<DayChipsProps, 'dayRank' | 'onChoose'> {
+  paper: Paper;
+  index: number;
+  isMarked: boolean;
+}
+
+const Chip = memo(({paper, index, isMarked, dayRank, onChoose}: ChipProps) => {
+  const {t} = useTranslation();
+  return (
+    <Choice
+      testID={`note-chip-${index}`}
+      aria-label={t('day.chip', {
+        number: index + 1,
+        paper: t(`paper.${paper.name}`),
+      })}
+      aria-checked={isMarked}
+      onPress={() => onChoose(dayRank + index)}
+      style={styles.chip}>
+      <PaperChip paper={paper} size={28} />
+    </Choice>
+  );
+});
+
 /** A day's papers in a row, which scrolls to keep the marked one in its middle. */
-export function DayChips({
-  day,
-  marked,
-  onChoose,
-}: DayChipsProps): React.JSX.Element {
+export const DayChips = memo(({day, marked, ...choice}: DayChipsProps) => {
   const {t} = useTranslation();
   const [{width}, onLayout] = useBox(0);
   const list = useRef<FlatList<IndexEntry>>(null);
@@ -52,27 +73,20 @@ export function DayChips({
       })}
       onLayout={onLayout}
       onContentSizeChange={showMarked}
-      renderItem={({item: {paperColor}, index}) => (
+      renderItem={({item, index}) => (
         <Chip
-          testID={`note-chip-${index}`}
-          aria-label={t('day.chip', {
-            number: index + 1,
-            paper: t(`paper.${PAPERS[paperColor].name}`),
-          })}
-          aria-checked={index === marked}
-          onPress={() => onChoose(index)}>
-          <PaperChip paper={PAPERS[paperColor]} size={28} />
-        </Chip>
+          paper={PAPERS[item.paperColor]}
+          index={index}
+          isMarked={index === marked}
+          {...choice}
+        />
       )}
     />
   );
-}
-
-const Chip = styled(Choice)`
-  background-color: transparent;
-`;
+});
 
 const styles = StyleSheet.create({
   list: {flexGrow: 0, flexShrink: 0},
+  chip: {backgroundColor: 'transparent'},
   chips: {flexGrow: 1, justifyContent: 'center'},
 });

@@ -24,13 +24,14 @@ export function DayViewerScreen({
   const {t} = useTranslation();
   const dates = useDateLabels();
   const dispatch = useDiaryDispatch();
-  const {position, hasMoved, phase, failure, retry, turnBy, remove} =
-    useReading(dayKey, noteId);
+  const {position, lastRank, hasMoved, phase, failure, ...reading} = useReading(
+    dayKey,
+    noteId,
+  );
   const [isAsking, setIsAsking] = useState(false);
-  const {rank = 0, lastRank = 0} = position ?? {};
+  const rank = position?.rank ?? 0;
   const dayReached = position?.entry.dayKey ?? dayKey;
   const indexInDay = position?.day.indexOf(position.entry) ?? 0;
-  const canTurn = phase === 'reading' && !isAsking;
 
   useEffect(() => {
     if (phase === 'over') {
@@ -51,8 +52,8 @@ export function DayViewerScreen({
   );
 
   function turn(by: number): void {
-    if (canTurn) {
-      turnBy(by);
+    if (phase === 'reading' && !isAsking) {
+      reading.turnBy(by);
     }
   }
 
@@ -70,14 +71,15 @@ export function DayViewerScreen({
           onPress={() => setIsAsking(true)}
         />
       </TitleBar>
-      {failure && <ReadFailure failure={failure} onRetry={retry} />}
+      {failure && <ReadFailure failure={failure} onRetry={reading.retry} />}
       {position && (
         <>
-          <NotePager position={position} canTurn={canTurn} onTurn={turn} />
+          <NotePager {...{position, lastRank}} onTurn={turn} />
           <DayChips
             day={position.day}
             marked={indexInDay}
-            onChoose={index => position.isKnown && turn(index - indexInDay)}
+            dayRank={position.dayRank}
+            onChoose={reading.turnTo}
           />
           <Footer>
             <Stepper
@@ -103,7 +105,7 @@ export function DayViewerScreen({
           onCancel={() => setIsAsking(false)}
           onConfirm={() => {
             setIsAsking(false);
-            remove(position);
+            reading.remove(position);
           }}
         />
       )}

@@ -10,7 +10,7 @@ import {useSwipe} from './useSwipe';
 
 interface NotePagerProps {
   position: ReadingPosition;
-  canTurn: boolean;
+  lastRank: number;
   onTurn(by: number): void;
 }
 
@@ -20,8 +20,8 @@ const RING = [0, 1, 2, 3, 4];
 
 /** The note in view and one to each side. No other is read or drawn. */
 export function NotePager({
-  position: {rank, lastRank, near},
-  canTurn,
+  position: {rank, near},
+  lastRank,
   onTurn,
 }: NotePagerProps): React.JSX.Element {
   const {has24HourClock} = useDateConventions();
@@ -32,7 +32,7 @@ export function NotePager({
     slide: rank - firstShown,
     first: -firstShown,
     last: lastRank - firstShown,
-    ...{width, canTurn, onTurn},
+    ...{width, onTurn},
   });
 
   function renderSlide({item: slot}: {item: number}): React.JSX.Element {

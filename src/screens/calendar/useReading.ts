@@ -12,23 +12,26 @@ import type {Failure} from '../../types/failure';
 export interface ReadingPosition {
   /** The one record of where the reader is. The pager, the labels and Delete all follow it. */
   rank: number;
-  lastRank: number;
   /** The days round `rank`, as far as they have been read. */
   near: RankedDays;
   /** Quick taps can outrun the reading. The note and its day are then the nearest that is known. */
   isKnown: boolean;
   entry: IndexEntry;
   day: IndexEntry[];
+  /** The rank of the day's first note. */
+  dayRank: number;
 }
 
 export interface Reading {
   /** Undefined until the opening note is found. */
   position?: ReadingPosition;
+  lastRank: number;
   hasMoved: boolean;
   /** 'over' once a day has lost its last note, or if the opened one has none. */
   phase: 'reading' | 'deleting' | 'over';
   failure?: Failure;
   retry(): void;
+  turnTo(rank: number): void;
   turnBy(notes: number): void;
   remove(position: ReadingPosition): Promise<void>;
 }
@@ -64,14 +67,15 @@ export function useReading(dayKey: string, noteId?: string): Reading {
       const {firstRank, entries} = lastValue.near;
       const rank = turnedTo ?? lastValue.rank;
       const entry = entries[clamp(rank - firstRank, 0, entries.length - 1)];
+      const day = entries.filter(each => each.dayKey === entry.dayKey);
       return {
-        ...{rank, lastRank, entry},
+        ...{rank, entry, day},
         near: lastValue.near,
         isKnown: rank - firstRank in entries,
-        day: entries.filter(each => each.dayKey === entry.dayKey),
+        dayRank: firstRank + entries.indexOf(day[0]),
       };
     }
-  }, [lastValue, turnedTo, lastRank]);
+  }, [lastValue, turnedTo]);
 
   async function remove({rank, entry, day}: ReadingPosition): Promise<void> {
     setPhase('deleting');
@@ -84,10 +88,12 @@ export function useReading(dayKey: string, noteId?: string): Reading {
 
   return {
     position,
+    lastRank,
     hasMoved: turnedTo !== undefined && turnedTo !== openingRank,
     phase: lastValue === null ? 'over' : phase,
     failure,
     retry,
+    turnTo: setTurnedTo,
     turnBy: notes =>
       setTurnedTo(rank => clamp((rank ?? openingRank!) + notes, 0, lastRank)),
     remove,

@@ -12,7 +12,6 @@ interface SwipeOptions {
   first: number;
   last: number;
   width: number;
-  canTurn: boolean;
   onTurn(by: number): void;
 }
 
@@ -27,14 +26,10 @@ const OVERSHOOT = 0.15;
  * Keeps a row of slides' offset on `slide`. A swipe only asks for a turn, as an
  * arrow does, so however it ends the row comes to rest on the slide that it is given.
  */
-export function useSwipe({
-  slide,
-  first,
-  last,
-  width,
-  canTurn,
-  onTurn,
-}: SwipeOptions): {gesture: PanGesture; offset: SharedValue<number>} {
+export function useSwipe({slide, first, last, width, onTurn}: SwipeOptions): {
+  gesture: PanGesture;
+  offset: SharedValue<number>;
+} {
   const offset = useSharedValue(0);
   const aim = useSharedValue(slide);
   const grabbedAt = useSharedValue(0);
@@ -59,7 +54,6 @@ export function useSwipe({
 
   const gesture = usePanGesture({
     testID: 'note-swipe',
-    enabled: canTurn,
     activeOffsetX: [-10, 10],
     onActivate: () => {
       'worklet';
