@@ -3,7 +3,12 @@ import {persistReducer, persistStore} from 'redux-persist';
 import type {PersistedState, Persistor} from 'redux-persist';
 import {isEmptySheet} from '../rules/note/note';
 import {createQueue} from '../services/queue';
-import {Unreadable, readValues, textOf} from '../services/storage/readValues';
+import {
+  Unreadable,
+  readValues,
+  textOf,
+  throwIfUnreadable,
+} from '../services/storage/readValues';
 import type {KeyValueStore} from '../types/device';
 import type {Settings} from '../types/settings';
 import {storedDraft, storedLanguage, storedSettings} from './storedSlices';
@@ -104,9 +109,7 @@ export function createPersistence(storage: KeyValueStore): Persistence {
         'settings',
         'draft',
       ]);
-      if (settings instanceof Unreadable) {
-        throw settings.reason;
-      }
+      throwIfUnreadable(settings);
       inStorage = {settings, draft: textOf(draft)};
       loaded.settings =
         settings === null ? undefined : storedSettings(settings);

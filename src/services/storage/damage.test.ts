@@ -62,6 +62,13 @@ test('a failed read is no empty diary, and nothing is written', async () => {
   expect(store.snapshot()).toEqual(before);
 });
 
+test('where every stored key is unreadable, the read has failed', async () => {
+  const before = store.snapshot();
+  store.unreadable = new Set(store.values.keys());
+  await expect(diaryOn(store).add(deleted)).rejects.toThrow('Failed to read');
+  expect(store.snapshot()).toEqual(before);
+});
+
 test('a diary of a later format is left alone', async () => {
   store.values.set('root', '{"format":2}');
   const before = store.snapshot();

@@ -2,7 +2,8 @@ import {isRecord, parseJson} from '../../rules/json';
 import type {KeyValueStore} from '../../types/device';
 import {KEYS_PER_CALL, inBatches} from './batches';
 import {ROOT_KEY, SWEEP_KEY, catalogueKey, generationOf} from './keys';
-import {Unreadable, readValues, textOf} from './readValues';
+import {Unreadable, readValues, textOf, throwIfUnreadable} from './readValues';
+import type {StoredValue} from './readValues';
 
 const STORAGE_FORMAT = 1;
 
@@ -20,7 +21,7 @@ export interface Root {
   /** The generation that the root names. Null where it is missing, damaged or unreadable. */
   named: number | null;
   isSweepDue: boolean;
-  unreadable?: Unreadable;
+  value: StoredValue;
 }
 
 export async function readRoot(storage: KeyValueStore): Promise<Root> {
@@ -38,13 +39,13 @@ export async function readRoot(storage: KeyValueStore): Promise<Root> {
         ? Number(generation)
         : null,
     isSweepDue: sweepMark !== null,
-    unreadable: value instanceof Unreadable ? value : undefined,
+    value,
   };
 }
 
 /** Null for a diary that has never been written. */
 export function liveGeneration(
-  {named, isSweepDue, unreadable}: Root,
+  {named, isSweepDue, value}: Root,
   keys: string[],
 ): number | null {
   const present = generationsIn(keys);
@@ -56,9 +57,9 @@ export function liveGeneration(
     // A damaged root can name the diary that a Replace has yet to clear away.
     return isSweepDue ? Math.max(named, newestWhole ?? named) : named;
   }
-  // It may be a later format's root, so this is no empty diary.
-  if (unreadable && present.length === 0) {
-    throw unreadable.reason;
+  // An unreadable root may be a later format's, so this is no empty diary.
+  if (present.length === 0) {
+    throwIfUnreadable(value);
   }
   return newestWhole ?? present[0] ?? null;
 }
@@ -75,7 +76,7 @@ export async function sweep(
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const root = await readRoot(storage);
-  if (!root.isSweepDue || root.unreadable) {
+  if (!root.isSweepDue || root.value instanceof Unreadable) {
     return;
   }
   const keys = await storage.getAllKeys();

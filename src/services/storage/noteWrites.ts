@@ -18,7 +18,7 @@ import {ROOT_KEY, SWEEP_KEY, noteKey} from './keys';
 import {noteIn} from './liveIndex';
 import type {LiveIndex} from './liveIndex';
 import {BLANK, changeNotes, noteValues} from './noteChanges';
-import {Unreadable} from './readValues';
+import {throwIfUnreadable} from './readValues';
 
 /** A kept note never changes, so there is no update. */
 export interface NoteWrites {
@@ -64,9 +64,7 @@ async function addMissing(
 /** One that can't be read may be whole, so Replace stops rather than go on without it. */
 async function sparedNotes(index: LiveIndex, ids: string[]): Promise<Note[]> {
   return (await index.readNoteValues(ids)).flatMap((value, i) => {
-    if (value instanceof Unreadable) {
-      throw value.reason;
-    }
+    throwIfUnreadable(value);
     return noteIn(value, ids[i]) ?? [];
   });
 }

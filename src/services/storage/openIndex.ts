@@ -5,7 +5,7 @@ import {catalogueKey} from './keys';
 import {createLiveIndex} from './liveIndex';
 import type {LiveIndex} from './liveIndex';
 import {mendIndex} from './mendIndex';
-import {readValues, textOf} from './readValues';
+import {readValues, textOf, throwIfUnreadable} from './readValues';
 
 /** Null where the generation has no catalogue with a line in it. */
 async function storedIndex(
@@ -28,7 +28,11 @@ async function indexOfNotes(
   keys: string[],
 ): Promise<LiveIndex> {
   const index = createLiveIndex(storage, generation ?? 1, []);
-  await mendIndex(index, keys, slice => slice());
+  const setAsideIds = await mendIndex(index, keys, slice => slice());
+  // Where no note reads, the read has failed: it must not show as an empty diary.
+  if (index.catalogue.length === 0) {
+    (await index.readNoteValues(setAsideIds)).forEach(throwIfUnreadable);
+  }
   return index;
 }
 

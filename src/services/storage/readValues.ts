@@ -13,6 +13,14 @@ export type StoredValue = string | null | Unreadable;
 export const textOf = (value: StoredValue): string | null =>
   value instanceof Unreadable ? null : value;
 
+export function throwIfUnreadable(
+  value: StoredValue,
+): asserts value is string | null {
+  if (value instanceof Unreadable) {
+    throw value.reason;
+  }
+}
+
 async function readEach(
   storage: KeyValueStore,
   keys: string[],
