@@ -142,6 +142,32 @@ test('after reading on, the note reached is in view, and the grid turns only for
   await expect(page.getByTestId('month-title')).toContainText('December 2026');
 });
 
+test('after deletes and reading on, the note reached is still in view', async ({
+  page,
+}) => {
+  const notes = makeDiary(40, {
+    lastDay: LAST_NOTE_DAY,
+    days: 1,
+    drawings: 0,
+    stickers: 0,
+  });
+  await openWall(page, notes);
+  await tap(page, `wall-note-${notes.at(-1).id}`);
+  for (let deleted = 0; deleted < 4; deleted++) {
+    await tap(page, 'delete-note', 'confirm');
+  }
+  await tap(page, ...Array(20).fill('previous-note'), 'back');
+  await expect(page.getByTestId(`wall-note-${notes[15].id}`)).toBeInViewport({
+    ratio: 1,
+  });
+  const {y, height} = await page
+    .getByTestId(`wall-note-${notes[15].id}`)
+    .boundingBox();
+  expect(
+    (await page.getByTestId('tab-jar').boundingBox()).y - y - height,
+  ).toBeLessThan(height);
+});
+
 test('at 200% on a small phone, no caption or heading outgrows its room', async ({
   page,
 }) => {

@@ -8,6 +8,7 @@ import {ReadFailure} from '../../components/ReadFailure';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {dotsOf} from '../../rules/calendar/dayIndex';
 import {isInPeriod} from '../../rules/calendar/periods';
+import {sum} from '../../rules/numbers';
 import {
   useDiaryDispatch,
   useDiaryRead,
@@ -29,6 +30,7 @@ export function DaysScreen(): React.JSX.Element {
   const dispatch = useDiaryDispatch();
   const {weekStart} = useDateConventions();
   const today = useDiarySelector(state => state.diary.today);
+  const total = useDiarySelector(state => state.diary.tally.count);
   const chosen = useDiarySelector(state => state.calendar.chosen);
   const [isJumping, setIsJumping] = useState(false);
   const {latestDay, shown, period, ...turns} = usePeriod(today, weekStart);
@@ -37,9 +39,11 @@ export function DaysScreen(): React.JSX.Element {
     useCallback(
       async diary => {
         const entries = await diary.between(firstDay, lastDay);
+        const months = await diary.months();
         return {
           dots: dotsOf(entries),
-          months: await diary.months(),
+          months,
+          total: sum(months.map(({papers}) => sum(papers))),
           noteCount: (await diary.countBefore(firstDay)) + entries.length,
           isPeriodEmpty: entries.length === 0,
         };
@@ -67,7 +71,7 @@ export function DaysScreen(): React.JSX.Element {
     <TabScreen>
       <Wall
         contents={failure ? undefined : lastValue}
-        isCurrent={value !== undefined}
+        isCurrent={value?.total === total}
         onShowMonth={showMonth}>
         <GridCard
           period={period}

@@ -22,7 +22,7 @@ import {wallSizes} from './wallSizes';
 /** Its children stand above the notes, and scroll with them. */
 interface WallProps extends React.PropsWithChildren {
   contents?: WallContents;
-  /** False while the contents are still those of the period before. */
+  /** False while the contents are still those of the period before, or from before a delete. */
   isCurrent: boolean;
   onShowMonth(firstDay: string): void;
 }
