@@ -38,16 +38,13 @@ async function band(page, colorScheme) {
     'mode-sticker',
     'sticker-moon',
     'placed-larger',
-    ...Array(5).fill('placed-right'),
-    'placed-up',
-    'placed-up',
+    ...Array(11).fill('placed-right'),
+    ...Array(6).fill('placed-up'),
   );
   await tap(
     page,
     'sticker-coffee',
-    ...Array(6).fill('placed-right'),
-    'placed-down',
-    'placed-down',
+    ...Array(10).fill('placed-right'),
     'mode-draw',
     'width-2',
   );

@@ -47,7 +47,8 @@ export async function tour(page, visit, {language = 'en', notes = 140} = {}) {
     'sticker-cloud',
     'placed-larger',
     'placed-larger',
-    ...Array(4).fill('placed-left'),
+    ...Array(3).fill('placed-right'),
+    ...Array(7).fill('placed-up'),
   );
   await stopAt('stickers', 'sticker-coffee', 'placed-larger');
   await stopAt('discard', 'cancel');
