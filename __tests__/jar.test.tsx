@@ -1,5 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Provider} from 'react-redux';
 import {JarCanvas} from '../src/screens/jar/JarCanvas';
+import {refreshDiary} from '../src/store/thunks/diary';
 import {PAPERS} from '../src/theme/papers';
 import {
   TODAY,
@@ -102,6 +104,15 @@ describe('a kept note', () => {
       [true, [], 1],
       [false, [6], 0],
     ]);
+  });
+
+  test('goes on folding when the diary is read again', async () => {
+    await act(() =>
+      screen.UNSAFE_getByType(Provider).props.store.dispatch(refreshDiary()),
+    );
+    expect(isFolding()).toBe(true);
+    await wait(1500);
+    expect(papersInPile()).toEqual([6]);
   });
 
   test.each(['tab-calendar', 'new-note', 'lid'])(

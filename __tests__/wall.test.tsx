@@ -80,6 +80,22 @@ test('it runs from the period’s end back through the months, and a tap opens t
   expect([onWall(), headings()]).toEqual([['june'], ['June 2024']]);
 });
 
+test('after reading on, the grid turns only for a note that is later than its period', async () => {
+  await launch(
+    ['2024-06-03', '2024-07-10', TODAY].map(day => at(day, `${day}T09:00`)),
+  );
+  await tap(
+    'tab-calendar',
+    'previous-page',
+    'wall-note-2024-07-10',
+    'previous-note',
+    'back',
+  );
+  expect(isShown('day-2024-07-10')).toBe(true);
+  await tap('wall-note-2024-07-10', 'next-note', 'back');
+  expect(screen.getByTestId(`day-${TODAY}`)).toBeChecked();
+});
+
 test('it reads a month only as it comes near, and scrolling leaves the grid’s page', async () => {
   // The check after a launch reads every page, so it is left waiting for its list of keys.
   phoneStore.onRead = keys =>

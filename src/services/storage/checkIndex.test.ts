@@ -91,6 +91,18 @@ test.each([
   await expectWhole(all);
 });
 
+test.each(['2022-10-31', 'x'])(
+  'a last day of %s shows no wrong month or date, even before the check',
+  async lastDay => {
+    editLine(line => [line.with(2, lastDay)]);
+    const diary = diaryOn(store);
+    expect(await diary.between(all[0].dayKey, TODAY)).toHaveLength(all.length);
+    expect((await diary.overview(TODAY)).tally.span.lastDay).toBe(
+      all.at(-1).dayKey,
+    );
+  },
+);
+
 test('it finds the notes of a lost last line whose page a new month has taken', async () => {
   dropCatalogueLine(store, -1);
   const diary = diaryOn(store);
