@@ -45,17 +45,11 @@ export async function changeNotes(
   removed: IndexEntry[],
 ): Promise<void> {
   const {generation} = index;
-  const thinned = await pagesWithout(
-    index,
-    [
-      ...new Set(
-        removed.flatMap(({dayKey}) =>
-          pagesBetween(index.catalogue, dayKey, dayKey),
-        ),
-      ),
-    ],
-    new Set(removed.map(({id}) => id)),
+  const ids = new Set(removed.map(({id}) => id));
+  const pages = removed.flatMap(({dayKey}) =>
+    pagesBetween(index.catalogue, dayKey, dayKey),
   );
+  const thinned = await pagesWithout(index, [...new Set(pages)], ids);
   const catalogue =
     thinned.size > 0
       ? catalogueWith(index.catalogue, thinned)

@@ -1,24 +1,16 @@
-import {
-  byDayThenTime,
-  catalogueWith,
-  entryOf,
-  placeEntries,
-} from '../../rules/calendar/dayIndex';
-import type {KeyValueStore} from '../../types/device';
+import {byDayThenTime, entryOf} from '../../rules/calendar/dayIndex';
 import type {IndexEntry, OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {NOTES_PER_CALL, inBatches} from './batches';
 import {checkIndex} from './checkIndex';
 import type {Checked, Wait} from './checkIndex';
 import {confirmed} from './confirmedWrite';
-import {rootValue, sweep, unusedGeneration} from './generations';
+import {sweep} from './generations';
 import type {IndexAccess} from './indexAccess';
-import {headValues, writePages} from './indexWrites';
-import {ROOT_KEY, SWEEP_KEY, noteKey} from './keys';
-import {noteIn} from './liveIndex';
+import {SWEEP_KEY, noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
-import {BLANK, changeNotes, noteValues} from './noteChanges';
-import {throwIfUnreadable} from './readValues';
+import {sparedNotes, writeGeneration} from './newGeneration';
+import {BLANK, changeNotes} from './noteChanges';
 
 /** A kept note never changes, so there is no update. */
 export interface NoteWrites {
@@ -59,34 +51,6 @@ async function addMissing(
     );
   }
   return missing.length;
-}
-
-/** One that can't be read may be whole, so Replace stops rather than go on without it. */
-async function sparedNotes(index: LiveIndex, ids: string[]): Promise<Note[]> {
-  return (await index.readNoteValues(ids)).flatMap((value, i) => {
-    throwIfUnreadable(value);
-    return noteIn(value, ids[i]) ?? [];
-  });
-}
-
-/** Its last write makes the generation live. */
-async function writeGeneration(
-  storage: KeyValueStore,
-  notes: Note[],
-  onProgress: OnProgress,
-): Promise<void> {
-  const generation = await unusedGeneration(storage);
-  const batches = inBatches(notes, NOTES_PER_CALL);
-  for (const [done, batch] of batches.entries()) {
-    await storage.setMany(noteValues(generation, batch));
-    onProgress((done + 1) / batches.length);
-  }
-  const pages = placeEntries([], new Map(), notes.map(entryOf));
-  await writePages(storage, generation, pages);
-  await confirmed(
-    storage.setMany(headValues(generation, catalogueWith([], pages))),
-    async () => (await storage.getItem(ROOT_KEY)) === rootValue(generation),
-  );
 }
 
 export function createNoteWrites(access: IndexAccess): NoteWrites {

@@ -8,8 +8,8 @@ import {noticeShown} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import type {Thunk} from '../types';
 import {readDiary, refreshDiary} from './diary';
-import {tellFailure, withdrawFailure} from './writeFailures';
 import {saveOrTell, trySaving} from './saving';
+import {tellFailure, withdrawFailure} from './writeFailures';
 
 const FOLD_SEEDS = 1_000_000;
 

@@ -15,7 +15,7 @@ export interface WallScroll {
   onScroll(offset: number): void;
 }
 
-export const RANK_STEP = 8;
+const RANK_STEP = 8;
 
 /** Follows the wall's scrolling, and scrolls it to each new goal once `isReady`. */
 export function useWallScroll(

@@ -1,0 +1,48 @@
+import {
+  catalogueWith,
+  entryOf,
+  placeEntries,
+} from '../../rules/calendar/dayIndex';
+import type {KeyValueStore} from '../../types/device';
+import type {OnProgress} from '../../types/diary';
+import type {Note} from '../../types/note';
+import {NOTES_PER_CALL, inBatches} from './batches';
+import {confirmed} from './confirmedWrite';
+import {rootValue, unusedGeneration} from './generations';
+import {headValues, writePages} from './indexWrites';
+import {ROOT_KEY} from './keys';
+import {noteIn} from './liveIndex';
+import type {LiveIndex} from './liveIndex';
+import {noteValues} from './noteChanges';
+import {throwIfUnreadable} from './readValues';
+
+/** One that can't be read may be whole, so Replace stops rather than go on without it. */
+export async function sparedNotes(
+  index: LiveIndex,
+  ids: string[],
+): Promise<Note[]> {
+  return (await index.readNoteValues(ids)).flatMap((value, i) => {
+    throwIfUnreadable(value);
+    return noteIn(value, ids[i]) ?? [];
+  });
+}
+
+/** Its last write makes the generation live. */
+export async function writeGeneration(
+  storage: KeyValueStore,
+  notes: Note[],
+  onProgress: OnProgress,
+): Promise<void> {
+  const generation = await unusedGeneration(storage);
+  const batches = inBatches(notes, NOTES_PER_CALL);
+  for (const [done, batch] of batches.entries()) {
+    await storage.setMany(noteValues(generation, batch));
+    onProgress((done + 1) / batches.length);
+  }
+  const pages = placeEntries([], new Map(), notes.map(entryOf));
+  await writePages(storage, generation, pages);
+  await confirmed(
+    storage.setMany(headValues(generation, catalogueWith([], pages))),
+    async () => (await storage.getItem(ROOT_KEY)) === rootValue(generation),
+  );
+}
