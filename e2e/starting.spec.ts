@@ -45,6 +45,16 @@ test('the jar shows within 11 MB, and the fonts follow unasked', async ({
   await expect.poll(() => held.length).toBe(5);
 });
 
+test('Skia’s surfaces are premultiplied, as on phones', async ({page}) => {
+  await openApp(page);
+  expect(
+    await page.evaluate(`{
+      const {width, height, alphaType} = CanvasKit.MakeSurface(4, 3).imageInfo();
+      [width, height, alphaType === CanvasKit.AlphaType.Premul];
+    }`),
+  ).toEqual([4, 3, true]);
+});
+
 test('no sheet shows before its fonts, and one that fails can be retried', async ({
   page,
 }) => {

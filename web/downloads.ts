@@ -3,6 +3,7 @@ import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb
 import wasmUrl from 'canvaskit-wasm/bin/canvaskit.wasm?url';
 import type {ComponentType} from 'react';
 import {FONTS} from '../src/theme/fonts';
+import {premultiplySurfaces} from './premultiplySurfaces';
 
 const fontUrls = import.meta.glob<string>('../src/assets/fonts/*.ttf', {
   eager: true,
@@ -34,6 +35,7 @@ async function startScreens(wasm: Blob): Promise<ComponentType> {
   const url = URL.createObjectURL(wasm);
   await LoadSkiaWeb({locateFile: () => url});
   URL.revokeObjectURL(url);
+  premultiplySurfaces();
   // Skia reads the global CanvasKit when it is first imported, so the screens load afterwards.
   return (await import('../src/navigation')).RootRoutes;
 }
