@@ -1,7 +1,14 @@
 import {difference} from '../__tests__/support/colours';
+import {makeDiary} from '../__tests__/support/diaries';
 import {FOLD_DURATION} from '../src/rules/jar/foldMotion';
 import {PAPERS} from '../src/theme/papers';
-import {dragOver, openApp, outwaitGuard, tap} from './support/actions';
+import {
+  dragOver,
+  importNotes,
+  openApp,
+  outwaitGuard,
+  tap,
+} from './support/actions';
 import {allowHeldFrames, giveFrames, holdFrames} from './support/frames';
 import {pictureOf, pixelsNear, thumbnail} from './support/pixels';
 import {expect, test} from './support/test';
@@ -110,4 +117,31 @@ test('the lid shows a press', async ({page}) => {
   await expect
     .poll(async () => furthestApart(before, await pictureOf(lid)))
     .toBeGreaterThan(10);
+});
+
+test('the first fold of a launch compiles at most two shader programs', async ({
+  page,
+}) => {
+  await openApp(page);
+  await importNotes(page, makeDiary(100, {lastDay: '2026-06-28'}));
+  await openApp(page);
+  await tap(page, 'new-note');
+  await page.getByTestId('note-text').pressSequentially('Warm tea, and rain', {
+    delay: 150,
+  });
+  await page.evaluate(`{
+    const gl = WebGL2RenderingContext.prototype;
+    const link = gl.linkProgram;
+    window.compiled = 0;
+    gl.linkProgram = function (program) {
+      compiled++;
+      link.call(this, program);
+    };
+    undefined;
+  }`);
+  await tap(page, 'keep');
+  await expect(page.getByTestId('jar')).toBeVisible();
+  await page.waitForTimeout(FOLD_DURATION);
+  await expect(page.getByTestId('folding')).toHaveCount(0);
+  expect(await page.evaluate('compiled')).toBeLessThanOrEqual(2);
 });

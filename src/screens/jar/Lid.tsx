@@ -20,6 +20,8 @@ const GRAIN =
 /** The hollow that takes the jar's mouth, as a share of the underside. */
 const HOLLOW = [{scaleX: 0.86}, {scaleY: 0.74}];
 const UNDERSIDE_CENTRE = {x: CENTRE.x, y: LID.y + LID.height};
+/** Too little to see. A level lid is drawn by other shaders, and a tipped one's would compile in the first fold. */
+const LEAST_ASIDE = 0.0002;
 
 interface LidProps {
   tokens: Tokens;
@@ -28,7 +30,9 @@ interface LidProps {
 
 export const Lid = memo(
   ({tokens, motion: {aside, lifted, pressed}}: LidProps) => {
-    const pose = useDerivedValue(() => lidPose(aside.value, lifted.value));
+    const pose = useDerivedValue(() =>
+      lidPose(Math.max(LEAST_ASIDE, aside.value), lifted.value),
+    );
     const transform = useDerivedValue(() => [
       {translateX: pose.value.x},
       {translateY: pose.value.y + PRESS_DEPTH * pressed.value},
