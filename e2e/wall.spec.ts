@@ -64,11 +64,13 @@ test('from an empty week, scrolling alone reaches a note two years old, with few
     .poll(
       async () => {
         await page.mouse.wheel(0, 600);
+        // Counted first, so that the headings are those of a wall that has the note.
+        const found = await first.count();
         (await wall.getByRole('heading').allTextContents()).forEach(text =>
           headings.add(text),
         );
         expect(await wall.getByTestId('sheet').count()).toBeLessThan(50);
-        return first.count();
+        return found;
       },
       {intervals: [100], timeout: 120_000},
     )
