@@ -1,3 +1,4 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import throttle from 'lodash.throttle';
 import type {Device, Motion} from '../types/device';
 import {accelerometer} from './accelerometer';
@@ -11,7 +12,6 @@ import {readDateConventions} from './dateConventions';
 import {haptics} from './haptics';
 import {holdFocus} from './holdFocus';
 import {offerBack} from './offerBack';
-import {openStorage} from './openStorage';
 import {setSwitcherCover} from './switcherCover';
 import {systemLanguages} from './systemLanguages';
 
@@ -30,7 +30,7 @@ const motion: Motion = {
 };
 
 export const createDevice = (): Device => ({
-  storage: openStorage(DATABASE),
+  storage: createAsyncStorage(DATABASE),
   claimStorage,
   readClock,
   readDateConventions,

@@ -149,7 +149,7 @@ test('through keeps, deletes, imports, failures and restarts, the diary is a pla
   );
 });
 
-test('keeps and deletes between the slices of a check all stand, and lost notes come back', async () => {
+test('keeps and deletes before a check all stand, and lost notes come back', async () => {
   const between = fc.option(
     fc.oneof(
       fc.record({keep: fc.constantFrom(...pool)}),
@@ -171,9 +171,7 @@ test('keeps and deletes between the slices of a check all stand, and lost notes 
         const lost = store.values.get(`g1/page/${lostPage}`);
         dropCatalogueLine(store, lostLine);
         const diary = diaryOn(store);
-        const toCome = [...actions];
-        await diary.check(async () => {
-          const action = toCome.shift();
+        for (const action of actions) {
           if (action) {
             const isLost = ({id}) => lost.includes(id);
             const [job, done] = plan(
@@ -183,7 +181,8 @@ test('keeps and deletes between the slices of a check all stand, and lost notes 
             await job(diary);
             list = adding(done, list.filter(isLost));
           }
-        });
+        }
+        await diary.check();
         await expectSame(diary, list);
         await expectSame(diaryOn(store), list);
       },

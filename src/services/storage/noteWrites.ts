@@ -2,13 +2,12 @@ import {byDayThenTime, entryOf} from '../../rules/calendar/dayIndex';
 import type {IndexEntry, OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {NOTES_PER_CALL, inBatches} from './batches';
-import {checkIndex} from './checkIndex';
-import type {Checked, Wait} from './checkIndex';
 import {confirmed} from './confirmedWrite';
 import {sweep} from './generations';
 import type {IndexAccess} from './indexAccess';
 import {SWEEP_KEY, noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
+import {mendIndex} from './mendIndex';
 import {sparedNotes, writeGeneration} from './newGeneration';
 import {BLANK, changeNotes} from './noteChanges';
 
@@ -25,8 +24,8 @@ export interface NoteWrites {
     sparedIds: Set<string>,
     onProgress: OnProgress,
   ): Promise<void>;
-  /** Mends the index where it disagrees with the stored notes. */
-  check(wait?: Wait): Promise<Checked>;
+  /** Mends the index where it disagrees with the stored notes. Gives the ids of those that it can't list. */
+  check(): Promise<string[]>;
   /** Finishes the clean-up of a Replace that was cut short. Never rejects. */
   tidy(): Promise<void>;
 }
@@ -140,7 +139,8 @@ export function createNoteWrites(access: IndexAccess): NoteWrites {
         }
       }),
 
-    check: wait => checkIndex(access, wait),
+    check: () =>
+      withIndex(async index => mendIndex(index, await storage.getAllKeys())),
 
     tidy: () => withIndex(() => trySweep()).catch(() => undefined),
   };

@@ -28,7 +28,7 @@ async function indexOfNotes(
   keys: string[],
 ): Promise<LiveIndex> {
   const index = createLiveIndex(storage, generation ?? 1, []);
-  const setAsideIds = await mendIndex(index, keys, slice => slice());
+  const setAsideIds = await mendIndex(index, keys);
   // Where no note reads, the read has failed: it must not show as an empty diary.
   if (index.catalogue.length === 0) {
     (await index.readNoteValues(setAsideIds)).forEach(throwIfUnreadable);

@@ -1,20 +1,11 @@
-import type {Wait} from '../../services/storage/checkIndex';
 import type {Thunk} from '../types';
 import {refreshDiary} from './diary';
 
-/** In milliseconds. A write is the user's doing, so the screen is left alone for a while after it. */
-const IDLE_WAITS = {slice: 25, restart: 4000};
-
-const waitForIdle: Wait = before =>
-  new Promise(resolve => setTimeout(resolve, IDLE_WAITS[before]));
-
 const checkDiary =
-  (wait?: Wait): Thunk<Promise<string[]>> =>
+  (): Thunk<Promise<string[]>> =>
   async (dispatch, _getState, {diary}) => {
-    const {hasChanged, setAsideIds} = await diary.check(wait);
-    if (hasChanged) {
-      await dispatch(refreshDiary());
-    }
+    const setAsideIds = await diary.check();
+    await dispatch(refreshDiary());
     return setAsideIds;
   };
 
@@ -32,5 +23,5 @@ export const tidyDiary =
   async (dispatch, _getState, {diary}) => {
     await diary.tidy();
     // The user asked for nothing, so a failure isn't shown. The next launch, Export or Import checks again.
-    await dispatch(checkDiary(waitForIdle)).catch(() => undefined);
+    await dispatch(checkDiary()).catch(() => undefined);
   };

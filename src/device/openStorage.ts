@@ -1,1 +1,0 @@
-export {createAsyncStorage as openStorage} from '@react-native-async-storage/async-storage';
