@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 import {JarCanvas} from '../src/screens/jar/JarCanvas';
-import {refreshDiary} from '../src/store/thunks/diary';
+import {syncIndexOrShut} from '../src/store/thunks/noteIndex';
 import {PAPERS} from '../src/theme/papers';
 import {
   TODAY,
@@ -108,7 +108,7 @@ describe('a kept note', () => {
 
   test('goes on folding when the diary is read again', async () => {
     await act(() =>
-      screen.UNSAFE_getByType(Provider).props.store.dispatch(refreshDiary()),
+      screen.UNSAFE_getByType(Provider).props.store.dispatch(syncIndexOrShut()),
     );
     expect(isFolding()).toBe(true);
     await wait(1500);

@@ -137,7 +137,7 @@ describe('the Day viewer', () => {
     while (!screen.queryByText('Tuesday, July 16, 2024')) {
       await tap('next-note');
     }
-    services.diary.ranked = ioError;
+    services.noteStorage.ranked = ioError;
     await tap('next-note');
     expect(isShown('retry')).toBe(true);
     expect(screen.getByRole('heading')).toHaveTextContent(

@@ -29,9 +29,9 @@ export function useDiaryRead<Value>(
   read: (diary: NoteReads) => Promise<Value>,
   {followsChanges = true} = {},
 ): DiaryRead<Value> {
-  const {diary} = useDiaryStore().services;
+  const {noteStorage: diary} = useDiaryStore().services;
   const revision = useDiarySelector(
-    state => state.diary.revision,
+    state => state.index,
     (known, latest) => !followsChanges || known === latest,
   );
   const [attempt, setAttempt] = useState(0);

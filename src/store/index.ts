@@ -11,7 +11,7 @@ export function createDiaryStore(device: Device): DiaryStore {
   const services: Services = {
     device,
     persistence,
-    diary: createNoteStorage(device.storage, createQueue()),
+    noteStorage: createNoteStorage(device.storage, createQueue()),
     offered: {backup: null},
   };
   const reducer = {

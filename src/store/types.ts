@@ -15,7 +15,7 @@ export type DiaryAppState = StateFromReducersMapObject<typeof reducers>;
 
 export interface Services {
   device: Device;
-  diary: NoteStorage;
+  noteStorage: NoteStorage;
   persistence: Persistence;
   /** The checked file that awaits Merge or Replace: too big for the store. */
   offered: {backup: BackupContents | null};

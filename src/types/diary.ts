@@ -27,6 +27,7 @@ export interface Tally {
 }
 
 export interface Overview {
+  today: string;
   tally: Tally;
   /** The notes that the jar draws, oldest first. */
   newest: IndexEntry[];

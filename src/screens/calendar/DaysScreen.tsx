@@ -29,8 +29,8 @@ export function DaysScreen(): React.JSX.Element {
   const navigation = useNavigation();
   const dispatch = useDiaryDispatch();
   const {weekStart} = useDateConventions();
-  const today = useDiarySelector(state => state.diary.today);
-  const total = useDiarySelector(state => state.diary.tally.count);
+  const today = useDiarySelector(state => state.index.today);
+  const total = useDiarySelector(state => state.index.tally.count);
   const chosen = useDiarySelector(state => state.calendar.chosen);
   const [isJumping, setIsJumping] = useState(false);
   const {latestDay, shown, period, ...turns} = usePeriod(today, weekStart);

@@ -28,7 +28,7 @@ export function usePeriod(today: string, weekStart: number): PeriodOnShow {
   const dispatch = useDiaryDispatch();
   const tabs = useNavigation<BottomTabNavigationProp<HomeTabRoutes>>();
   const lastNoteDay = useDiarySelector(
-    state => state.diary.tally.span?.lastDay ?? '',
+    state => state.index.tally.span?.lastDay ?? '',
   );
   const latestDay = lastNoteDay > today ? lastNoteDay : today;
   const unit = useDiarySelector(state => state.calendar.unit);

@@ -5,7 +5,7 @@ import {
   useDiaryRead,
   useDiarySelector,
 } from '../../store/hooks';
-import {deleteNote} from '../../store/thunks/diary';
+import {deleteNote} from '../../store/thunks/keptNotes';
 import type {IndexEntry, RankedDays} from '../../types/diary';
 import type {Failure} from '../../types/failure';
 
@@ -42,7 +42,7 @@ const REACH = 2;
 /** A reader's way through the whole diary, from a day's first note or a named one. */
 export function useReading(dayKey: string, noteId?: string): Reading {
   const dispatch = useDiaryDispatch();
-  const lastRank = useDiarySelector(state => state.diary.tally.count - 1);
+  const lastRank = useDiarySelector(state => state.index.tally.count - 1);
   const [turnedTo, setTurnedTo] = useState<number>();
   const [openingRank, setOpeningRank] = useState<number>();
   const [phase, setPhase] = useState<Reading['phase']>('reading');

@@ -39,7 +39,7 @@ export const EditorBar = memo(
     const {t} = useTranslation();
     const theme = useTheme();
     const dates = useDateLabels();
-    const today = useDiarySelector(state => state.diary.today);
+    const today = useDiarySelector(state => state.index.today);
     const isSlow = useIsSlow(isKeeping);
     const cancel = {testID: 'cancel', disabled: isKeeping, onPress: onCancel};
     return (

@@ -1,7 +1,7 @@
 import React, {useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {sheetPlaced} from '../../store/slices/diary';
+import {sheetPlaced} from '../../store/slices/fold';
 
 /** In milliseconds: the editor has come into view, and nobody has begun to write yet. */
 const SETTLED_AFTER = 200;

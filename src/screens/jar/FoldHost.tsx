@@ -2,7 +2,7 @@ import React, {useEffect, useMemo} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {Expanded} from '../../components/layout';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {noteLanded} from '../../store/slices/diary';
+import {noteLanded} from '../../store/slices/fold';
 import {FoldingSheet} from './FoldingSheet';
 import {FoldSceneContext} from './foldScene';
 import {useReduceMotion} from './useReduceMotion';
@@ -13,10 +13,10 @@ export function FoldHost({
 }: React.PropsWithChildren): React.JSX.Element {
   const dispatch = useDiaryDispatch();
   const reduceMotion = useReduceMotion();
-  const arrival = useDiarySelector(state => state.diary.arrival);
+  const arrival = useDiarySelector(state => state.fold.arrival);
   const isNeeded = useDiarySelector(
-    ({diary, session}) =>
-      diary.sheetPlace.side > 0 || session.keeping || diary.arrival !== null,
+    ({fold, session}) =>
+      fold.sheetPlace.side > 0 || session.keeping || fold.arrival !== null,
   );
   const time = useSharedValue(0);
   const jar = useSharedValue({x: 0, y: 0, scale: 1});

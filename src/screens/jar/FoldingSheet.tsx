@@ -28,8 +28,8 @@ const OPACITY = {still: 0, rehearsing: 0.004, folding: 1};
  */
 export function FoldingSheet(): React.JSX.Element {
   const scene = useFoldScene();
-  const place = useDiarySelector(state => state.diary.sheetPlace);
-  const arrival = useDiarySelector(state => state.diary.arrival);
+  const place = useDiarySelector(state => state.fold.sheetPlace);
+  const arrival = useDiarySelector(state => state.fold.arrival);
   const isKept = arrival !== null;
   const saving = useDiarySelector(({session, draft}) =>
     session.keeping && draft.noteId !== null ? draft : null,

@@ -25,7 +25,7 @@ export function JarBody({view, pile}: JarBodyProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const store = useDiaryStore();
-  const count = useDiarySelector(state => state.diary.tally.count);
+  const count = useDiarySelector(state => state.index.tally.count);
   const tap = useTapGesture({
     testID: 'jar-tap',
     runOnJS: true,
@@ -39,7 +39,7 @@ export function JarBody({view, pile}: JarBodyProps): React.JSX.Element {
       );
       const entry = store
         .getState()
-        .diary.newest.find(({id}) => id === note?.id);
+        .index.newest.find(({id}) => id === note?.id);
       if (entry) {
         navigation.navigate('Day', {dayKey: entry.dayKey, noteId: entry.id});
       }

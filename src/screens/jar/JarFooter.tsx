@@ -15,9 +15,9 @@ import {PAPERS} from '../../theme/papers';
 export function JarFooter({onWrite}: {onWrite(): void}): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
-  const count = useDiarySelector(state => state.diary.tally.count);
-  const firstDay = useDiarySelector(state => state.diary.tally.span?.firstDay);
-  const today = useDiarySelector(state => state.diary.today);
+  const count = useDiarySelector(state => state.index.tally.count);
+  const firstDay = useDiarySelector(state => state.index.tally.span?.firstDay);
+  const today = useDiarySelector(state => state.index.today);
   const draftPaper = useDiarySelector(({draft}) =>
     isEmptySheet(draft) ? undefined : PAPERS[draft.paperColor],
   );

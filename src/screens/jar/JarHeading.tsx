@@ -12,8 +12,8 @@ export function JarHeading(): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
   const navigation = useNavigation();
-  const today = useDiarySelector(state => state.diary.today);
-  const count = useDiarySelector(state => state.diary.todayCount);
+  const today = useDiarySelector(state => state.index.today);
+  const count = useDiarySelector(state => state.index.todayCount);
   const countLine = (
     <Label
       testID="today-count"

@@ -29,8 +29,8 @@ export function JarScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDiaryDispatch();
-  const today = useDiarySelector(state => state.diary.today);
-  const count = useDiarySelector(state => state.diary.tally.count);
+  const today = useDiarySelector(state => state.index.today);
+  const count = useDiarySelector(state => state.index.tally.count);
   const isUncovered = useDiarySelector(
     state => !state.session.inBackground && state.transfer.step === 'idle',
   );

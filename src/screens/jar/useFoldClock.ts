@@ -4,7 +4,7 @@ import type {SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {FOLD_DURATION} from '../../rules/jar/foldMotion';
 import {useDiaryDispatch} from '../../store/hooks';
-import {noteLanded} from '../../store/slices/diary';
+import {noteLanded} from '../../store/slices/fold';
 
 /** The jar's return can stall the screen. The fold then waits, rather than pass unseen. */
 const LONGEST_FRAME = 50;

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import type {LayoutRectangle, View} from 'react-native';
 import {useDiaryDispatch} from '../../store/hooks';
-import {noteLanded} from '../../store/slices/diary';
+import {noteLanded} from '../../store/slices/fold';
 import {useFoldScene} from './foldScene';
 import {fitJar} from './jarView';
 

@@ -2,11 +2,13 @@ import {useEffect, useMemo, useState} from 'react';
 import {startMapper, stopMapper} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
+import {shallowEqual} from 'react-redux';
 import {FOLD_DURATION} from '../../rules/jar/foldMotion';
 import {spriteIndexOf} from '../../rules/jar/foldShapes';
 import {fillHeight} from '../../rules/jar/jar';
 import {dropNote} from '../../rules/jar/pile';
 import {laidPile, restock} from '../../rules/jar/restock';
+import {sum} from '../../rules/numbers';
 import {useDiarySelector} from '../../store/hooks';
 import {useFoldScene} from './foldScene';
 import {usePileMotion} from './usePileMotion';
@@ -42,12 +44,13 @@ function useHeldWhileLanding(papers: number[], isAwaiting: boolean): number[] {
 /** Keeps the pile in step with the diary. A kept note joins it when its fold ends. */
 export function useJarContents(isFocused: boolean): JarContents {
   // Out of sight the jar stays as it was, and catches up when it is shown.
-  const {newest, tally, arrival} = useDiarySelector(
-    state => state.diary,
-    (shown, next) => shown === next || !isFocused,
-  );
+  const looksSame = (shown: unknown, next: unknown): boolean =>
+    !isFocused || shallowEqual(shown, next);
+  const newest = useDiarySelector(state => state.index.newest, looksSame);
+  const papers = useDiarySelector(state => state.index.tally.papers, looksSame);
+  const arrival = useDiarySelector(state => state.fold.arrival, looksSame);
   const {time} = useFoldScene();
-  const fill = fillHeight(tally.count - newest.length);
+  const fill = fillHeight(sum(papers) - newest.length);
   const notes = useMemo(
     () =>
       newest.map(entry => ({id: entry.id, spriteIndex: spriteIndexOf(entry)})),
@@ -88,10 +91,10 @@ export function useJarContents(isFocused: boolean): JarContents {
   }, [notes, fill, isAwaiting, pile]);
 
   const olderPapers = useMemo(() => {
-    const papers = [...tally.papers];
-    newest.forEach(({paperColor}) => papers[paperColor]--);
-    return papers;
-  }, [tally, newest]);
+    const older = [...papers];
+    newest.forEach(({paperColor}) => older[paperColor]--);
+    return older;
+  }, [papers, newest]);
 
   return {
     pile,

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useDiaryDispatch, useDiaryRead, useDiaryStore} from '../../store/hooks';
-import {rememberRediscovered} from '../../store/thunks/diary';
+import {rememberRediscovered} from '../../store/thunks/keptNotes';
 import type {Failure} from '../../types/failure';
 import type {Note} from '../../types/note';
 
@@ -25,7 +25,7 @@ export function useRediscovery(): {
         }
         const {
           settings,
-          diary: {today},
+          index: {today},
         } = store.getState();
         const picked = await diary.randomOlder(
           today,

@@ -8,7 +8,7 @@ import {SettingRow} from './SettingRow';
 export function ExportRow({testID}: {testID: string}): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useDiaryDispatch();
-  const tally = useDiarySelector(state => state.diary.tally);
+  const tally = useDiarySelector(state => state.index.tally);
   const isEmpty = tally.count === 0;
   return (
     <SettingRow

@@ -44,7 +44,7 @@ async function afterEachBrokenWrite(start, fault, job, check) {
 
 /** The notes, once the index agrees with a rebuild from them. */
 async function soundNotes(diary, store) {
-  await diary.tidy();
+  await diary.sweep();
   const notes = await notesIn(diary);
   const rebuilt = createMemoryStore(store.snapshot());
   [...rebuilt.values.keys()]

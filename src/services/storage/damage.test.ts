@@ -82,7 +82,7 @@ test.each([0, 7, -1])(
     store.values.set('root', JSON.stringify({format: 1, generation}));
     store.values.set('sweep', '1');
     store.values.set('g1/catalogue', '[]');
-    await diaryOn(store).tidy();
+    await diaryOn(store).sweep();
     expect(store.values.has('g1/catalogue')).toBe(false);
     expect(await notesIn(diaryOn(store))).toEqual(byId(notes));
   },
@@ -97,7 +97,7 @@ test('a root that names the diary before a Replace loses nothing to the sweep', 
   store.values.set('root', '{"format":1,"generation":2}');
   const diary = diaryOn(store);
   expect(await notesIn(diary)).toEqual(byId(file));
-  await diary.tidy();
+  await diary.sweep();
   expect(await notesIn(diaryOn(store))).toEqual(byId(file));
 });
 
@@ -126,7 +126,7 @@ test.each(['?', '{"format":1,"generation":9}'])(
     await new Promise(resolve => setTimeout(resolve));
     expect(store.values.has(`g3/note/${file[0].id}`)).toBe(true);
     store.values.set('root', root);
-    await diaryOn(store).tidy();
+    await diaryOn(store).sweep();
     expect(await notesIn(diaryOn(store))).toEqual(byId(notes));
   },
 );

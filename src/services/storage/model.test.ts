@@ -130,7 +130,7 @@ test('through keeps, deletes, imports, failures and restarts, the diary is a pla
           if (outcome === 'stopped' || restarts) {
             store.kill();
             diary = diaryOn(store);
-            await diary.tidy();
+            await diary.sweep();
           }
           await diary.check();
           if (outcome !== 'done' && action.merge) {

@@ -76,6 +76,7 @@ export function createNoteReads({withIndex}: IndexAccess): NoteReads {
         const newest = await newestEntries(index);
         const earlier = await countBefore(index, newest.at(-1)?.dayKey ?? '');
         return {
+          today,
           tally: tallyOfCatalogue(index.catalogue),
           newest,
           todayCount: (await entriesBetween(index, today, today)).length,

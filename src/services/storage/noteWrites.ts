@@ -27,7 +27,7 @@ export interface NoteWrites {
   /** Mends the index where it disagrees with the stored notes. Gives the ids of those that it can't list. */
   check(): Promise<string[]>;
   /** Finishes the clean-up of a Replace that was cut short. Never rejects. */
-  tidy(): Promise<void>;
+  sweep(): Promise<void>;
 }
 
 const WRITING_SHARE = 0.8;
@@ -142,6 +142,6 @@ export function createNoteWrites(access: IndexAccess): NoteWrites {
     check: () =>
       withIndex(async index => mendIndex(index, await storage.getAllKeys())),
 
-    tidy: () => withIndex(() => trySweep()).catch(() => undefined),
+    sweep: () => withIndex(() => trySweep()).catch(() => undefined),
   };
 }

@@ -1,6 +1,7 @@
 import {calendarSlice} from './calendar';
-import {diarySlice} from './diary';
 import {draftSlice} from './draft';
+import {foldSlice} from './fold';
+import {indexReducer} from './noteIndex';
 import {noticeSlice} from './notice';
 import {sessionSlice} from './session';
 import {settingsSlice} from './settings';
@@ -9,7 +10,8 @@ import {transferSlice} from './transfer';
 export const reducers = {
   settings: settingsSlice.reducer,
   draft: draftSlice.reducer,
-  diary: diarySlice.reducer,
+  index: indexReducer,
+  fold: foldSlice.reducer,
   calendar: calendarSlice.reducer,
   session: sessionSlice.reducer,
   transfer: transferSlice.reducer,

@@ -12,10 +12,10 @@ const ON_TODAY = {shown: null, chosen: null};
 const periodOnShow =
   (): Thunk<Period> =>
   (_dispatch, getState, {device}) => {
-    const {calendar, diary} = getState();
+    const {calendar, index} = getState();
     const {weekStart} = device.readDateConventions();
     return periodAround(
-      calendar.shown ?? diary.today,
+      calendar.shown ?? index.today,
       calendar.unit,
       weekStart,
     );
@@ -31,7 +31,7 @@ export const showPeriod =
   (dispatch, getState, {device}) => {
     const {weekStart} = device.readDateConventions();
     const period = periodAround(dayKey, unit, weekStart);
-    const position = isInPeriod(period, getState().diary.today)
+    const position = isInPeriod(period, getState().index.today)
       ? ON_TODAY
       : {shown: openingDayOf(period)};
     dispatch(calendarMoved({...position, unit, wallGoal: {}}));
@@ -39,8 +39,8 @@ export const showPeriod =
 
 /** To be called before today changes: a calendar that shows today moves on with it. */
 export const followToday = (): Thunk => (dispatch, getState) => {
-  const {calendar, diary} = getState();
-  if (calendar.shown && isInPeriod(dispatch(periodOnShow()), diary.today)) {
+  const {calendar, index} = getState();
+  if (calendar.shown && isInPeriod(dispatch(periodOnShow()), index.today)) {
     dispatch(calendarMoved(ON_TODAY));
   }
 };

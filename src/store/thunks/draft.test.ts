@@ -11,9 +11,10 @@ import {
 } from '../../../__tests__/support/storage';
 import {createDiaryStore} from '..';
 import {createDevice} from '../../device';
-import {deleteNote, refreshDiary} from './diary';
 import {discardDraft, editDraft, keepDraft, openDraft} from './draft';
+import {deleteNote} from './keptNotes';
 import {openDiary} from './launch';
+import {syncIndexOrShut} from './noteIndex';
 
 const HOUR = 3_600_000;
 let store;
@@ -37,7 +38,7 @@ async function keepBreaking(fault) {
   await run(keepDraft());
 }
 const deleteNewest = () =>
-  run(deleteNote(store.getState().diary.newest.at(-1)));
+  run(deleteNote(store.getState().index.newest.at(-1)));
 const refuseDraftWrites = () =>
   (phoneStore.onWrite = keys => keys.includes('draft') && ioError());
 const found = async () => ({
@@ -123,7 +124,7 @@ describe('after a Keep that landed and could not be read back', () => {
 
   test('new words outlast a delete of the note', async () => {
     await write('second');
-    await run(refreshDiary());
+    await run(syncIndexOrShut());
     await deleteNewest();
     await restart();
     expect(await found()).toEqual({notes: [], draft: 'second'});
@@ -131,7 +132,7 @@ describe('after a Keep that landed and could not be read back', () => {
 
   test('after Discard the jar shows the note, and the next draft leaves it alone', async () => {
     await run(discardDraft());
-    expect(store.getState().diary.todayCount).toBe(1);
+    expect(store.getState().index.todayCount).toBe(1);
     await write('unrelated');
     await run(keepDraft());
     expect(await found()).toEqual({notes: ['first', 'unrelated'], draft: ''});
@@ -151,7 +152,7 @@ describe('after a Keep that landed and could not be read back', () => {
 
 test('a draft whose id an import has taken is kept beside that note', async () => {
   await write('mine');
-  await store.services.diary.merge(
+  await store.services.noteStorage.merge(
     [makeNote({id: store.getState().draft.noteId, text: 'imported'})],
     ignore,
   );
@@ -206,7 +207,7 @@ test('words written after the note that took their id outlast a restart', async 
   await write('mine');
   const {noteId: id, updatedAt} = store.getState().draft;
   const createdAt = new Date(Date.parse(updatedAt) + HOUR).toISOString();
-  await store.services.diary.merge(
+  await store.services.noteStorage.merge(
     [makeNote({id, createdAt, text: 'imported'})],
     ignore,
   );
@@ -218,10 +219,10 @@ test('words written after the note that took their id outlast a restart', async 
 
 test('a second Keep, while the first is saving, does nothing', async () => {
   await write('once');
-  const {revision} = store.getState().diary;
+  const add = jest.spyOn(store.services.noteStorage, 'add');
   store.dispatch(keepDraft());
   await run(keepDraft());
-  expect(store.getState().diary.revision).toBe(revision + 1);
+  expect(add).toHaveBeenCalledTimes(1);
 });
 
 test('a draft of only spaces is not kept', async () => {

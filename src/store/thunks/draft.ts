@@ -7,7 +7,7 @@ import {draftChanged, draftClosed} from '../slices/draft';
 import {noticeShown} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import type {Thunk} from '../types';
-import {readDiary, refreshDiary} from './diary';
+import {syncIndex, syncIndexOrShut} from './noteIndex';
 import {saveOrTell, trySaving} from './saving';
 import {tellFailure, withdrawFailure} from './writeFailures';
 
@@ -17,9 +17,9 @@ const FOLD_SEEDS = 1_000_000;
 export const openDraft =
   (): Thunk =>
   (dispatch, getState, {device}) => {
-    const {draft, diary} = getState();
+    const {draft, index} = getState();
     if (draft.noteId === null) {
-      const {paperColor, fontId} = startingChoices(diary) ?? draft;
+      const {paperColor, fontId} = startingChoices(index) ?? draft;
       dispatch(
         draftChanged({
           noteId: device.cryptography.randomUuid(),
@@ -61,20 +61,20 @@ export const discardDraft = (): Thunk => (dispatch, getState) => {
 
 const storeDraftAsNote =
   (): Thunk<Promise<Note>> =>
-  async (dispatch, getState, {device, diary}) => {
+  async (dispatch, getState, {device, noteStorage}) => {
     const {draft} = getState();
     const note = noteFromDraft(draft, draft.noteId!, device.readClock());
     // With the id stored first, a launch after a kill can tell whether the note made it.
     await dispatch(trySaving('draft'));
-    const isAdded = await diary.add(note).catch(async error => {
+    const isAdded = await noteStorage.add(note).catch(async error => {
       // It may have landed, so later edits must count as newer than it.
       dispatch(draftChanged({updatedAt: note.createdAt}));
       await dispatch(trySaving('draft'));
       // The jar shows it if it landed, but a failed read must not take the editor away.
-      await dispatch(readDiary()).catch(() => undefined);
+      await dispatch(syncIndex()).catch(() => undefined);
       throw error;
     });
-    const [stored] = isAdded ? [note] : await diary.notes([note.id]);
+    const [stored] = isAdded ? [note] : await noteStorage.notes([note.id]);
     if (stored && showsSheet(stored, draft)) {
       return stored;
     }
@@ -90,7 +90,7 @@ export const keepDraft =
     }
     dispatch(sessionChanged({keeping: true}));
     try {
-      await dispatch(refreshDiary(await dispatch(storeDraftAsNote())));
+      await dispatch(syncIndexOrShut(await dispatch(storeDraftAsNote())));
       dispatch(withdrawFailure('keep'));
       dispatch(draftClosed());
       dispatch(trySaving('draft'));
@@ -103,16 +103,16 @@ export const keepDraft =
 /** After a kill between storing a note and closing its draft, only the note may stay. */
 export const dropKeptDraft =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, {diary}) => {
+  async (dispatch, getState, {noteStorage}) => {
     const {draft} = getState();
     if (draft.noteId === null) {
       return;
     }
-    const [note] = await diary.notes([draft.noteId]);
+    const [note] = await noteStorage.notes([draft.noteId]);
     const wasKept = note
       ? showsSheet(note, draft) ||
         instantOf(draft.updatedAt) <= instantOf(note.createdAt)
-      : await diary.wasDeleted(draft.noteId);
+      : await noteStorage.wasDeleted(draft.noteId);
     if (wasKept) {
       dispatch(draftClosed());
     }

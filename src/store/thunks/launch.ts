@@ -4,9 +4,8 @@ import {noticeShown} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
-import {readDiary} from './diary';
 import {dropKeptDraft} from './draft';
-import {tidyDiary} from './recovery';
+import {completeIndex, syncIndex} from './noteIndex';
 import {createSaveListener} from './saving';
 
 /** Milliseconds from the first frame, which only measures the room for the jar. */
@@ -34,7 +33,7 @@ export const openDiary =
       });
       const draftFault = await persistence.load();
       dispatch(sessionChanged({hasSettings: true}));
-      await dispatch(readDiary());
+      await dispatch(syncIndex());
       await persistence.start(store, createSaveListener(dispatch, getState));
       if (draftFault) {
         dispatch(noticeShown({text: `editor.${draftFault}`}));
@@ -43,7 +42,7 @@ export const openDiary =
       const locked = getState().settings.lockType !== 'off';
       dispatch(sessionChanged({phase: 'ready', locked}));
       requestAnimationFrame(() =>
-        setTimeout(() => dispatch(tidyDiary()), JAR_PAINTED_AFTER),
+        setTimeout(() => dispatch(completeIndex()), JAR_PAINTED_AFTER),
       );
       // The last export's receiver has had time to read it. A failure leaves it to the next launch.
       device.files.clear().catch(() => undefined);

@@ -4,7 +4,7 @@ import {wasAwayTooLong} from '../../rules/lock/lockout';
 import type {Clocks} from '../../rules/lock/lockout';
 import {sessionChanged} from '../slices/session';
 import type {Thunk} from '../types';
-import {refreshDiary} from './diary';
+import {syncIndexOrShut} from './noteIndex';
 import {trySaving} from './saving';
 
 /** The date can also change with the time zone, so midnight isn't the only time to check. */
@@ -18,12 +18,12 @@ export const readClocks = (): Clocks => ({
 const refreshOnNewDay =
   (): Thunk =>
   (dispatch, getState, {device}) => {
-    const {session, diary} = getState();
+    const {session, index} = getState();
     if (
       session.phase === 'ready' &&
-      diary.today !== dayKeyOf(device.readClock())
+      index.today !== dayKeyOf(device.readClock())
     ) {
-      dispatch(refreshDiary());
+      dispatch(syncIndexOrShut());
     }
   };
 

@@ -9,8 +9,7 @@ import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {transferMoved} from '../slices/transfer';
 import type {FailedJob, Transfer} from '../slices/transfer';
 import type {Thunk} from '../types';
-import {refreshDiary} from './diary';
-import {storedNoteIds} from './recovery';
+import {storedNoteIds, syncIndexOrShut} from './noteIndex';
 import {startJob} from './transferJob';
 
 /** The rest of a reading's progress is the comparison with the diary. */
@@ -41,14 +40,14 @@ export const endTransfer =
 
 export const exportDiary =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, {device, diary}) => {
+  async (dispatch, getState, {device, noteStorage}) => {
     if (getState().transfer.step !== 'idle') {
       return;
     }
     try {
       const {onProgress} = dispatch(startJob('export'));
       const {names, unreadable} = await writeBackup(
-        diary,
+        noteStorage,
         await dispatch(storedNoteIds()),
         device.files,
         device.readClock(),
@@ -85,7 +84,7 @@ export const exportDiary =
 
 const offerFile =
   (file: PickedFile): Thunk<Promise<void>> =>
-  async (dispatch, _getState, {diary, offered}) => {
+  async (dispatch, _getState, {noteStorage, offered}) => {
     const {onProgress, isCancelled} = dispatch(startJob('read'));
     try {
       const backup = await readBackup(file, read =>
@@ -97,7 +96,7 @@ const offerFile =
         return;
       }
       const ids = await dispatch(storedNoteIds());
-      const summary = await summarise(backup, diary, ids, compared =>
+      const summary = await summarise(backup, noteStorage, ids, compared =>
         onProgress(FILE_SHARE + compared * (1 - FILE_SHARE)),
       );
       if (!isCancelled()) {
@@ -128,7 +127,7 @@ export const pickBackup =
 
 export const importBackup =
   (job: 'merge' | 'replace'): Thunk<Promise<void>> =>
-  async (dispatch, _getState, {diary, offered}) => {
+  async (dispatch, _getState, {noteStorage, offered}) => {
     const {backup} = offered;
     if (!backup?.notes.length) {
       return;
@@ -137,8 +136,8 @@ export const importBackup =
     const {onProgress} = dispatch(startJob(job));
     const imported =
       job === 'merge'
-        ? diary.merge(backup.notes, onProgress)
-        : diary
+        ? noteStorage.merge(backup.notes, onProgress)
+        : noteStorage
             .replace(backup.notes, backup.damagedIds, onProgress)
             .then(() => backup.notes.length);
     const outcome = await imported.then(
@@ -151,6 +150,6 @@ export const importBackup =
           error,
         ),
     );
-    await dispatch(refreshDiary());
+    await dispatch(syncIndexOrShut());
     dispatch(transferMoved(outcome));
   };
