@@ -1,6 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
-import {Provider} from 'react-redux';
 import {phoneStore} from './fakes/memoryStore';
 import {fakeLocales} from './fakes/native';
 import {
@@ -9,6 +8,7 @@ import {
   kill,
   launch,
   outwaitGuard,
+  shake,
   storedNotes,
   tap,
   wait,
@@ -78,6 +78,24 @@ describe('the Day viewer', () => {
   });
 
   test.each([
+    ['the next note', ['next-note'], 'c'],
+    ['the one before, at the end', ['next-note', 'next-note'], 'b'],
+  ])(
+    'after a delete that empties a day read on to, shows %s',
+    async (_, turns, text) => {
+      await launch([
+        ...on('2024-07-14', 'a'),
+        ...on('2024-07-15', 'b'),
+        ...on(TODAY, 'c'),
+      ]);
+      await tap('tab-calendar', 'day-2024-07-14', ...turns);
+      expect(isShown('note-chip-0')).toBe(false);
+      await tap('delete-note', 'confirm');
+      await expectInView(text, '1 / 1');
+    },
+  );
+
+  test.each([
     ['a few words', 1, 'Warm tea', false],
     ['a few words at 200%', 2, 'Warm tea '.repeat(18).trim(), true],
     ['a long list', 1, [...Array(18).keys()].join('\n'), true],
@@ -131,14 +149,14 @@ describe('the Day viewer', () => {
 
   test('keeps the title of the day reached when a read fails', async () => {
     await launch(makeDiary(60, {lastDay: TODAY, days: 9, drawings: 0}));
-    const {services} = screen.UNSAFE_getByType(Provider).props.store;
     await tap('tab-calendar', 'day-2024-07-14');
     await outwaitGuard();
     while (!screen.queryByText('Tuesday, July 16, 2024')) {
       await tap('next-note');
     }
-    services.noteStorage.ranked = ioError;
-    await tap('next-note');
+    phoneStore.onRead = ioError;
+    await tap('next-note', 'next-note');
+    await wait(400);
     expect(isShown('retry')).toBe(true);
     expect(screen.getByRole('heading')).toHaveTextContent(
       'Tuesday, July 16, 2024',
@@ -197,13 +215,16 @@ describe('Rediscover', () => {
     Dimensions.set({window});
   });
 
-  test('Another never gives the note on screen', async () => {
+  test.each([
+    ['Another', () => tap('another')],
+    ['a shake with the card open', () => wait(1500).then(shake)],
+  ])('%s never gives the note on screen', async (_, drawAgain) => {
     await launch(on('2024-06-01', 'a', 'b', 'c'));
     await tap('lid');
     const shown = () => screen.getByTestId('sheet').props['aria-label'];
     for (let draw = 0; draw < 20; draw++) {
       const before = shown();
-      await tap('another');
+      await drawAgain();
       expect(shown()).not.toBe(before);
     }
   });

@@ -42,7 +42,7 @@ export async function main({drafts, moments, strangeFiles}) {
     file,
     notes,
     characters: notes.map(note => countCharacters(note.text)),
-    order: (await newPhone.allEntries()).map(entry => entry.id),
+    order: await idsIn(newPhone),
     verdicts: await Promise.all(
       strangeFiles.map(async bytes => {
         const contents = await read(Uint8Array.from(bytes));

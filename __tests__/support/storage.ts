@@ -9,8 +9,12 @@ export const diaryOn = store =>
 
 export const byId = notes => [...notes].sort((a, b) => (a.id < b.id ? -1 : 1));
 
-export const idsIn = async diary =>
-  (await diary.allEntries()).map(({id}) => id);
+export async function entriesIn(diary) {
+  await diary.loadIndex();
+  return (await diary.overview('')).entries;
+}
+
+export const idsIn = async diary => (await entriesIn(diary)).map(({id}) => id);
 
 export const notesIn = async diary =>
   byId(await diary.notes(await idsIn(diary)));

@@ -25,7 +25,7 @@ export function createDiaryStore(device: Device): DiaryStore {
     middleware: defaults =>
       defaults({
         thunk: {extraArgument: services},
-        // Both checks would walk every point of the drawing on every action.
+        // Both checks would walk every entry of the index, and every point of the drawing, on every action.
         immutableCheck: false,
         serializableCheck: false,
       }),

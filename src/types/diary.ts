@@ -34,6 +34,8 @@ export interface Overview {
   todayCount: number;
   /** The last note of the latest day with notes before the newest note's day. */
   previousDayEnd?: IndexEntry;
+  /** Every note, in reading order. Absent until all of the index has loaded. */
+  entries?: IndexEntry[];
 }
 
 export interface DayDot {
@@ -41,20 +43,6 @@ export interface DayDot {
   latest: IndexEntry;
   /** The note before the latest, on a day that has one. */
   previous?: IndexEntry;
-}
-
-export type DayDots = Partial<Record<string, DayDot>>;
-
-/** Whole days of notes in reading order: by day, then by time. A note's rank counts from the diary's first, at 0. */
-export interface RankedDays {
-  firstRank: number;
-  entries: IndexEntry[];
-}
-
-export interface MonthTally {
-  firstDay: string;
-  /** Notes on each paper. */
-  papers: number[];
 }
 
 export type OnProgress = (fraction: number) => void;

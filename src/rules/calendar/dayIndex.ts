@@ -1,12 +1,7 @@
-import type {
-  DayDots,
-  IndexEntry,
-  MonthTally,
-  PageSummary,
-  Tally,
-} from '../../types/diary';
+import type {IndexEntry, PageSummary, Tally} from '../../types/diary';
 import type {Note} from '../../types/note';
-import {firstOfMonth, instantOf, monthOf} from './dates';
+import {instantOf, monthOf} from './dates';
+import {byDayThenTime, compareText} from './readingOrder';
 import {PAPER_COUNT} from '../note/note';
 import {sum} from '../numbers';
 
@@ -24,15 +19,6 @@ export const entryOf = (note: Note): IndexEntry => ({
   fontId: note.fontId,
   foldSeed: note.foldSeed,
 });
-
-const compareText = (a: string, b: string): number =>
-  a < b ? -1 : a > b ? 1 : 0;
-
-export const byTime = (a: IndexEntry, b: IndexEntry): number =>
-  a.at - b.at || compareText(a.id, b.id);
-
-export const byDayThenTime = (a: IndexEntry, b: IndexEntry): number =>
-  compareText(a.dayKey, b.dayKey) || byTime(a, b);
 
 export function tallyOf(notes: Pick<Note, 'dayKey' | 'paperColor'>[]): Tally {
   const papers = new Array<number>(PAPER_COUNT).fill(0);
@@ -56,16 +42,6 @@ export function tallyOfCatalogue(catalogue: PageSummary[]): Tally {
   }
   const span = lastDay ? {firstDay: catalogue[0].firstDay, lastDay} : null;
   return {count: sum(papers), papers, span};
-}
-
-export function monthsOf(catalogue: PageSummary[]): MonthTally[] {
-  const months = new Map<string, number[]>();
-  for (const {firstDay, papers} of catalogue) {
-    const month = firstOfMonth(firstDay);
-    const earlier = months.get(month);
-    months.set(month, earlier?.map((count, i) => count + papers[i]) ?? papers);
-  }
-  return Array.from(months, ([firstDay, papers]) => ({firstDay, papers}));
 }
 
 /** Null for an empty page. */
@@ -137,23 +113,4 @@ export function placeEntries(
     page.push(entry);
   }
   return changed;
-}
-
-export function dotsOf(entries: IndexEntry[]): DayDots {
-  const dots: DayDots = {};
-  for (const entry of entries) {
-    const dot = dots[entry.dayKey];
-    if (!dot) {
-      dots[entry.dayKey] = {count: 1, latest: entry};
-      continue;
-    }
-    dot.count++;
-    if (byTime(entry, dot.latest) > 0) {
-      dot.previous = dot.latest;
-      dot.latest = entry;
-    } else if (!dot.previous || byTime(entry, dot.previous) > 0) {
-      dot.previous = entry;
-    }
-  }
-  return dots;
 }

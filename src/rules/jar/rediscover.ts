@@ -1,28 +1,28 @@
 const REMEMBERED = 5;
 
 /**
- * Picks uniformly from a pool without listing it: a pick that is recent or
- * unreadable is put aside, and another is made from the rest.
+ * The ids of the first `poolSize` notes in a uniformly random order, but with the recent ones last.
+ * It is shuffled only as far as it is read, which is past the first only if that note can't be.
  */
-export async function pickFromPool<Item extends {id: string}>(
+export function* drawOrder(
+  notes: {id: string}[],
   poolSize: number,
-  itemAt: (rank: number) => Promise<Item | null>,
   recentIds: string[],
   random: () => number,
-): Promise<Item | null> {
-  const leftOut = poolSize > REMEMBERED ? recentIds : [];
+): Generator<string> {
+  const heldBack: string[] = [];
   const swapped = new Map<number, number>();
-  let recentItem: Item | null = null;
   for (let left = poolSize; left > 0; left--) {
     const slot = Math.floor(random() * left);
-    const item = await itemAt(swapped.get(slot) ?? slot);
-    if (item && !leftOut.includes(item.id)) {
-      return item;
-    }
-    recentItem ??= item;
+    const {id} = notes[swapped.get(slot) ?? slot];
     swapped.set(slot, swapped.get(left - 1) ?? left - 1);
+    if (poolSize > REMEMBERED && recentIds.includes(id)) {
+      heldBack.push(id);
+    } else {
+      yield id;
+    }
   }
-  return recentItem;
+  yield* heldBack;
 }
 
 export const withRecent = (recentIds: string[], id: string): string[] =>

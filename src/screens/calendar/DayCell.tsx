@@ -6,15 +6,15 @@ import {Choice} from '../../components/Choice';
 import {Label} from '../../components/Label';
 import {DOT_SIZE, PaperDot} from '../../components/PaperDot';
 import {useDateLabels} from '../../i18n/useDateLabels';
+import {dotOn} from '../../rules/calendar/readingOrder';
 import {PAPERS} from '../../theme/papers';
-import type {DayDots} from '../../types/diary';
+import type {IndexEntry} from '../../types/diary';
 
 /** How much of the second dot shows. */
 const PEEK = 7;
 
 export interface DayGridState {
-  /** Undefined while they are being read. */
-  dots?: DayDots;
+  entries: IndexEntry[];
   today: string;
   selected: string;
   onChoose(dayKey: string): void;
@@ -26,16 +26,16 @@ export const DayGridContext = createContext<DayGridState | null>(null);
 export function DayCell({date}: {date?: DateData}): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
-  const {dots, today, selected, onChoose} = useContext(DayGridContext)!;
+  const {entries, today, selected, onChoose} = useContext(DayGridContext)!;
   const dayKey = date!.dateString;
-  const dot = dots?.[dayKey];
+  const dot = dotOn(entries, dayKey);
   const paper = dot && PAPERS[dot.latest.paperColor];
   const isToday = dayKey === today;
   const isOutOfReach = dayKey > today && !dot;
   const label = [
     isToday && t('calendar.today'),
     dates.day(dayKey, 'fullDate'),
-    dots && t('notes', {count: dot?.count ?? 0}),
+    t('notes', {count: dot?.count ?? 0}),
     paper && t('calendar.latest', {paper: t(`paper.${paper.name}`)}),
   ];
   return (

@@ -1,21 +1,21 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import React, {useCallback, useState} from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {TabScreen} from '../../components/layout';
-import {ReadFailure} from '../../components/ReadFailure';
+import {Pending} from '../../components/Pending';
 import {useDateLabels} from '../../i18n/useDateLabels';
-import {dotsOf} from '../../rules/calendar/dayIndex';
 import {isInPeriod} from '../../rules/calendar/periods';
-import {sum} from '../../rules/numbers';
+import {countBetween, dotOn} from '../../rules/calendar/readingOrder';
 import {
   useDiaryDispatch,
-  useDiaryRead,
   useDiarySelector,
+  useWholeIndex,
 } from '../../store/hooks';
 import {calendarMoved} from '../../store/slices/calendar';
 import {showPeriod} from '../../store/thunks/calendar';
+import type {IndexEntry} from '../../types/diary';
 import {DayGrid} from './DayGrid';
 import {GridCard} from './GridCard';
 import {MonthJump} from './MonthJump';
@@ -23,41 +23,24 @@ import {useDateConventions} from './useDateConventions';
 import {usePeriod} from './usePeriod';
 import {Wall} from './wall/Wall';
 
-export function DaysScreen(): React.JSX.Element {
+function Days({entries}: {entries: IndexEntry[]}): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
   const navigation = useNavigation();
   const dispatch = useDiaryDispatch();
   const {weekStart} = useDateConventions();
   const today = useDiarySelector(state => state.index.today);
-  const total = useDiarySelector(state => state.index.tally.count);
   const chosen = useDiarySelector(state => state.calendar.chosen);
   const [isJumping, setIsJumping] = useState(false);
   const {latestDay, shown, period, ...turns} = usePeriod(today, weekStart);
   const {firstDay, lastDay} = period;
-  const {value, lastValue, failure, retry} = useDiaryRead(
-    useCallback(
-      async diary => {
-        const entries = await diary.between(firstDay, lastDay);
-        const months = await diary.months();
-        return {
-          dots: dotsOf(entries),
-          months,
-          total: sum(months.map(({papers}) => sum(papers))),
-          noteCount: (await diary.countBefore(firstDay)) + entries.length,
-          isPeriodEmpty: entries.length === 0,
-        };
-      },
-      [firstDay, lastDay],
-    ),
-    {followsChanges: useIsFocused()},
-  );
-  const dots = value?.dots;
-  const isChosenEmpty = chosen && isInPeriod(period, chosen) && !dots?.[chosen];
+  const isPeriodEmpty = countBetween(entries, firstDay, lastDay) === 0;
+  const isChosenEmpty =
+    chosen && isInPeriod(period, chosen) && !dotOn(entries, chosen);
 
   function choose(dayKey: string): void {
     dispatch(calendarMoved({shown: dayKey, chosen: dayKey}));
-    if (dots?.[dayKey]) {
+    if (dotOn(entries, dayKey)) {
       navigation.navigate('Day', {dayKey, from: 'grid'});
     }
   }
@@ -68,27 +51,20 @@ export function DaysScreen(): React.JSX.Element {
   }
 
   return (
-    <TabScreen>
-      <Wall
-        contents={failure ? undefined : lastValue}
-        isCurrent={value?.total === total}
-        onShowMonth={showMonth}>
+    <>
+      <Wall {...{entries, lastDay, isPeriodEmpty}} onShowMonth={showMonth}>
         <GridCard
           period={period}
           {...turns}
           onUnit={unit => dispatch(calendarMoved({unit}))}
           onJump={() => setIsJumping(true)}>
-          {failure ? (
-            <ReadFailure failure={failure} onRetry={retry} />
-          ) : (
-            <DayGrid
-              {...{period, weekStart, dots, today}}
-              selected={chosen ?? today}
-              onChoose={choose}
-              onTurn={by => (by > 0 ? turns.onNext : turns.onPrevious)?.()}
-            />
-          )}
-          {dots && isChosenEmpty && (
+          <DayGrid
+            {...{period, weekStart, entries, today}}
+            selected={chosen ?? today}
+            onChoose={choose}
+            onTurn={by => (by > 0 ? turns.onNext : turns.onPrevious)?.()}
+          />
+          {isChosenEmpty && (
             <EmptyDay testID="empty-day" role="alert">
               <Label $bold $centred>
                 {t('calendar.empty.day')}
@@ -99,7 +75,7 @@ export function DaysScreen(): React.JSX.Element {
             </EmptyDay>
           )}
         </GridCard>
-        {!failure && lastValue?.isPeriodEmpty && (
+        {isPeriodEmpty && (
           <EmptyPeriod $tone="secondText" $centred>
             {t(`calendar.empty.${period.unit}`)}
           </EmptyPeriod>
@@ -107,13 +83,21 @@ export function DaysScreen(): React.JSX.Element {
       </Wall>
       {isJumping && (
         <MonthJump
-          shown={shown}
+          {...{entries, shown, weekStart}}
           lastDay={latestDay}
-          months={lastValue?.months ?? []}
           onJump={showMonth}
           onClose={() => setIsJumping(false)}
         />
       )}
+    </>
+  );
+}
+
+export function DaysScreen(): React.JSX.Element {
+  const {entries, ...loading} = useWholeIndex(useIsFocused());
+  return (
+    <TabScreen>
+      {entries ? <Days entries={entries} /> : <Pending {...loading} />}
     </TabScreen>
   );
 }

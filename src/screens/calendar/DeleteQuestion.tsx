@@ -26,7 +26,7 @@ export function DeleteQuestion({
   const {t} = useTranslation();
   const dates = useDateLabels();
   const {has24HourClock} = useDateConventions();
-  const {value: note} = useStoredNote(entry);
+  const {note} = useStoredNote(entry);
   return (
     <Confirmation
       title={t('day.deleteTitle')}

@@ -9,15 +9,16 @@ import {Prompt} from '../../components/Prompt';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {monthOf} from '../../rules/calendar/dates';
 import {dayInMonth, yearOf} from '../../rules/calendar/days';
-import {sum} from '../../rules/numbers';
+import {tallyOf} from '../../rules/calendar/dayIndex';
 import {PAPERS} from '../../theme/papers';
-import type {MonthTally} from '../../types/diary';
+import type {IndexEntry} from '../../types/diary';
 import {Stepper} from './Stepper';
 
 interface MonthJumpProps {
   shown: string;
   lastDay: string;
-  months: MonthTally[];
+  entries: IndexEntry[];
+  weekStart: number;
   onJump(dayKey: string): void;
   onClose(): void;
 }
@@ -25,7 +26,7 @@ interface MonthJumpProps {
 export function MonthJump({
   shown,
   lastDay,
-  months,
+  entries,
   onJump,
   onClose,
 }: MonthJumpProps): React.JSX.Element {
@@ -56,9 +57,9 @@ export function MonthJump({
       </Stepper>
       <Months $gap={6}>
         {firstDays.map(first => {
-          const {papers = []} =
-            months.find(({firstDay}) => firstDay === first) ?? {};
-          const count = sum(papers);
+          const {count, papers} = tallyOf(
+            entries.filter(({dayKey}) => monthOf(dayKey) === monthOf(first)),
+          );
           return (
             <Month
               key={first}

@@ -1,16 +1,17 @@
-import React, {useState} from 'react';
+import React from 'react';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Carousel} from 'react-native-reanimated-carousel';
 import {Expanded} from '../../components/layout';
 import {useBox} from '../../components/useBox';
+import type {IndexEntry} from '../../types/diary';
 import {StoredSheet} from './StoredSheet';
 import {useDateConventions} from './useDateConventions';
 import type {ReadingPosition} from './useReading';
 import {useSwipe} from './useSwipe';
 
 interface NotePagerProps {
+  entries: IndexEntry[];
   position: ReadingPosition;
-  lastRank: number;
   onTurn(by: number): void;
 }
 
@@ -20,26 +21,22 @@ const RING = [0, 1, 2, 3, 4];
 
 /** The note in view and one to each side. No other is read or drawn. */
 export function NotePager({
-  position: {rank, near},
-  lastRank,
+  entries,
+  position: {place, turns},
   onTurn,
 }: NotePagerProps): React.JSX.Element {
   const {has24HourClock} = useDateConventions();
   const [{width, height}, onLayout] = useBox(CHROME_HEIGHT);
-  // The carousel starts on its slide 0.
-  const [firstShown] = useState(rank);
   const {gesture, offset} = useSwipe({
-    slide: rank - firstShown,
-    first: -firstShown,
-    last: lastRank - firstShown,
+    slide: turns,
+    first: turns - place,
+    last: turns - place + entries.length - 1,
     ...{width, onTurn},
   });
 
   function renderSlide({item: slot}: {item: number}): React.JSX.Element {
-    const shown = [rank - 1, rank, rank + 1].find(
-      each => (each - firstShown - slot) % RING.length === 0,
-    );
-    const entry = shown !== undefined && near.entries[shown - near.firstRank];
+    const side = [-1, 0, 1].find(by => (turns + by - slot) % RING.length === 0);
+    const entry = side !== undefined && entries[place + side];
     return (
       <Expanded>
         {entry && (

@@ -22,7 +22,7 @@ const MARGIN = 16;
 export const StoredSheet = memo(
   ({entry, width, height, has24HourClock}: StoredSheetProps) => {
     const dates = useDateLabels();
-    const {value: note, failure, retry} = useStoredNote(entry);
+    const {note, failure, retry} = useStoredNote(entry);
     const side = Math.floor(Math.min(width - 2 * MARGIN, height - TIME_HEIGHT));
     return (
       <ScrollView

@@ -1,101 +1,65 @@
 import {useCallback, useMemo, useState} from 'react';
+import {dayStart, entriesOn, placeOf} from '../../rules/calendar/readingOrder';
 import {clamp} from '../../rules/numbers';
-import {
-  useDiaryDispatch,
-  useDiaryRead,
-  useDiarySelector,
-} from '../../store/hooks';
-import {deleteNote} from '../../store/thunks/keptNotes';
-import type {IndexEntry, RankedDays} from '../../types/diary';
-import type {Failure} from '../../types/failure';
+import type {IndexEntry} from '../../types/diary';
 
-export interface ReadingPosition {
-  /** The one record of where the reader is. The pager, the labels and Delete all follow it. */
-  rank: number;
-  /** The days round `rank`, as far as they have been read. */
-  near: RankedDays;
-  /** Quick taps can outrun the reading. The note and its day are then the nearest that is known. */
-  isKnown: boolean;
+/** The one record of where the reader is. The pager, the labels and Delete all follow it. */
+interface Bookmark {
   entry: IndexEntry;
+  /** Notes turned since the viewer opened. Unlike a place, it holds when the index changes. */
+  turns: number;
+}
+
+export interface ReadingPosition extends Bookmark {
+  place: number;
   day: IndexEntry[];
-  /** The rank of the day's first note. */
-  dayRank: number;
 }
 
-export interface Reading {
-  /** Undefined until the opening note is found. */
+interface Reading {
+  /** Undefined where there is no note to show. */
   position?: ReadingPosition;
-  lastRank: number;
-  hasMoved: boolean;
-  /** 'over' once a day has lost its last note, or if the opened one has none. */
-  phase: 'reading' | 'deleting' | 'over';
-  failure?: Failure;
-  retry(): void;
-  turnTo(rank: number): void;
+  turnTo(entry: IndexEntry): void;
   turnBy(notes: number): void;
-  remove(position: ReadingPosition): Promise<void>;
 }
-
-/** One more than the pager draws, so that a turn finds its neighbours ready. */
-const REACH = 2;
 
 /** A reader's way through the whole diary, from a day's first note or a named one. */
-export function useReading(dayKey: string, noteId?: string): Reading {
-  const dispatch = useDiaryDispatch();
-  const lastRank = useDiarySelector(state => state.index.tally.count - 1);
-  const [turnedTo, setTurnedTo] = useState<number>();
-  const [openingRank, setOpeningRank] = useState<number>();
-  const [phase, setPhase] = useState<Reading['phase']>('reading');
-  const {lastValue, failure, retry} = useDiaryRead(
-    useCallback(
-      async diary => {
-        const rank = turnedTo ?? (await diary.rankOf(dayKey, noteId));
-        return rank === null
-          ? null
-          : {rank, near: await diary.ranked(rank - REACH, rank + REACH)};
-      },
-      [turnedTo, dayKey, noteId],
-    ),
-    {followsChanges: phase === 'reading'},
-  );
-  if (lastValue && openingRank === undefined) {
-    setOpeningRank(lastValue.rank);
-  }
+export function useReading(
+  entries: IndexEntry[],
+  dayKey: string,
+  noteId?: string,
+): Reading {
+  const [bookmark, setBookmark] = useState<Bookmark | undefined>(() => {
+    const entry =
+      entriesOn(entries, dayKey).find(({id}) => id === noteId) ??
+      entries[dayStart(entries, dayKey)];
+    return entry && {entry, turns: 0};
+  });
 
   const position = useMemo(() => {
-    if (lastValue?.near.entries.length) {
-      const {firstRank, entries} = lastValue.near;
-      const rank = turnedTo ?? lastValue.rank;
-      const entry = entries[clamp(rank - firstRank, 0, entries.length - 1)];
-      const day = entries.filter(each => each.dayKey === entry.dayKey);
-      return {
-        ...{rank, entry, day},
-        near: lastValue.near,
-        isKnown: rank - firstRank in entries,
-        dayRank: firstRank + entries.indexOf(day[0]),
-      };
+    if (bookmark && entries.length > 0) {
+      const place = placeOf(entries, bookmark.entry);
+      const entry = entries[place];
+      return {...bookmark, entry, place, day: entriesOn(entries, entry.dayKey)};
     }
-  }, [lastValue, turnedTo]);
+  }, [entries, bookmark]);
 
-  async function remove({rank, entry, day}: ReadingPosition): Promise<void> {
-    setPhase('deleting');
-    const isGone = await dispatch(deleteNote(entry));
-    // The day's next note takes over the rank, or else the one before is shown.
-    const wasLast = day.length > 1 && entry === day[day.length - 1];
-    setTurnedTo(isGone && wasLast ? rank - 1 : rank);
-    setPhase(isGone && day.length === 1 ? 'over' : 'reading');
-  }
+  // Taps can come faster than renders, so each starts from the one before.
+  const turn = useCallback(
+    (goal: (from: number) => number) =>
+      setBookmark(before => {
+        const from = placeOf(entries, before!.entry);
+        const to = clamp(goal(from), 0, entries.length - 1);
+        return {entry: entries[to], turns: before!.turns + to - from};
+      }),
+    [entries],
+  );
 
   return {
     position,
-    lastRank,
-    hasMoved: turnedTo !== undefined && turnedTo !== openingRank,
-    phase: lastValue === null ? 'over' : phase,
-    failure,
-    retry,
-    turnTo: setTurnedTo,
-    turnBy: notes =>
-      setTurnedTo(rank => clamp((rank ?? openingRank!) + notes, 0, lastRank)),
-    remove,
+    turnTo: useCallback(
+      entry => turn(() => placeOf(entries, entry)),
+      [entries, turn],
+    ),
+    turnBy: notes => turn(from => from + notes),
   };
 }

@@ -39,14 +39,14 @@ export function JarScreen(): React.JSX.Element {
   const [area, onLayout] = useBox(CHROME_HEIGHT);
   const view = useMemo(() => fitJar(area), [area]);
   const {pile, run, olderPapers, isAwaiting} = useJarContents(isFocused);
-  const {rediscovery, pick, close} = useRediscovery();
+  const {rediscovery, draw, close} = useRediscovery(today);
   const areaRef = useFoldTarget(area, isFocused && !rediscovery);
   const lid = useLidMotion(isAwaiting && !reduceMotion, rediscovery !== null);
 
   useJarSensor({
     isOn: isFocused && isUncovered,
     movesNotes: !reduceMotion && count > 0,
-    onShake: pick,
+    onShake: draw,
     pile,
     run,
   });
@@ -65,7 +65,7 @@ export function JarScreen(): React.JSX.Element {
         <ButtonOverJar
           testID="lid"
           aria-label={t('jar.lid')}
-          onPress={pick}
+          onPress={draw}
           onPressIn={() => lid.pressed.set(1)}
           onPressOut={() => lid.pressed.set(0)}
           style={placeOnScreen(view, LID_AND_NECK)}
@@ -87,6 +87,7 @@ export function JarScreen(): React.JSX.Element {
         <RediscoverCard
           rediscovery={rediscovery}
           today={today}
+          onAnother={draw}
           onClose={close}
         />
       )}

@@ -7,8 +7,8 @@ import {dialogBodyWidth} from '../../components/dialog/DialogCard';
 import {Glyph} from '../../components/Glyph';
 import {WhenFontsLoaded} from '../../components/WhenFontsLoaded';
 import {Label} from '../../components/Label';
+import {Pending} from '../../components/Pending';
 import {Prompt} from '../../components/Prompt';
-import {ReadFailure} from '../../components/ReadFailure';
 import {ReadableSheet} from '../../components/sheet/ReadableSheet';
 import {Tappable} from '../../components/Tappable';
 import type {TextButtonProps} from '../../components/TextButton';
@@ -19,12 +19,14 @@ import type {Rediscovery} from './useRediscovery';
 interface RediscoverCardProps {
   rediscovery: Rediscovery;
   today: string;
+  onAnother(): void;
   onClose(): void;
 }
 
 export function RediscoverCard({
   rediscovery,
   today,
+  onAnother,
   onClose,
 }: RediscoverCardProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -32,14 +34,13 @@ export function RediscoverCard({
   const navigation = useNavigation();
   const side = dialogBodyWidth(useWindowDimensions().width);
   const note = 'note' in rediscovery ? rediscovery.note : null;
-  const onAnother = 'note' in rediscovery ? rediscovery.another : undefined;
   const another: TextButtonProps = {
     title: t('rediscover.another'),
     testID: 'another',
     kind: 'primary',
     actsOnce: true,
-    disabled: !onAnother,
-    onPress: () => onAnother?.(),
+    disabled: 'note' in rediscovery && !rediscovery.hasOthers,
+    onPress: onAnother,
   };
 
   function open({dayKey, id}: Note): void {
@@ -55,10 +56,7 @@ export function RediscoverCard({
       dismissTitle={t('close')}
       onDismiss={onClose}>
       {'failure' in rediscovery ? (
-        <ReadFailure
-          failure={rediscovery.failure}
-          onRetry={rediscovery.retry}
-        />
+        <Pending {...rediscovery} />
       ) : note ? (
         <>
           <DateLink

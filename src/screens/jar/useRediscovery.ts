@@ -1,64 +1,65 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useDiaryDispatch, useDiaryRead, useDiaryStore} from '../../store/hooks';
-import {rememberRediscovered} from '../../store/thunks/keptNotes';
+import type {PendingProps} from '../../components/Pending';
+import {dayStart} from '../../rules/calendar/readingOrder';
+import {failureOf} from '../../store/failure';
+import {useDiaryDispatch, useWholeIndex} from '../../store/hooks';
+import {drawOldNote} from '../../store/thunks/keptNotes';
 import type {Failure} from '../../types/failure';
 import type {Note} from '../../types/note';
 
-/** A null note means that nothing is old yet. `another` is absent when there is no other. */
+/** A null note means that nothing is old yet. */
 export type Rediscovery =
-  | {note: Note | null; another?(): void}
-  | {failure: Failure; retry(): void};
+  | {note: Note | null; hasOthers: boolean}
+  | PendingProps;
 
-export function useRediscovery(): {
+interface Card {
+  isDrawing: boolean;
+  note?: Note | null;
+  failure?: Failure;
+}
+
+export function useRediscovery(today: string): {
   rediscovery: Rediscovery | null;
-  pick(): void;
+  /** The lid, a shake and Another are all this. */
+  draw(): void;
   close(): void;
 } {
   const dispatch = useDiaryDispatch();
-  const store = useDiaryStore();
-  const [request, setRequest] = useState<{otherThan?: Note} | null>(null);
-  const {lastValue, failure, retry} = useDiaryRead(
-    useCallback(
-      async diary => {
-        if (!request) {
-          return null;
-        }
-        const {
-          settings,
-          index: {today},
-        } = store.getState();
-        const picked = await diary.randomOlder(
-          today,
-          settings.lastRediscoveredIds,
-          Math.random,
-          request.otherThan?.id,
-        );
-        const hasOthers =
-          picked !== null && (await diary.countBefore(today)) > 1;
-        return {note: picked ?? request.otherThan ?? null, hasOthers};
-      },
-      [request, store],
-    ),
-    {followsChanges: false},
+  const [card, setCard] = useState<Card | null>(null);
+  const {entries, ...loading} = useWholeIndex(card !== null);
+  const isDrawing = entries !== undefined && card?.isDrawing;
+  const shown = card?.note;
+  const draw = useCallback(
+    () => setCard(open => ({...open, isDrawing: true})),
+    [],
   );
-  const note = lastValue?.note;
 
   useEffect(() => {
-    if (note) {
-      dispatch(rememberRediscovered(note.id));
+    let isWanted = true;
+    if (isDrawing) {
+      dispatch(drawOldNote(shown?.id))
+        .then(
+          note => ({note: note ?? shown ?? null}),
+          error => ({failure: failureOf(error)}),
+        )
+        .then(drawn => isWanted && setCard({...drawn, isDrawing: false}));
     }
-  }, [note, dispatch]);
+    return () => {
+      isWanted = false;
+    };
+  }, [isDrawing, shown, dispatch]);
 
-  const found = lastValue && {
-    note: lastValue.note,
-    another:
-      note && lastValue.hasOthers
-        ? () => setRequest({otherThan: note})
-        : undefined,
-  };
-  return {
-    rediscovery: request && (failure ? {failure, retry} : found ?? null),
-    pick: useCallback(() => setRequest({}), []),
-    close: () => setRequest(null),
-  };
+  function rediscovery(): Rediscovery | null {
+    if (!entries) {
+      return loading;
+    }
+    if (card?.failure) {
+      return {failure: card.failure, onRetry: draw};
+    }
+    return shown === undefined
+      ? null
+      : {note: shown, hasOthers: dayStart(entries, today) > 1};
+  }
+
+  return {rediscovery: card && rediscovery(), draw, close: () => setCard(null)};
 }

@@ -111,7 +111,7 @@ describe.each(FAULTS)('when a write %s', fault => {
   test('a rebuild of the index starts again', async () => {
     const damageAndRead = (diary, store) => {
       store.values.set('g1/page/2', '[');
-      return diary.allEntries();
+      return diary.loadIndex();
     };
     const writes = await afterEachBrokenWrite(
       own,

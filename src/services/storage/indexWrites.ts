@@ -1,12 +1,10 @@
 import type {Pages} from '../../rules/calendar/dayIndex';
 import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, PageSummary} from '../../types/diary';
-import {inBatches} from './batches';
+import {PAGES_PER_CALL, inBatches} from './batches';
 import {rootValue} from './generations';
 import {encodeCatalogue, encodePage} from './indexFormat';
 import {ROOT_KEY, catalogueKey, pageKey} from './keys';
-
-const PAGES_PER_CALL = 50;
 
 export const pageValues = (
   generation: number,

@@ -1,9 +1,11 @@
-import {catalogueWith} from '../../rules/calendar/dayIndex';
+import {catalogueWith, tallyOf} from '../../rules/calendar/dayIndex';
 import type {Pages} from '../../rules/calendar/dayIndex';
+import {withChange} from '../../rules/calendar/readingOrder';
 import {storedNote} from '../../rules/note/noteCheck';
 import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, PageSummary} from '../../types/diary';
 import type {Note} from '../../types/note';
+import {PAGES_PER_CALL, inBatches} from './batches';
 import {decodePage} from './indexFormat';
 import {headValues, pageValues, writePages} from './indexWrites';
 import {catalogueKey, noteKey, pageKey} from './keys';
@@ -14,8 +16,10 @@ import type {StoredValue} from './readValues';
 export interface LiveIndex {
   readonly generation: number;
   catalogue: PageSummary[];
+  /** Of the pages read so far, in reading order. A change makes a new list. */
+  entries: IndexEntry[];
+  isWhole(): boolean;
   readPages(summaries: PageSummary[]): Promise<Pages>;
-  readEntries(summaries: PageSummary[]): Promise<IndexEntry[]>;
   readNoteValues(ids: string[]): Promise<StoredValue[]>;
   /** Null in the place of a note that is missing, damaged or unreadable. */
   readNotes(ids: string[]): Promise<(Note | null)[]>;
@@ -41,9 +45,31 @@ export function createLiveIndex(
   const loaded: Pages = new Map();
   let unstored: Pages | null = null;
 
+  function hold(pages: Pages): void {
+    const gone = [...pages.keys()].flatMap(page => loaded.get(page) ?? []);
+    const come = [...pages.values()].flat();
+    const {span} = tallyOf(gone.concat(come));
+    if (span) {
+      index.entries = withChange(index.entries, gone, come, span);
+    }
+    pages.forEach((entries, page) => loaded.set(page, entries));
+  }
+
   function apply(changed: Pages, next: PageSummary[]): void {
     index.catalogue = next;
-    changed.forEach((entries, page) => loaded.set(page, entries));
+    hold(changed);
+  }
+
+  async function load(summaries: PageSummary[]): Promise<void> {
+    const keys = summaries.map(({page}) => pageKey(generation, page));
+    const pages: Pages = new Map();
+    (await readValues(storage, keys)).forEach((value, i) => {
+      // A Keep may have read and changed the page while this read was under way.
+      if (!loaded.has(summaries[i].page)) {
+        pages.set(summaries[i].page, decodePage(textOf(value), summaries[i]));
+      }
+    });
+    hold(pages);
   }
 
   async function storeMended(pages: Pages): Promise<void> {
@@ -57,18 +83,16 @@ export function createLiveIndex(
   const index: LiveIndex = {
     generation,
     catalogue,
+    entries: [],
+
+    isWhole: () => index.catalogue.every(({page}) => loaded.has(page)),
 
     async readPages(summaries) {
       const missing = summaries.filter(({page}) => !loaded.has(page));
-      const keys = missing.map(({page}) => pageKey(generation, page));
-      (await readValues(storage, keys)).forEach((value, i) =>
-        loaded.set(missing[i].page, decodePage(textOf(value), missing[i])),
-      );
+      for (const batch of inBatches(missing, PAGES_PER_CALL)) {
+        await load(batch);
+      }
       return new Map(summaries.map(({page}) => [page, loaded.get(page)!]));
-    },
-
-    async readEntries(summaries) {
-      return [...(await index.readPages(summaries)).values()].flat();
     },
 
     readNoteValues: ids =>

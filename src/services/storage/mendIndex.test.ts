@@ -5,6 +5,7 @@ import {
   diaryOn,
   dropCatalogueLine,
   editStored,
+  entriesIn,
   ignore,
   notesIn,
 } from '../../../__tests__/support/storage';
@@ -95,7 +96,7 @@ test.each(['2022-10-31', 'x'])(
   async lastDay => {
     editLine(line => [line.with(2, lastDay)]);
     const diary = diaryOn(store);
-    expect(await diary.between(all[0].dayKey, TODAY)).toHaveLength(all.length);
+    expect(await entriesIn(diary)).toHaveLength(all.length);
     expect((await diary.overview(TODAY)).tally.span.lastDay).toBe(
       all.at(-1).dayKey,
     );

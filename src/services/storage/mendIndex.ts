@@ -18,7 +18,8 @@ export async function mendIndex(
   const unlisted = new Set(keys);
   /** Listed twice, or with no key. */
   const doubted = new Set<string>();
-  for (const {id} of await index.readEntries(catalogue)) {
+  await index.readPages(catalogue);
+  for (const {id} of index.entries) {
     if (!unlisted.delete(noteKey(generation, id))) {
       doubted.add(id);
     }

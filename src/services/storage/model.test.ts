@@ -5,10 +5,12 @@ import {
   byId,
   diaryOn,
   dropCatalogueLine,
+  entriesIn,
   ignore,
   notesIn,
 } from '../../../__tests__/support/storage';
-import {entryOf, dotsOf} from '../../rules/calendar/dayIndex';
+import {entryOf} from '../../rules/calendar/dayIndex';
+import {dotOn, entriesOn} from '../../rules/calendar/readingOrder';
 
 const TODAY = '2024-07-02';
 // Dense enough to fill pages; every seventh note was written on another day than it is filed under.
@@ -77,13 +79,13 @@ async function expectSame(diary, list) {
   const {tally, newest, todayCount} = await diary.overview(TODAY);
   expect(await notesIn(diary)).toEqual(byId(list));
   expect(newest.map(({id}) => id)).toEqual(inTime.slice(-60).map(({id}) => id));
-  expect((await diary.between(TODAY, TODAY)).map(({id}) => id)).toEqual(
+  const entries = await entriesIn(diary);
+  expect(entries.map(({dayKey}) => dayKey)).toEqual(days);
+  expect(entriesOn(entries, TODAY).map(({id}) => id)).toEqual(
     today.map(({id}) => id),
   );
   expect(todayCount).toBe(today.length);
-  expect(
-    dotsOf(await diary.between('2024-07-01', '2024-07-31'))[TODAY]?.latest.id,
-  ).toBe(today.at(-1)?.id);
+  expect(dotOn(entries, TODAY)?.latest.id).toBe(today.at(-1)?.id);
   expect(tally).toEqual({
     count: list.length,
     papers: Array.from(

@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import {createMemoryStore} from '../../../__tests__/fakes/memoryStore';
+import {makeDiary, makeNote} from '../../../__tests__/support/diaries';
 import {
-  makeDiary,
-  makeNote,
-  seededRandom,
-} from '../../../__tests__/support/diaries';
-import {diaryOn, ignore} from '../../../__tests__/support/storage';
-import {withRecent} from '../../rules/jar/rediscover';
+  byId,
+  diaryOn,
+  entriesIn,
+  idsIn,
+  ignore,
+  notesIn,
+} from '../../../__tests__/support/storage';
 
 const TODAY = '2024-07-17';
 
@@ -17,64 +19,12 @@ async function storeWith(notes) {
   return store;
 }
 
-const on = (dayKey, count) =>
-  Array.from({length: count}, (_, i) =>
-    makeNote({id: `${dayKey}-${i}`, dayKey}),
-  );
-
-async function draws(notes, count, remember) {
-  const diary = diaryOn(await storeWith(notes));
-  const random = seededRandom(5);
-  const drawn = [];
-  let recent = [];
-  while (drawn.length < count) {
-    const {id} = await diary.randomOlder(TODAY, recent, random);
-    drawn.push(id);
-    recent = remember ? withRecent(recent, id) : [];
-  }
-  return drawn;
-}
-
-test('Rediscover is uniform over older notes, not over days or months', async () => {
-  const older = [
-    ...on('2021-01-01', 1),
-    ...on('2024-06-03', 30),
-    ...on('2024-06-04', 2),
-    ...on('2024-07-16', 7),
-  ];
-  const drawn = await draws(
-    [...older, ...on(TODAY, 9), ...on('2024-08-01', 3)],
-    8000,
-    false,
-  );
-  expect(new Set(drawn)).toEqual(new Set(older.map(({id}) => id)));
-  const expected = drawn.length / older.length;
-  const chiSquared = older.reduce(
-    (total, {id}) =>
-      total +
-      (drawn.filter(each => each === id).length - expected) ** 2 / expected,
-    0,
-  );
-  // The 99.9th percentile for 39 degrees of freedom.
-  expect(chiSquared).toBeLessThan(72.1);
-});
-
-test('Rediscover leaves out the last five only when there are more than five', async () => {
-  const repeats = drawn =>
-    drawn.filter((id, i) => drawn.slice(Math.max(0, i - 5), i).includes(id))
-      .length;
-  expect(repeats(await draws(on('2024-07-01', 6), 200, true))).toBe(0);
-  const ofFive = await draws(on('2024-07-01', 5), 200, true);
-  expect(ofFive.some((id, i) => id === ofFive[i - 1])).toBe(true);
-});
-
-test('the jar, the dots and a keep read a few pages and no other note', async () => {
+test('the jar and a keep read a few pages and no other note', async () => {
   const store = await storeWith(
     makeDiary(6000, {lastDay: TODAY, days: 730, drawings: 0}),
   );
   const diary = diaryOn(store);
   await diary.overview(TODAY);
-  await diary.between('2023-03-01', '2023-03-31');
   await diary.add(makeNote({dayKey: TODAY}));
   expect(store.keysRead.filter(key => key.includes('/note/'))).toEqual([
     'g1/note/note',
@@ -84,50 +34,61 @@ test('the jar, the dots and a keep read a few pages and no other note', async ()
   ).toBeLessThanOrEqual(3);
 });
 
-test('ranks follow day and time, also across pages that overlap', async () => {
+test('entries follow day and time, also across pages that overlap', async () => {
   const store = createMemoryStore();
   const diary = diaryOn(store);
   // Merged in three goes, so that a month's pages cover the same days.
-  for (const seed of [1, 2, 3]) {
-    await diary.merge(
-      makeDiary(500, {lastDay: TODAY, days: 20 * seed, seed, drawings: 0}),
-      ignore,
-    );
-  }
-  const all = await diary.allEntries();
-  await fc.assert(
-    fc.asyncProperty(
-      fc.integer({min: -2, max: all.length + 1}),
-      async first => {
-        const {firstRank, entries} = await diary.ranked(first, first + 2);
-        const days = new Set(entries.map(({dayKey}) => dayKey));
-        expect(entries).toEqual(all.filter(({dayKey}) => days.has(dayKey)));
-        for (const rank of [first, first + 1, first + 2].filter(r => all[r])) {
-          expect(entries[rank - firstRank]).toEqual(all[rank]);
-          expect(await diary.rankOf(all[rank].dayKey, all[rank].id)).toBe(rank);
-        }
-      },
-    ),
-    {examples: [[-2], [0], [all.length - 1], [all.length]]},
+  const goes = [1, 2, 3].map(seed =>
+    makeDiary(500, {lastDay: TODAY, days: 20 * seed, seed, drawings: 0}),
   );
+  for (const notes of goes) {
+    await diary.merge(notes, ignore);
+  }
+  const ids = goes
+    .flat()
+    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    .map(({id}) => id);
+  expect([await idsIn(diary), await idsIn(diaryOn(store))]).toEqual([ids, ids]);
 });
 
-test('the months come from the catalogue alone', async () => {
-  const notes = makeDiary(900, {lastDay: TODAY, days: 70, drawings: 0});
+test.each([
+  ['as it was before', true],
+  ['as it is after', false],
+])('a page that arrives late, %s a Keep, never undoes it', async (_, isOld) => {
+  const notes = makeDiary(900, {lastDay: TODAY, days: 300, drawings: 0});
   const store = await storeWith(notes);
-  const months = await diaryOn(store).months();
-  expect(months).toEqual(
-    ['2024-05', '2024-06', '2024-07'].map(month => ({
-      firstDay: `${month}-01`,
-      papers: [0, 1, 2, 3, 4, 5, 6, 7].map(
-        paper =>
-          notes.filter(
-            note => note.dayKey.startsWith(month) && note.paperColor === paper,
-          ).length,
-      ),
-    })),
+  const storage = store.connect();
+  const diary = diaryOn({connect: () => storage});
+  await diary.overview(TODAY);
+  const {getMany} = storage;
+  const late = makeNote({dayKey: notes[0].dayKey});
+  storage.getMany = async keys => {
+    storage.getMany = getMany;
+    const before = await getMany(keys);
+    await diary.add(late);
+    return isOld ? before : getMany(keys);
+  };
+  store.listings = 0;
+  await diary.loadIndex();
+  await diary.add({...late, id: 'next'});
+  const all = byId([...notes, late, {...late, id: 'next'}]);
+  expect([await notesIn(diary), await notesIn(diaryOn(store))]).toEqual([
+    all,
+    all,
+  ]);
+  expect(store.listings).toBe(0);
+});
+
+test('once whole, the overview stays whole, also after a failed write', async () => {
+  const store = await storeWith(
+    makeDiary(900, {lastDay: TODAY, days: 300, drawings: 0}),
   );
-  expect(store.keysRead).toEqual(['root', 'sweep', 'g1/catalogue']);
+  const diary = diaryOn(store);
+  expect((await diary.overview(TODAY)).entries).toBeUndefined();
+  await diary.loadIndex();
+  store.breakWrite(0, 'fails');
+  await expect(diary.add(makeNote())).rejects.toThrow('full');
+  expect((await diary.overview(TODAY)).entries).toHaveLength(900);
 });
 
 test('the day before can end on a page that was begun earlier than its others', async () => {
@@ -151,7 +112,8 @@ test('the overview finds how the day before ended, under any number of newer not
       fc.integer({min: 1, max: 4}),
       fc.nat(),
       async (count, days, seed) => {
-        const diary = diaryOn(createMemoryStore());
+        const store = createMemoryStore();
+        const diary = diaryOn(store);
         for (const go of [seed, seed + 1]) {
           await diary.merge(
             makeDiary(count, {
@@ -163,8 +125,8 @@ test('the overview finds how the day before ended, under any number of newer not
             ignore,
           );
         }
-        const all = await diary.allEntries();
-        expect((await diary.overview(TODAY)).previousDayEnd).toEqual(
+        const all = await entriesIn(diary);
+        expect((await diaryOn(store).overview(TODAY)).previousDayEnd).toEqual(
           all.filter(({dayKey}) => dayKey < all.at(-1).dayKey).at(-1),
         );
       },

@@ -1,4 +1,5 @@
-import {byDayThenTime, entryOf} from '../../rules/calendar/dayIndex';
+import {entryOf} from '../../rules/calendar/dayIndex';
+import {byDayThenTime} from '../../rules/calendar/readingOrder';
 import type {IndexEntry, OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {NOTES_PER_CALL, inBatches} from './batches';
@@ -103,12 +104,8 @@ export function createNoteWrites(access: IndexAccess): NoteWrites {
           .sort(byDayThenTime)
           .map(({note}) => note);
         const batches = inBatches(inOrder, NOTES_PER_CALL);
-        const listed = new Map(
-          (await index.readEntries(index.catalogue)).map(entry => [
-            entry.id,
-            entry,
-          ]),
-        );
+        await index.readPages(index.catalogue);
+        const listed = new Map(index.entries.map(entry => [entry.id, entry]));
         let added = 0;
         for (const [done, batch] of batches.entries()) {
           added += await addMissing(index, listed, batch);

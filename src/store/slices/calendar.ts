@@ -1,6 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import type {PeriodUnit} from '../../rules/calendar/periods';
+import type {IndexEntry} from '../../types/diary';
 
 export interface CalendarState {
   unit: PeriodUnit;
@@ -8,8 +9,8 @@ export interface CalendarState {
   shown: string | null;
   /** The day with the ring. Null is today. */
   chosen: string | null;
-  /** Each new one scrolls the wall once: to the note of this rank, or else to the grid. */
-  wallGoal: {rank?: number};
+  /** Each new one scrolls the wall once: to this note, or else to the grid. */
+  wallGoal: {note?: IndexEntry};
 }
 
 const initialState: CalendarState = {

@@ -6,6 +6,8 @@ interface SessionState {
   phase: 'loading' | 'openElsewhere' | 'ready';
   /** Why the diary can't be shown. */
   failure: Failure | null;
+  /** Why the rest of the index hasn't loaded. The jar and Keep do without it. */
+  indexFailure: Failure | null;
   /** False until they have been read. */
   hasSettings: boolean;
   locked: boolean;
@@ -16,6 +18,7 @@ interface SessionState {
 const initialState: SessionState = {
   phase: 'loading',
   failure: null,
+  indexFailure: null,
   hasSettings: false,
   locked: true,
   inBackground: false,

@@ -4,6 +4,7 @@ import {
   periodAround,
 } from '../../rules/calendar/periods';
 import type {Period, PeriodUnit} from '../../rules/calendar/periods';
+import type {IndexEntry} from '../../types/diary';
 import {calendarMoved} from '../slices/calendar';
 import type {Thunk} from '../types';
 
@@ -54,9 +55,10 @@ export const returnToGrid =
 
 /** After reading on from a note of the wall, the wall shows the note reached. It holds none later than the grid. */
 export const returnToWall =
-  (dayKey: string, rank: number): Thunk =>
+  (note: IndexEntry): Thunk =>
   dispatch => {
+    const {dayKey} = note;
     const isLater = dayKey > dispatch(periodOnShow()).lastDay;
     const position = isLater && {shown: dayKey, chosen: dayKey};
-    dispatch(calendarMoved({...position, wallGoal: {rank}}));
+    dispatch(calendarMoved({...position, wallGoal: {note}}));
   };

@@ -1,5 +1,7 @@
-import {withRecent} from '../../rules/jar/rediscover';
+import {dayStart} from '../../rules/calendar/readingOrder';
+import {drawOrder, withRecent} from '../../rules/jar/rediscover';
 import type {IndexEntry} from '../../types/diary';
+import type {Note} from '../../types/note';
 import {draftChanged} from '../slices/draft';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
@@ -28,9 +30,20 @@ export const deleteNote =
     }
   };
 
-export const rememberRediscovered =
-  (id: string): Thunk =>
-  (dispatch, getState) => {
+/** A random note from before today, other than the one on screen. Null when there is none. */
+export const drawOldNote =
+  (shownId?: string): Thunk<Promise<Note | null>> =>
+  async (dispatch, getState, {noteStorage}) => {
+    const {entries = [], today} = getState().index;
     const recentIds = getState().settings.lastRediscoveredIds;
-    dispatch(settingsChanged({lastRediscoveredIds: withRecent(recentIds, id)}));
+    const poolSize = dayStart(entries, today);
+    for (const id of drawOrder(entries, poolSize, recentIds, Math.random)) {
+      const [note] = id === shownId ? [] : await noteStorage.notes([id]);
+      if (note) {
+        const lastRediscoveredIds = withRecent(recentIds, id);
+        dispatch(settingsChanged({lastRediscoveredIds}));
+        return note;
+      }
+    }
+    return null;
   };

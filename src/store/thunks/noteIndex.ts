@@ -29,7 +29,8 @@ export const syncIndexOrShut =
       dispatch(sessionChanged({failure: failureOf(error)}));
     });
 
-const checkIndex =
+/** Mends the index from the stored notes. Gives the ids of those that it can't list. */
+export const checkIndex =
   (): Thunk<Promise<string[]>> =>
   async (dispatch, _getState, {noteStorage}) => {
     const setAsideIds = await noteStorage.check();
@@ -37,20 +38,18 @@ const checkIndex =
     return setAsideIds;
   };
 
-/** Of every stored note, in reading order and with the damaged ones that have no place in it last. */
-export const storedNoteIds =
-  (): Thunk<Promise<string[]>> =>
-  async (dispatch, _getState, {noteStorage}) => {
-    const setAsideIds = await dispatch(checkIndex());
-    return (await noteStorage.allEntries())
-      .map(({id}) => id)
-      .concat(setAsideIds);
-  };
-
-/** What a launch leaves until the jar shows. */
+/** Loads what the jar did without, then checks it all. Also the Retry of a failed load. */
 export const completeIndex =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, {noteStorage}) => {
+    dispatch(sessionChanged({indexFailure: null}));
+    try {
+      await noteStorage.loadIndex();
+      await dispatch(syncIndex());
+    } catch (error) {
+      dispatch(sessionChanged({indexFailure: failureOf(error)}));
+      return;
+    }
     await noteStorage.sweep();
     // The user asked for nothing, so a failure isn't shown. The next launch, Export or Import checks again.
     await dispatch(checkIndex()).catch(() => undefined);

@@ -9,7 +9,7 @@ import {noticeShown, noticeWithdrawn} from '../slices/notice';
 import {transferMoved} from '../slices/transfer';
 import type {FailedJob, Transfer} from '../slices/transfer';
 import type {Thunk} from '../types';
-import {storedNoteIds, syncIndexOrShut} from './noteIndex';
+import {checkIndex, syncIndexOrShut} from './noteIndex';
 import {startJob} from './transferJob';
 
 /** The rest of a reading's progress is the comparison with the diary. */
@@ -30,6 +30,16 @@ const nextReturn = (): Promise<void> =>
       }
     });
   });
+
+/** Of every stored note, in reading order and with the damaged ones that have no place in it last. */
+const storedNoteIds =
+  (): Thunk<Promise<string[]>> =>
+  async (dispatch, getState, {noteStorage}) => {
+    await noteStorage.loadIndex();
+    const setAsideIds = await dispatch(checkIndex());
+    const listedIds = getState().index.entries!.map(({id}) => id);
+    return listedIds.concat(setAsideIds);
+  };
 
 export const endTransfer =
   (): Thunk =>

@@ -3,20 +3,16 @@ import {StyleSheet, View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {useDateLabels} from '../../../i18n/useDateLabels';
 import type {WallRow} from '../../../rules/calendar/wallLayout';
-import type {RankedDays} from '../../../types/diary';
 import {WallNote} from './WallNote';
 import type {WallNoteSetting} from './WallNote';
 import {WALL_MARGIN} from './wallSizes';
 
 interface NoteRowProps extends WallNoteSetting {
   row: WallRow;
-  /** The days that have been read so far. */
-  days?: RankedDays;
 }
 
 export function NoteRow({
-  row: {month, hasHeading, ranks, top, height},
-  days: {firstRank, entries} = {firstRank: 0, entries: []},
+  row: {month, hasHeading, notes, top, height},
   ...setting
 }: NoteRowProps): React.JSX.Element {
   const dates = useDateLabels();
@@ -30,21 +26,14 @@ export function NoteRow({
         </View>
       )}
       <View style={styles.notes}>
-        {ranks.map(rank => {
-          const entry = entries[rank - firstRank];
-          const later = entries[rank - firstRank + 1];
-          return (
-            entry && (
-              <WallNote
-                key={entry.id}
-                opensDay={later?.dayKey !== entry.dayKey}
-                y={top + height / 2}
-                entry={entry}
-                {...setting}
-              />
-            )
-          );
-        })}
+        {notes.map(note => (
+          <WallNote
+            key={note.entry.id}
+            y={top + height / 2}
+            {...note}
+            {...setting}
+          />
+        ))}
       </View>
     </View>
   );

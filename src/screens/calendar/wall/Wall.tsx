@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
 import React, {useCallback, useContext, useMemo, useState} from 'react';
 import {View, VirtualizedList, useWindowDimensions} from 'react-native';
+import styled from 'styled-components/native';
 import {Expanded} from '../../../components/layout';
 import {ReadFailure} from '../../../components/ReadFailure';
 import {useBox} from '../../../components/useBox';
@@ -10,31 +10,24 @@ import {
 } from '../../../components/WhenFontsLoaded';
 import {layOutWall} from '../../../rules/calendar/wallLayout';
 import type {WallContents, WallRow} from '../../../rules/calendar/wallLayout';
-import {useDiaryRead} from '../../../store/hooks';
-import type {Failure} from '../../../types/failure';
 import {useDateConventions} from '../useDateConventions';
 import {useMarksPainter} from './marksPainter';
 import {MonthBar} from './MonthBar';
 import {NoteRow} from './NoteRow';
 import {useWallScroll} from './useWallScroll';
+import type {FailedRead} from './WallNote';
 import {wallSizes} from './wallSizes';
 
 /** Its children stand above the notes, and scroll with them. */
-interface WallProps extends React.PropsWithChildren {
-  contents?: WallContents;
-  /** False while the contents are still those of the period before, or from before a delete. */
-  isCurrent: boolean;
+interface WallProps extends WallContents, React.PropsWithChildren {
   onShowMonth(firstDay: string): void;
 }
 
-const NOTHING: WallContents = {months: [], noteCount: 0, isPeriodEmpty: false};
-/** How many notes' index entries are at hand, on each side of those in view. */
-const REACH = 40;
-
 /** The diary from the period on show back to its first note. Only notes near the screen are read or drawn. */
 export function Wall({
-  contents = NOTHING,
-  isCurrent,
+  entries,
+  lastDay,
+  isPeriodEmpty,
   onShowMonth,
   children,
 }: WallProps): React.JSX.Element {
@@ -44,36 +37,18 @@ export function Wall({
   const [{height: gridHeight}, onGridLayout] = useBox(height);
   const sizes = useMemo(() => wallSizes(width, fontScale), [width, fontScale]);
   const layout = useMemo(
-    () => layOutWall(contents, sizes.row, sizes.heading),
-    [contents, sizes],
+    () =>
+      layOutWall({entries, lastDay, isPeriodEmpty}, sizes.row, sizes.heading),
+    [entries, lastDay, isPeriodEmpty, sizes],
   );
-  const {list, month, nearRank, onScroll} = useWallScroll(
-    layout,
-    gridHeight,
-    height,
-    isCurrent,
-  );
-  const newestRank = Math.min(nearRank + REACH, contents.noteCount - 1);
-  const near = useDiaryRead(
-    useCallback(
-      diary => diary.ranked(nearRank - REACH, newestRank),
-      [nearRank, newestRank],
-    ),
-    {followsChanges: useIsFocused()},
-  );
+  const {list, month, ...scroll} = useWallScroll(layout, gridHeight, height);
   const painter = useMarksPainter();
-  const [failed, setFailed] = useState<{of: WallContents; failure: Failure}>();
-  const onFailure = useCallback(
-    (failure: Failure) => setFailed({of: contents, failure}),
-    [contents],
-  );
-  const failure = failed?.of === contents ? failed.failure : near.failure;
+  const [failed, setFailed] = useState<FailedRead[]>([]);
+  const onFailure = useCallback((read: FailedRead) => {
+    setFailed(others => [...others, read]);
+    return () => setFailed(all => all.filter(each => each !== read));
+  }, []);
   const hasFonts = useContext(FontStatusContext) === 'ready';
-
-  function retry(): void {
-    setFailed(undefined);
-    near.retry();
-  }
 
   return (
     <Expanded onLayout={onLayout}>
@@ -81,7 +56,7 @@ export function Wall({
         ref={list}
         testID="wall"
         data={layout}
-        getItemCount={() => (failure || !hasFonts ? 0 : layout.rowCount)}
+        getItemCount={() => (hasFonts ? layout.rowCount : 0)}
         getItem={(_, index) => layout.rowAt(index)}
         getItemLayout={(_, index) => {
           const row = layout.rowAt(index);
@@ -91,29 +66,38 @@ export function Wall({
         renderItem={({item}) => (
           <NoteRow
             row={item}
-            days={near.lastValue}
             {...{sizes, painter, has24HourClock, onFailure}}
           />
         )}
         ListHeaderComponent={<View onLayout={onGridLayout}>{children}</View>}
-        ListEmptyComponent={
-          layout.rowCount === 0 ? null : failure ? (
-            <ReadFailure failure={failure} onRetry={retry} />
-          ) : (
-            <WhenFontsLoaded />
-          )
-        }
+        ListEmptyComponent={layout.rowCount > 0 ? <WhenFontsLoaded /> : null}
         initialNumToRender={2}
         maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
         windowSize={3}
         scrollEventThrottle={16}
+        onContentSizeChange={scroll.onContentSizeChange}
         onScroll={({nativeEvent: {contentOffset}}) => {
-          onScroll(contentOffset.y);
+          scroll.onScroll(contentOffset.y);
           painter.scrolledTo(contentOffset.y + height / 2 - gridHeight);
         }}
       />
-      {month && !failure && <MonthBar month={month} onPress={onShowMonth} />}
+      {month && <MonthBar month={month} onPress={onShowMonth} />}
+      {failed.length > 0 && (
+        <Foot>
+          <ReadFailure
+            failure={failed[0].failure}
+            onRetry={() => failed.forEach(({retry}) => retry())}
+          />
+        </Foot>
+      )}
     </Expanded>
   );
 }
+
+/** Under the rows and not in their place, so that the wall stays where it is. */
+const Foot = styled.View`
+  border-top-width: 1px;
+  border-color: ${({theme}) => theme.line};
+  background-color: ${({theme}) => theme.card};
+`;
