@@ -194,6 +194,11 @@ describe('Rediscover', () => {
     ['ko-KR', '2025-04-30', '11개월 전'],
     ['ja-JP', '2024-09-30', '1年前'],
     ['zh-TW', '2026-03-01', '30 天前'],
+    ['en-US', '2026-03-29', '2 days ago'],
+    ['en-US', '2026-03-30', 'Yesterday'],
+    ['ko-KR', '2026-03-30', '어제'],
+    ['ja-JP', '2026-03-30', '昨日'],
+    ['zh-TW', '2026-03-30', '昨天'],
   ])('in %s, %s is %s on 2026-03-31', async (tag, dayKey, age) => {
     jest.setSystemTime(new Date('2026-03-31T10:00:00'));
     fakeLocales.set(tag);

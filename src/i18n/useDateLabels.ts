@@ -56,7 +56,9 @@ export function useDateLabels(): DateLabels {
           .format(has24HourClock ? 'HH:mm' : t('format.twelveHours')),
       age(dayKey, today) {
         const {unit, count} = ageOf(dayKey, today);
-        return t(`age.${unit}`, {count});
+        return unit === 'day' && count === 1
+          ? t('age.yesterday')
+          : t(`age.${unit}`, {count});
       },
     };
   }, [locale, t]);
