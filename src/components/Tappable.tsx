@@ -1,6 +1,7 @@
 import React from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
+import styled from 'styled-components/native';
 import {TOUCH_TARGET} from '../theme/tokens';
 import {useGuardedPress} from './TapGuard';
 import type {ActsOnce} from './TapGuard';
@@ -28,6 +29,13 @@ export const Tappable = ({
     ]}
   />
 );
+
+/** Words beside an icon. */
+export const InlineButton = styled(Tappable)`
+  flex-direction: row;
+  flex-shrink: 1;
+  gap: 3px;
+`;
 
 const styles = StyleSheet.create({
   target: {

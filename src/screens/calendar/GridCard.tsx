@@ -6,17 +6,18 @@ import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
-import {Tappable} from '../../components/Tappable';
+import {InlineButton} from '../../components/Tappable';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import type {Period, PeriodUnit} from '../../rules/calendar/periods';
 import {Stepper} from './Stepper';
+import {TodayButton} from './TodayButton';
 
 interface GridCardProps extends React.PropsWithChildren {
   period: Period;
-  /** Each of these three is absent where there is nowhere to go. */
+  hasToday: boolean;
+  /** Each of these two is absent where there is nowhere to go. */
   onPrevious?(): void;
   onNext?(): void;
-  onToday?(): void;
   onJump(): void;
   onUnit(unit: PeriodUnit): void;
 }
@@ -26,7 +27,7 @@ export function GridCard({
   period: {unit, firstDay, lastDay},
   onPrevious,
   onNext,
-  onToday,
+  hasToday,
   onJump,
   onUnit,
   children,
@@ -48,7 +49,7 @@ export function GridCard({
           label: t(isMonth ? 'calendar.nextMonth' : 'calendar.nextWeek'),
           onPress: onNext,
         }}>
-        <Inline
+        <InlineButton
           testID="month-title"
           accessibilityHint={t('calendar.jump')}
           onPress={onJump}>
@@ -61,11 +62,11 @@ export function GridCard({
             {dates.months(firstDay, lastDay)}
           </Label>
           <Glyph name="arrow-drop-down" />
-        </Inline>
+        </InlineButton>
       </Stepper>
       {children}
       <Footer>
-        <Inline
+        <InlineButton
           testID="calendar-toggle"
           aria-expanded={isMonth}
           actsOnce
@@ -74,25 +75,12 @@ export function GridCard({
             {t(isMonth ? 'calendar.showWeek' : 'calendar.showMonth')}
           </Label>
           <Glyph name={isMonth ? 'expand-less' : 'expand-more'} size={20} />
-        </Inline>
-        {onToday && (
-          <Inline testID="go-today" actsOnce onPress={onToday}>
-            <Glyph name="today" size={20} />
-            <Label $size={14} $tone="accentText" $bold>
-              {t('calendar.today')}
-            </Label>
-          </Inline>
-        )}
+        </InlineButton>
+        {!hasToday && <TodayButton testID="go-today" />}
       </Footer>
     </Card>
   );
 }
-
-const Inline = styled(Tappable)`
-  flex-direction: row;
-  flex-shrink: 1;
-  gap: 3px;
-`;
 
 const Footer = styled(Row)`
   justify-content: space-between;

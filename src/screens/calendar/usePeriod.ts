@@ -17,10 +17,10 @@ export interface PeriodOnShow {
   /** The day round which the period lies. */
   shown: string;
   period: Period;
-  /** Each of these three is absent where there is nowhere to go. */
+  hasToday: boolean;
+  /** Each of these two is absent where there is nowhere to go. */
   onPrevious?(): void;
   onNext?(): void;
-  onToday?(): void;
 }
 
 /** The period on show, and the ways to another. */
@@ -59,8 +59,6 @@ export function usePeriod(today: string, weekStart: number): PeriodOnShow {
     period,
     onPrevious: turn(-1),
     onNext: turn(1),
-    onToday: isInPeriod(period, today)
-      ? undefined
-      : () => dispatch(showToday()),
+    hasToday: isInPeriod(period, today),
   };
 }

@@ -51,10 +51,6 @@ const DayTab = styled(Quiet)`
 
 const styles = StyleSheet.create({
   caption: {alignSelf: 'stretch', columnGap: 6, paddingBottom: 4},
-  oneLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  oneLine: {flexDirection: 'row', alignItems: 'center'},
   stacked: {alignItems: 'flex-start', justifyContent: 'flex-end'},
 });
