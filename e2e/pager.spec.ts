@@ -153,7 +153,8 @@ for (const seed of [1, 2]) {
 test('among 300 chips the marked one is in view, and a tap goes to its note', async ({
   page,
 }) => {
-  await openAmong(page, [300], '0.298');
+  await openAmong(page, [300, 1], '1.000');
+  await tap(page, 'previous-note', 'previous-note');
   await expect(page.getByTestId('note-chip-298')).toBeInViewport({ratio: 1});
   expect(await page.getByTestId(/^note-chip-/).count()).toBeLessThan(40);
   await page
@@ -164,4 +165,22 @@ test('among 300 chips the marked one is in view, and a tap goes to its note', as
   await expect(page.getByTestId('note-place')).toHaveText('153 / 300');
   await expect(inView(page)).toHaveText('0.152');
   await expect(inView(page)).toBeInViewport({ratio: 1});
+});
+
+test('a row of 40 chips has a margin at both ends, and a double tap on one takes that note', async ({
+  page,
+}) => {
+  await openAmong(page, [40], '0.000');
+  const boxOf = chip => page.getByTestId(`note-chip-${chip}`).boundingBox();
+  expect((await boxOf(0)).x).toBe(16);
+  await outwaitGuard(page);
+  const {x, y} = await boxOf(7);
+  await page.mouse.dblclick(x + 20, y + 20, {delay: 80});
+  await page.waitForTimeout(400);
+  await expect(page.getByTestId('note-place')).toHaveText('8 / 40');
+  await page
+    .getByTestId('day-viewer')
+    .getByRole('radiogroup')
+    .evaluate(row => (row.scrollLeft = row.scrollWidth));
+  await expect.poll(async () => (await boxOf(39)).x).toBe(390 - 16 - 44);
 });

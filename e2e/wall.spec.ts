@@ -1,5 +1,11 @@
 import {makeDiary, makeNote, seededRandom} from '../__tests__/support/diaries';
-import {importNotes, openApp, outwaitGuard, tap} from './support/actions';
+import {
+  importNotes,
+  openApp,
+  outwaitGuard,
+  setLanguage,
+  tap,
+} from './support/actions';
 import {SMALL_PHONE} from './support/chromium';
 import {simulateLargeText} from './support/largeText';
 import {expect, test} from './support/test';
@@ -20,8 +26,8 @@ const offsetOf = wall => wall.evaluate(list => list.scrollTop);
 const scrollTo = (wall, top) =>
   wall.evaluate((list, y) => (list.scrollTop = y), top);
 
-/** Taps the note that is under the middle of the left column, and gives its test id. */
-async function openNoteInView(page) {
+/** The test id of the note that is under the middle of the left column. */
+async function noteInView(page) {
   const noteAt = () =>
     page.evaluate(
       () =>
@@ -34,7 +40,11 @@ async function openNoteInView(page) {
           .find(Boolean)?.dataset.testid,
     );
   await expect.poll(noteAt).toBeTruthy();
-  const testId = await noteAt();
+  return noteAt();
+}
+
+async function openNoteInView(page) {
+  const testId = await noteInView(page);
   await tap(page, testId);
   await page.getByTestId('note-place').waitFor();
   return testId;
@@ -123,14 +133,14 @@ test('after reading on, the note reached is in view, and the grid turns only for
   const wall = await openWall(page, notes);
   async function readOn(by) {
     const opened = await openNoteInView(page);
-    const rank = notes.findIndex(({id}) => opened.endsWith(id)) + by;
+    const place = notes.findIndex(({id}) => opened.endsWith(id)) + by;
     await tap(
       page,
       ...Array(Math.abs(by)).fill(by > 0 ? 'next-note' : 'previous-note'),
       'back',
     );
     await expect(
-      page.getByTestId(`wall-note-${notes[rank].id}`),
+      page.getByTestId(`wall-note-${notes[place].id}`),
     ).toBeInViewport({ratio: 1});
     await outwaitGuard(page);
   }
@@ -154,11 +164,11 @@ test('after deletes and reading on, the note reached is still in view', async ({
     stickers: 0,
   });
   await openWall(page, notes);
-  await tap(page, `wall-note-${notes.at(-1).id}`);
+  await tap(page, `wall-note-${notes[0].id}`);
   for (let deleted = 0; deleted < 4; deleted++) {
     await tap(page, 'delete-note', 'confirm');
   }
-  await tap(page, ...Array(20).fill('previous-note'), 'back');
+  await tap(page, ...Array(11).fill('next-note'), 'back');
   await expect(page.getByTestId(`wall-note-${notes[15].id}`)).toBeInViewport({
     ratio: 1,
   });
@@ -168,6 +178,64 @@ test('after deletes and reading on, the note reached is still in view', async ({
   expect(
     (await page.getByTestId('tab-jar').boundingBox()).y - y - height,
   ).toBeLessThan(height);
+});
+
+test('the same notes stay in view through a change of width, and through a failed read and its Retry', async ({
+  page,
+}) => {
+  const wall = await openWall(
+    page,
+    makeDiary(400, {lastDay: LAST_NOTE_DAY, days: 300, drawings: 0}),
+  );
+  await scrollTo(wall, 40_000);
+  const note = page.getByTestId(await noteInView(page));
+  for (const width of [320, 520, 390]) {
+    await page.setViewportSize({width, height: 844});
+    await expect(note).toHaveCSS('width', `${(width - 32) / 2}px`);
+    await expect(note).toBeInViewport();
+  }
+
+  await page.evaluate(`{
+    const {get} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = () => { throw new Error('disk I/O error'); };
+    window.mend = () => void (IDBObjectStore.prototype.get = get);
+    null;
+  }`);
+  await scrollTo(wall, 20_000);
+  const unread = page.getByTestId(await noteInView(page));
+  await expect(page.getByText('disk I/O error')).toBeVisible();
+  await page.evaluate('mend()');
+  await tap(page, 'retry');
+  await expect(unread.getByTestId('sheet')).toBeInViewport();
+  await expect(page.getByTestId('retry')).toHaveCount(0);
+  expect(await offsetOf(wall)).toBe(20_000);
+
+  await tap(page, 'wall-today');
+  await expect(page.getByTestId(`day-${SUNDAY}`)).toBeInViewport();
+});
+
+test('no date or time is cut on a narrow phone, in any language', async ({
+  page,
+}) => {
+  const notes = ['a', 'b'].map(id => makeNote({id, dayKey: '2026-12-30'}));
+  await openWall(page, notes);
+  for (const language of ['en', 'ko', 'ja', 'zh-Hant']) {
+    await setLanguage(page, language);
+    await tap(page, 'tab-calendar');
+    for (const width of [320, 360]) {
+      await page.setViewportSize({width, height: 640});
+      await expect(page.getByTestId('wall-note-a')).toHaveCSS(
+        'width',
+        `${(width - 32) / 2}px`,
+      );
+      const captions = page.getByTestId(/^wall-note-/).getByText(/30|12:00/);
+      expect(
+        await captions.evaluateAll(all =>
+          all.map(text => text.scrollWidth - text.clientWidth),
+        ),
+      ).toEqual([0, 0, 0, 0]);
+    }
+  }
 });
 
 test('at 200% on a small phone, no caption or heading outgrows its room', async ({
