@@ -11,6 +11,7 @@ import {
   openApp,
   tap,
 } from './support/actions';
+import {PHONE} from './support/chromium';
 import {colourAt, meanColour, pictureOf, pixelsNear} from './support/pixels';
 import {expect, test} from './support/test';
 
@@ -124,6 +125,37 @@ for (const colorScheme of ['light', 'dark']) {
           ),
         ).toEqual([]);
       }).toPass({timeout: 30_000});
+    });
+
+    test('in the month picker each tiny sheet, rim and all, is nearest to its own in all four visions', async ({
+      page,
+    }) => {
+      await page.clock.setSystemTime(new Date('2024-12-28T22:00:00'));
+      await openApp(page);
+      const days = PAPERS.map((_, paper) => `2024-12-${10 + paper}`);
+      await importNotes(
+        page,
+        days.map((dayKey, paperColor) =>
+          makeNote({id: dayKey, dayKey, paperColor}),
+        ),
+      );
+      await tap(page, 'tab-calendar', 'month-title');
+      await expect(page.getByTestId('month-2024-12')).toBeInViewport({
+        ratio: 0.99,
+      });
+      for (const [index, day] of days.entries()) {
+        const tiny = await pictureOf(page.getByTestId(`tiny-sheet-${day}`));
+        const mean = meanColour(tiny, (x, y) => x + y < 1.7);
+        expect(
+          Object.keys(VISIONS).map(vision => nearestPaper(mean, vision)),
+        ).toEqual([index, index, index, index]);
+      }
+      await page.setViewportSize(PHONE);
+      for (const month of ['01', '12']) {
+        await expect(page.getByTestId(`month-2024-${month}`)).toBeInViewport({
+          ratio: 0.99,
+        });
+      }
     });
 
     test('each dot is nearest to its own sheet in all four visions, and the note before peeks out', async ({

@@ -1,6 +1,6 @@
 // The figures of docs/papers.md.
 import {converter, differenceCiede2000, wcagContrast} from 'culori';
-import {PAPERS, placeholderOn} from '../../src/theme/papers';
+import {PAPERS, placeholderOn, tinyRimOf} from '../../src/theme/papers';
 import {tokensFor} from '../../src/theme/tokens';
 
 /** Machado, Oliveira and Fernandes (2009) at severity 1, for linear RGB. */
@@ -57,13 +57,13 @@ const sheets = PAPERS.map(paper => paper.sheet);
 const [light, dark] = ['light', 'dark'].map(tokensFor);
 const COLOUR_BLIND = ['protan', 'deutan', 'tritan'];
 
-const standsOut = surfaces =>
-  worst(({sheet, edge}) =>
+const standsOut = (surfaces, rimOf = paper => paper.edge) =>
+  worst(paper =>
     [light, dark].flatMap(tokens =>
       surfaces.map(surface =>
         Math.max(
-          wcagContrast(sheet, tokens[surface]),
-          wcagContrast(edge, tokens[surface]),
+          wcagContrast(paper.sheet, tokens[surface]),
+          wcagContrast(rimOf(paper, tokens.dark), tokens[surface]),
         ),
       ),
     ),
@@ -108,4 +108,5 @@ export const paperFigures = () => [
   ['Contrast of a swatch', standsOut(['background', 'card', 'dialog']), 3],
   ['Contrast of a shape in the jar', standsOut(['glass', 'glassCurve']), 3],
   ['Contrast of a dot', standsOut(['card']), 3],
+  ['Contrast of a tiny sheet', standsOut(['dialog'], tinyRimOf), 3],
 ];

@@ -1,9 +1,10 @@
 import {tallyOf} from '../rules/calendar/dayIndex';
 import {isSameNote} from '../rules/note/note';
+import {inBatches} from '../rules/lists';
 import type {BackupContents, ImportSummary} from '../types/backup';
 import type {OnProgress} from '../types/diary';
 import type {NoteStorage} from './storage';
-import {NOTES_PER_CALL, inBatches} from './storage/batches';
+import {NOTES_PER_CALL} from './storage/batches';
 
 /** What the file would do to the diary, whose notes have these ids. A note that storage has damaged is new, as Merge mends it. */
 export async function summarise(

@@ -1,11 +1,12 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {MAX_EXPORT_BYTES, backupEnvelope} from '../rules/backup/backupFile';
 import {dayKeyOf} from '../rules/calendar/dates';
+import {inBatches} from '../rules/lists';
 import type {Moment} from '../types/device';
 import type {OnProgress} from '../types/diary';
 import type {Files} from '../types/files';
 import type {NoteStorage} from './storage';
-import {NOTES_PER_CALL, inBatches} from './storage/batches';
+import {NOTES_PER_CALL} from './storage/batches';
 
 export interface WrittenBackup {
   names: string[];

@@ -109,6 +109,10 @@ export type Paper = (typeof PAPERS)[number];
 export const placeholderOn = (paper: Paper): string => `${paper.text}cc`;
 export const selectionOn = (paper: Paper): string => `${paper.text}38`;
 
+/** A third of a tiny sheet is its rim. In the dark it needs none to stand out, and the edge would dull it. */
+export const tinyRimOf = (paper: Paper, isOnDark: boolean): string =>
+  isOnDark ? paper.fold : paper.edge;
+
 /** In sheet sides: the radius of what the curl cuts away, and the side of the curl's image. */
 export const CORNER_RADIUS = 0.085;
 export const CURL_SIDE = 0.16;

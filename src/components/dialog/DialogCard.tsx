@@ -1,6 +1,6 @@
 import React from 'react';
-import {Pressable, ScrollView, StyleSheet} from 'react-native';
-import type {Text, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import type {Text} from 'react-native';
 import styled from 'styled-components/native';
 import {Label} from '../Label';
 import {ClearLayer, Row} from '../layout';
@@ -14,6 +14,8 @@ export interface DialogProps extends React.PropsWithChildren {
   onDismiss?(): void;
   /** Names a button that dismisses too. It comes before the actions. */
   dismissTitle?: string;
+  /** For a body with a part that scrolls, under a title that stays. */
+  hasOwnScroll?: boolean;
   testID?: string;
 }
 
@@ -29,9 +31,18 @@ export function DialogCard({
   actions = [],
   onDismiss,
   dismissTitle,
+  hasOwnScroll,
   testID,
   children,
 }: DialogCardProps): React.JSX.Element {
+  const body = (
+    <>
+      <Label ref={headingRef} role="heading" $size={18} $bold>
+        {title}
+      </Label>
+      {children}
+    </>
+  );
   return (
     <Shade>
       <Pressable
@@ -49,14 +60,15 @@ export function DialogCard({
         aria-label={title}
         tabIndex={-1}
         onAccessibilityEscape={onDismiss}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}>
-          <Label ref={headingRef} role="heading" $size={18} $bold>
-            {title}
-          </Label>
-          {children}
-        </ScrollView>
+        {hasOwnScroll ? (
+          <View style={[styles.body, styles.shrinking]}>{body}</View>
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.body}>
+            {body}
+          </ScrollView>
+        )}
         <Actions $gap={4}>
           {onDismiss && dismissTitle && (
             <TextButton
@@ -106,4 +118,5 @@ const Actions = styled(Row)`
 
 const styles = StyleSheet.create({
   body: {gap: 12, padding: PADDING, paddingBottom: 14},
+  shrinking: {flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {startOfDay} from './dates';
+import {monthOf, startOfDay} from './dates';
 
 // Plain UTC arithmetic: the date libraries take the years 0 to 99 for 1900 to 1999.
 const DAY_LENGTH = 86_400_000;
@@ -35,6 +35,12 @@ export const monthNumberOf = (dayKey: string): number =>
 /** Day 0 is the last of the month before. */
 export const dayInMonth = (monthNumber: number, day: number): string =>
   keyAt(new Date(0).setUTCFullYear(0, monthNumber, day));
+
+export const daysOfMonth = (dayKey: string): string[] =>
+  Array.from(
+    {length: dayOfMonth(dayInMonth(monthNumberOf(dayKey) + 1, 0))},
+    (_, day) => `${monthOf(dayKey)}-${String(day + 1).padStart(2, '0')}`,
+  );
 
 /** Whole days, months or years, rounded down. */
 export function ageOf(

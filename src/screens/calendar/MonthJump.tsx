@@ -1,44 +1,88 @@
-import React, {useState} from 'react';
+import React, {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Choice} from '../../components/Choice';
+import {dialogBodyWidth} from '../../components/dialog/DialogCard';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
 import {Prompt} from '../../components/Prompt';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {monthOf} from '../../rules/calendar/dates';
-import {dayInMonth, yearOf} from '../../rules/calendar/days';
-import {tallyOf} from '../../rules/calendar/dayIndex';
-import {PAPERS} from '../../theme/papers';
+import {dayInMonth, monthNumberOf, yearOf} from '../../rules/calendar/days';
+import {countBetween} from '../../rules/calendar/readingOrder';
+import {inBatches} from '../../rules/lists';
 import type {IndexEntry} from '../../types/diary';
+import {MonthPapers} from './MonthPapers';
 import {Stepper} from './Stepper';
 
 interface MonthJumpProps {
+  entries: IndexEntry[];
   shown: string;
   lastDay: string;
-  entries: IndexEntry[];
   weekStart: number;
   onJump(dayKey: string): void;
   onClose(): void;
 }
 
+const MONTHS = [...Array(12).keys()];
+/** A month's ring and the air inside it. The outer ones lie in the dialog's margin. */
+const FRAME = 8;
+
+/** A year at a time, as twelve small calendars. */
 export function MonthJump({
+  entries,
   shown,
   lastDay,
-  entries,
+  weekStart,
   onJump,
   onClose,
 }: MonthJumpProps): React.JSX.Element {
   const {t} = useTranslation();
   const dates = useDateLabels();
   const [year, setYear] = useState(yearOf(shown));
-  const firstDays = Array.from({length: 12}, (_, month) =>
-    dayInMonth(year * 12 + month, 1),
-  );
+  const scroller = useRef<ScrollView>(null);
+  const columns = useIsLargeText() ? 2 : 3;
+  const width = dialogBodyWidth(useWindowDimensions().width) + 2 * FRAME;
+  const pitch = Math.floor((width / columns - 2 * FRAME) / 7);
+  const shownRow = Math.floor((monthNumberOf(shown) % 12) / columns);
+
+  function monthButton(month: number): React.JSX.Element {
+    const firstDay = dayInMonth(year * 12 + month, 1);
+    const count = countBetween(
+      entries,
+      firstDay,
+      dayInMonth(year * 12 + month + 1, 0),
+    );
+    return (
+      <Month
+        key={month}
+        testID={`month-${monthOf(firstDay)}`}
+        aria-label={`${dates.day(firstDay, 'month')}, ${t('notes', {count})}`}
+        aria-checked={monthOf(firstDay) === monthOf(shown)}
+        disabled={firstDay > lastDay}
+        onPress={() => onJump(firstDay)}>
+        <Caption>
+          <Label
+            $size={14}
+            $bold={count > 0}
+            $tone={count > 0 ? 'text' : 'secondText'}>
+            {dates.monthName(firstDay)}
+          </Label>
+          <Label $size={12} $tone="secondText">
+            {count || ''}
+          </Label>
+        </Caption>
+        <MonthPapers {...{entries, firstDay, weekStart, pitch}} />
+      </Month>
+    );
+  }
+
   return (
     <Prompt
       title={t('calendar.jump')}
+      hasOwnScroll
       onDismiss={onClose}
       dismissTitle={t('cancel')}>
       <Stepper
@@ -52,67 +96,44 @@ export function MonthJump({
           onPress: year < yearOf(lastDay) ? () => setYear(year + 1) : undefined,
         }}>
         <Label $size={18} $bold aria-live="polite">
-          {dates.day(firstDays[0], 'year')}
+          {dates.day(dayInMonth(year * 12, 1), 'year')}
         </Label>
       </Stepper>
-      <Months $gap={6}>
-        {firstDays.map(first => {
-          const {count, papers} = tallyOf(
-            entries.filter(({dayKey}) => monthOf(dayKey) === monthOf(first)),
-          );
-          return (
-            <Month
-              key={first}
-              testID={`month-${monthOf(first)}`}
-              aria-label={`${dates.day(first, 'month')}, ${t('notes', {
-                count,
-              })}`}
-              aria-checked={monthOf(first) === monthOf(shown)}
-              disabled={first > lastDay}
-              onPress={() => onJump(first)}>
-              <Label
-                $bold={count > 0}
-                $tone={count > 0 ? 'text' : 'secondText'}>
-                {dates.monthName(first)}
-              </Label>
-              <PaperBar
-                testID={`papers-${monthOf(first)}`}
-                $isEmpty={count === 0}>
-                {papers.map((flexGrow, paper) => (
-                  <View
-                    key={paper}
-                    style={{flexGrow, backgroundColor: PAPERS[paper].sheet}}
-                  />
-                ))}
-              </PaperBar>
-            </Month>
-          );
-        })}
+      <Months ref={scroller} alwaysBounceVertical={false}>
+        {inBatches(MONTHS, columns).map((months, row) => (
+          <MonthRow
+            key={row}
+            onLayout={({nativeEvent: {layout}}) =>
+              row === shownRow &&
+              scroller.current?.scrollTo({y: layout.y, animated: false})
+            }>
+            {months.map(monthButton)}
+          </MonthRow>
+        ))}
       </Months>
     </Prompt>
   );
 }
 
-const Months = styled(Row)`
-  flex-wrap: wrap;
+const Months = styled(ScrollView)`
+  margin: -6px -${FRAME}px -14px;
+`;
+
+const MonthRow = styled(Row)`
+  align-items: stretch;
 `;
 
 const Month = styled(Choice)`
-  flex-basis: 30%;
-  flex-grow: 1;
+  flex: 1;
+  justify-content: space-between;
   gap: 4px;
-  padding: 5px 8px 7px;
+  padding: 5px ${FRAME - 2}px;
   background-color: transparent;
 `;
 
-/** An empty month has a thin line, which no bar of cream can be taken for. */
-const PaperBar = styled.View<{$isEmpty: boolean}>`
-  flex-direction: row;
+const Caption = styled(Row)`
   align-self: stretch;
-  height: ${({$isEmpty}) => ($isEmpty ? 2 : 10)}px;
-  margin: ${({$isEmpty}) => ($isEmpty ? 4 : 0)}px 0;
-  border: 1px solid
-    ${({theme, $isEmpty}) => ($isEmpty ? theme.line : theme.secondText)};
-  border-radius: 5px;
-  overflow: hidden;
+  align-items: baseline;
+  flex-wrap: wrap;
+  justify-content: space-between;
 `;

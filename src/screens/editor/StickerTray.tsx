@@ -6,6 +6,7 @@ import {useTheme} from 'styled-components/native';
 import {ClearLayer, Row} from '../../components/layout';
 import {Sticker} from '../../components/sheet/Sticker';
 import {STICKER_IDS} from '../../components/sheet/stickerArt';
+import {inBatches} from '../../rules/lists';
 import {STICKER_SIZE} from '../../rules/note/sticker';
 import {TOUCH_TARGET} from '../../theme/tokens';
 
@@ -18,9 +19,7 @@ interface StickerTrayProps {
 const COLUMNS = 8;
 const PICTURE_SIZE = 33;
 /** Rows of its own, since Yoga's rounding wraps a full row early on some screens. */
-const ROWS = Array.from({length: STICKER_IDS.length / COLUMNS}, (_, row) =>
-  STICKER_IDS.slice(row * COLUMNS, (row + 1) * COLUMNS),
-);
+const ROWS = inBatches(STICKER_IDS, COLUMNS);
 const ONE_ROW = [STICKER_IDS];
 /** Half a sticker at the edge shows that the row scrolls. */
 const CELLS_IN_VIEW = 7.5;

@@ -4,9 +4,3 @@ export const KEYS_PER_CALL = 500;
 export const NOTES_PER_CALL = 200;
 /** Few enough to be decoded between two frames. */
 export const PAGES_PER_CALL = 20;
-
-export function inBatches<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({length: Math.ceil(items.length / size)}, (_, batch) =>
-    items.slice(batch * size, (batch + 1) * size),
-  );
-}

@@ -1,6 +1,7 @@
 import {isRecord, parseJson} from '../../rules/json';
+import {inBatches} from '../../rules/lists';
 import type {KeyValueStore} from '../../types/device';
-import {KEYS_PER_CALL, inBatches} from './batches';
+import {KEYS_PER_CALL} from './batches';
 import {ROOT_KEY, SWEEP_KEY, catalogueKey, generationOf} from './keys';
 import {Unreadable, readValues, textOf, throwIfUnreadable} from './readValues';
 import type {StoredValue} from './readValues';

@@ -1,7 +1,8 @@
 import type {Pages} from '../../rules/calendar/dayIndex';
+import {inBatches} from '../../rules/lists';
 import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, PageSummary} from '../../types/diary';
-import {PAGES_PER_CALL, inBatches} from './batches';
+import {PAGES_PER_CALL} from './batches';
 import {rootValue} from './generations';
 import {encodeCatalogue, encodePage} from './indexFormat';
 import {ROOT_KEY, catalogueKey, pageKey} from './keys';

@@ -1,6 +1,7 @@
 import {entryOf, placeEntries} from '../../rules/calendar/dayIndex';
+import {inBatches} from '../../rules/lists';
 import type {IndexEntry} from '../../types/diary';
-import {NOTES_PER_CALL, inBatches} from './batches';
+import {NOTES_PER_CALL} from './batches';
 import {idOfNoteKey, noteKey, notePrefix} from './keys';
 import {noteIn} from './liveIndex';
 import type {LiveIndex} from './liveIndex';

@@ -3,10 +3,11 @@ import {
   entryOf,
   placeEntries,
 } from '../../rules/calendar/dayIndex';
+import {inBatches} from '../../rules/lists';
 import type {KeyValueStore} from '../../types/device';
 import type {OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
-import {NOTES_PER_CALL, inBatches} from './batches';
+import {NOTES_PER_CALL} from './batches';
 import {confirmed} from './confirmedWrite';
 import {rootValue, unusedGeneration} from './generations';
 import {headValues, writePages} from './indexWrites';

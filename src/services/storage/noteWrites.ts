@@ -1,8 +1,9 @@
 import {entryOf} from '../../rules/calendar/dayIndex';
 import {byDayThenTime} from '../../rules/calendar/readingOrder';
+import {inBatches} from '../../rules/lists';
 import type {IndexEntry, OnProgress} from '../../types/diary';
 import type {Note} from '../../types/note';
-import {NOTES_PER_CALL, inBatches} from './batches';
+import {NOTES_PER_CALL} from './batches';
 import {confirmed} from './confirmedWrite';
 import {sweep} from './generations';
 import type {IndexAccess} from './indexAccess';

@@ -1,5 +1,6 @@
+import {inBatches} from '../../rules/lists';
 import type {KeyValueStore} from '../../types/device';
-import {KEYS_PER_CALL, inBatches} from './batches';
+import {KEYS_PER_CALL} from './batches';
 import {ROOT_KEY, SWEEP_KEY} from './keys';
 
 /** A key that the store refused to read while others read. It may read next time. */
