@@ -48,6 +48,8 @@ export function useSheetTouches(
     onTouchesCancel: event => {
       'worklet';
       report('cancel', event);
+      // iOS leaves a cancelled manual gesture active, and other controls then take no taps.
+      GestureStateManager.fail(event.handlerTag);
     },
   });
 }
