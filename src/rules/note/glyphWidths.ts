@@ -6,9 +6,9 @@ type ByWidth = Record<string, string | undefined>;
 
 /**
  * 'stored' gives the widths that chose kept notes' sizes, which may never change.
- * 'true' is nearer to what is drawn, where the two differ.
+ * 'drawn' is nearer to what a device draws, where the two differ.
  */
-export type Widths = 'stored' | 'true';
+export type Widths = 'stored' | 'drawn';
 
 const EM = 1000;
 /** In ems. What the five fonts lack comes from the system's fonts, which differ. */
@@ -61,10 +61,10 @@ function unlistedWidth(
   previous: string,
   widths: Widths,
 ): number {
-  if (widths === 'true' && WIDE_SCRIPTS.test(character)) {
+  if (widths === 'drawn' && WIDE_SCRIPTS.test(character)) {
     return clusterWidth(character, previous);
   }
-  if (widths === 'true' && /^[가-힣]$/.test(character)) {
+  if (widths === 'drawn' && /^[가-힣]$/.test(character)) {
     return RARE_SYLLABLE;
   }
   return FALLBACKS.find(([kind]) => kind.test(character))?.[1] ?? FULL_WIDTH;

@@ -28,8 +28,8 @@ const STEPS: TextFit[] = [
 
 const LAST_STEP = STEPS[STEPS.length - 1];
 
-/** A kept note may shrink only if part of it is out of sight, so it must be even with lines this much longer. */
-const DOUBT = 1.003;
+/** Measured widths can be this much too great. A kept note shrinks only if it runs off the sheet even so. */
+const WIDTH_ERROR_ALLOWANCE = 1.003;
 
 /** The largest size below the steps at which every line lies between the margins. */
 function shrunkToFit(paragraphs: Paragraph[]): TextFit {
@@ -70,8 +70,11 @@ function largestFit({text, fontId}: Writing): TextFit {
   if (!WIDE_SCRIPTS.test(text)) {
     return fit;
   }
-  const paragraphs = measureParagraphs(words, 'true');
-  return isInSight(paragraphs, {...fit, lineWidth: DOUBT * fit.lineWidth})
+  const paragraphs = measureParagraphs(words, 'drawn');
+  return isInSight(paragraphs, {
+    ...fit,
+    lineWidth: WIDTH_ERROR_ALLOWANCE * fit.lineWidth,
+  })
     ? fit
     : firstInSight(
         paragraphs,

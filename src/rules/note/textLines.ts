@@ -42,7 +42,7 @@ function measureWords(
   const words: Word[] = [];
   // Chromium starts no line with a wave dash. The breaker would, but not with a middle dot.
   const breaker = LineBreaker(
-    widths === 'true' ? paragraph.replace(/〜/g, '・') : paragraph,
+    widths === 'drawn' ? paragraph.replace(/〜/g, '・') : paragraph,
   );
   let start = 0;
   let previous = '';

@@ -24,7 +24,7 @@ function lineBoxes({text, fontId}: Writing, end = text.length): WordBox[] {
       text: drawableText(text.slice(0, end)),
       fontId,
     },
-    'true',
+    'drawn',
   );
   return wrapLines(paragraphs, lineWidth).map(({width, direction}, row) => {
     const left =
