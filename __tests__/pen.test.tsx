@@ -47,7 +47,7 @@ test.each([
     const finger = hand.land(LINE[0]);
     finger.move(LINE[1]);
     const palm = hand.land(PALM);
-    palm.move([0.8, 0.8]);
+    palm.move([0.89, 0.89]);
     finger.move(LINE[2]);
     if (liftsFirst) {
       palm.lift();
@@ -55,7 +55,7 @@ test.each([
     finger.move(LINE[3]);
     finger.lift();
     if (!liftsFirst) {
-      palm.move([0.6, 0.6]);
+      palm.move([0.88, 0.89]);
       palm.lift();
     }
     expect(hand.isHeld()).toBe(false);
@@ -66,10 +66,11 @@ test.each([
 test('beside a resting palm, a finger draws lines and dots', async () => {
   const hand = await handOnSheet();
   const palm = hand.land(PALM);
-  palm.move([0.905, 0.895]);
+  palm.move([0.9 + 14 / sheetSide(), 0.9]);
   const finger = hand.land(LINE[0]);
   finger.move(...LINE.slice(1));
   finger.lift();
+  await wait(500);
   hand.land([0.2, 0.7]).lift();
   palm.lift();
   expect(await keptLines()).toEqual([LINE, [[0.2, 0.7]]]);
@@ -88,6 +89,7 @@ test('a line that the system cuts short stays, and the next one is drawn', async
   hand.land(PALM);
   hand.land(LINE[0]).move(LINE[1]);
   hand.cancel();
+  expect(hand.isHeld()).toBe(false);
   await draw(LINE[2], LINE[3]);
   expect(await keptLines()).toEqual([LINE.slice(0, 2), LINE.slice(2)]);
 });

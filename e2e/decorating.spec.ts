@@ -113,7 +113,7 @@ test('a palm, landing before a line or during it, neither ends it nor marks', as
   await hand.land({finger: [0.1, 0.2]});
   await hand.move({finger: [0.3, 0.3]});
   await hand.land({palm: [0.8, 0.8]});
-  await hand.move({finger: [0.5, 0.2], palm: [0.85, 0.85]});
+  await hand.move({finger: [0.5, 0.2], palm: [0.84, 0.84]});
   await hand.lift('palm');
   await hand.move({finger: [0.7, 0.3]});
   await hand.lift('finger');

@@ -13,6 +13,13 @@ export function toThreeDecimals(value: number): number {
   return Math.round(value * 1000) / 1000;
 }
 
+export type Spot = {x: number; y: number};
+
+export function distance(a: Spot, b: Spot): number {
+  'worklet';
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
 /** Looks random between -1 and 1, but the same seed always gives the same value. */
 export function scatter(seed: number): number {
   'worklet';

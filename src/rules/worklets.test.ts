@@ -34,7 +34,7 @@ test.each([
   ['jarTransform', jarView],
   ['polygonPath', foldShapes],
   ['followPen', penTouches],
-  ['lineOf', penTouches],
+  ['linesOf', penTouches],
   ['reachOf', sticker],
   ['stickerTransform', stickerArt],
   ['extendLine', stroke],

@@ -1,21 +1,27 @@
-// Tells the pen from a resting hand. Touches carry no size, so the first to travel owns the line.
+// Tells the pen from a resting hand. Touches carry no size, and a stray mark can be
+// undone but a lost line can't, so every touch that goes far enough draws.
 import type {Point} from '../../types/note';
 import type {SheetTouch} from '../../types/touch';
+import {distance} from '../numbers';
 import {extendLine} from './stroke';
 
-/** In points: further than a hand settles, and than a Back swipe goes before the system takes it. */
-const PEN_TRAVEL = 12;
-const SYSTEM_SWIPE = 24;
-/** In milliseconds: beside another touch, one that stays longer without travelling is a hand. */
-const LONGEST_DOT = 500;
+/** In points: how far a hand settles, and how far it slides or a Back swipe goes before the system takes it. */
+const SETTLING = 12;
+const SLIDING = 24;
+/** In milliseconds. */
+const AT_REST_AFTER = 500;
 
 export interface Contact {
   start: SheetTouch;
+  /** Where and since when it has done no more than settle. */
+  still: SheetTouch;
   /** Its greatest distance from the start. */
   travel: number;
   points: Point[];
-  /** 'alone' and 'beside' have yet to travel. Only the first has had the sheet to itself. */
-  role: 'alone' | 'beside' | 'pen' | 'palm';
+  /** No other touch has landed or lifted since it landed. */
+  isInnermost: boolean;
+  /** Every other touch was at rest when it landed, if there was any. */
+  foundRest: boolean;
 }
 
 export interface PenRoom {
@@ -24,58 +30,52 @@ export interface PenRoom {
   points: number;
 }
 
-/** The line that is being drawn, if any. */
-export function lineOf(contacts: Contact[]): Point[] | undefined {
+/** The lines that these touches would leave if they lifted now. */
+export function linesOf(contacts: Contact[]): Point[][] {
   'worklet';
-  return contacts.find(({role}) => role === 'pen' || role === 'alone')?.points;
+  return contacts
+    .filter(
+      ({travel, isInnermost, foundRest}) =>
+        travel > SLIDING || (isInnermost && (foundRest || travel >= SETTLING)),
+    )
+    .map(({points}) => points);
 }
 
-function land(contacts: Contact[], start: SheetTouch): void {
-  'worklet';
-  contacts.forEach(
-    each => (each.role = each.role === 'alone' ? 'beside' : each.role),
-  );
-  const role = contacts.some(each => each.role === 'pen')
-    ? 'palm'
-    : contacts.length > 0
-    ? 'beside'
-    : 'alone';
-  contacts.push({start, travel: 0, points: [], role});
-}
-
-/** Changes the contacts in place. Gives the line or dot that the touch has finished, if any. */
+/** Changes the contacts in place. Gives the lines and dots that the touch has finished. */
 export function followPen(
   contacts: Contact[],
   touch: SheetTouch,
   room: PenRoom,
-): Point[] | undefined {
+): Point[][] {
   'worklet';
   const {phase, id, x, y, at} = touch;
   if (phase === 'cancel') {
-    return contacts
-      .splice(0)
-      .find(({role, travel}) => role === 'pen' && travel > SYSTEM_SWIPE)
-      ?.points;
+    return linesOf(contacts.splice(0).filter(({travel}) => travel > SLIDING));
   }
   if (phase === 'land') {
-    land(contacts, touch);
+    contacts.forEach(other => (other.isInnermost = false));
+    contacts.push({
+      start: touch,
+      still: touch,
+      travel: 0,
+      points: [],
+      isInnermost: true,
+      foundRest: contacts.every(({still}) => at - still.at >= AT_REST_AFTER),
+    });
   }
   const contact = contacts.find(({start}) => start.id === id);
-  if (contact && contact.role !== 'palm') {
-    const {start, role} = contact;
-    extendLine(contact.points, x / room.side, y / room.side, room.points);
-    contact.travel = Math.max(
-      contact.travel,
-      Math.hypot(x - start.x, y - start.y),
-    );
-    const isDot =
-      phase === 'lift' && (role === 'alone' || at - start.at <= LONGEST_DOT);
-    if (isDot || contact.travel >= PEN_TRAVEL) {
-      contacts.forEach(each => (each.role = each === contact ? 'pen' : 'palm'));
-    }
+  if (!contact) {
+    return [];
   }
-  if (contact && phase === 'lift') {
-    contacts.splice(contacts.indexOf(contact), 1);
-    return contact.role === 'pen' ? contact.points : undefined;
+  extendLine(contact.points, x / room.side, y / room.side, room.points);
+  contact.travel = Math.max(contact.travel, distance(contact.start, touch));
+  if (distance(contact.still, touch) > SETTLING) {
+    contact.still = touch;
   }
+  if (phase !== 'lift') {
+    return [];
+  }
+  contacts.splice(contacts.indexOf(contact), 1);
+  contacts.forEach(other => (other.isInnermost = false));
+  return linesOf([contact]);
 }

@@ -1,4 +1,5 @@
 import type {SheetTouch} from '../../types/touch';
+import {distance} from '../numbers';
 import type {StickerChange} from './sticker';
 
 /** In milliseconds. */
@@ -39,9 +40,6 @@ interface Finger {
   sticker: number;
 }
 
-const apart = (a: SheetTouch, b: SheetTouch): number =>
-  Math.hypot(a.x - b.x, a.y - b.y);
-
 /** What moving one finger of two does to the sticker between them. */
 function pinchOf(
   from: SheetTouch,
@@ -51,7 +49,8 @@ function pinchOf(
   const angleOf = ({x, y}: SheetTouch): number =>
     (Math.atan2(y - other.y, x - other.x) * 180) / Math.PI;
   return {
-    scaleBy: Math.max(1, apart(to, other)) / Math.max(1, apart(from, other)),
+    scaleBy:
+      Math.max(1, distance(to, other)) / Math.max(1, distance(from, other)),
     turnBy: ((angleOf(to) - angleOf(from) + 540) % 360) - 180,
   };
 }
@@ -108,7 +107,7 @@ export function createStickerTouches(): StickerTouches {
   function move(finger: Finger, touch: SheetTouch, sheet: StickerSheet): void {
     if (
       press &&
-      apart(press.from, touch) <= (press.isDim ? UNDIM_TRAVEL : DRAG_TRAVEL)
+      distance(press.from, touch) <= (press.isDim ? UNDIM_TRAVEL : DRAG_TRAVEL)
     ) {
       press.last = touch;
       return;
@@ -128,7 +127,8 @@ export function createStickerTouches(): StickerTouches {
       });
     }
     finger.now = touch;
-    finger.still = apart(finger.still, touch) > SETTLING ? touch : finger.still;
+    finger.still =
+      distance(finger.still, touch) > SETTLING ? touch : finger.still;
   }
 
   return {

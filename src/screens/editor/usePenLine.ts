@@ -4,7 +4,7 @@ import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import type {DerivedValue} from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {MAX_POINTS, countPoints} from '../../rules/note/noteLimits';
-import {followPen, lineOf} from '../../rules/note/penTouches';
+import {followPen, linesOf} from '../../rules/note/penTouches';
 import type {Contact} from '../../rules/note/penTouches';
 import {smoothPath} from '../../rules/note/stroke';
 import type {Pen} from '../../rules/note/stroke';
@@ -58,10 +58,7 @@ export function usePenLine(pen: Pen, drawing: Stroke[], side: number): PenLine {
   const onTouch = (touch: SheetTouch): void => {
     'worklet';
     liveContacts.modify(contacts => {
-      const line = followPen(contacts, touch, {side, points: room});
-      if (line) {
-        onLift(line);
-      }
+      followPen(contacts, touch, {side, points: room}).forEach(onLift);
       return contacts;
     });
   };
@@ -71,7 +68,7 @@ export function usePenLine(pen: Pen, drawing: Stroke[], side: number): PenLine {
     path: useDerivedValue(
       () =>
         lifted.value.map(({path}) => path).join('') +
-        smoothPath(lineOf(liveContacts.value) ?? []),
+        linesOf(liveContacts.value).map(smoothPath).join(''),
     ),
     onInkShown: useCallback(
       () =>
