@@ -22,18 +22,9 @@
         display: flex !important;
         visibility: hidden;
       }
-      /* Korean labels break between words. A note breaks the same way in every language. */
+      /* Korean labels break between words. */
       html:lang(ko) {
         word-break: keep-all;
-      }
-      [data-testid='sheet'] {
-        word-break: normal;
-        -webkit-locale: 'en';
-      }
-      /* A browser scrolls what is merely hidden to the caret, and the words would leave their ink. */
-      [data-testid='text-layer'],
-      [data-testid='note-text'] {
-        overflow: clip !important;
       }
       /* The caret and the selection take the paper's text colour, as on phones. */
       textarea {

@@ -1,6 +1,8 @@
 import React, {useMemo} from 'react';
 import {Platform, StyleSheet, Text, View} from 'react-native';
+import {hasMarks} from '../../rules/note/note';
 import {textBlocks} from '../../rules/note/textBlocks';
+import {withJoiners} from '../../rules/note/wordJoiners';
 import type {SheetContent} from '../../types/note';
 import {TextLayer} from './TextLayer';
 import {LAYOUT_FONT_SIZE, SHEET_TEXT_PROPS, sheetTextStyle} from './textStyle';
@@ -14,12 +16,15 @@ export interface KeptTextOptions {
 interface KeptTextProps extends KeptTextOptions {
   content: SheetContent;
   side: number;
+  /** Off, words with no marks are set as they will be under them. */
+  isAlone?: boolean;
 }
 
 /** A field aligns each paragraph by its direction and a `Text` can't, so there is one for each block. */
 export function KeptText({
   content,
   side,
+  isAlone = !hasMarks(content),
   isMiniature,
   onOverflow,
 }: KeptTextProps): React.JSX.Element {
@@ -29,11 +34,11 @@ export function KeptText({
   const zoom = isMiniature && Platform.OS === 'ios' ? 0.5 : 1;
   const overhang = (zoom * LAYOUT_FONT_SIZE) / 2;
   return (
-    <TextLayer {...{text, fontId, side, zoom}}>
-      {({margin, height}) => (
+    <TextLayer {...{text, fontId, isAlone, side, zoom}}>
+      {({height, paddingTop, ...margins}) => (
         <View
           testID="kept-text"
-          style={[styles.lines, {paddingTop: margin}]}
+          style={[styles.lines, {paddingTop}]}
           onLayout={
             onOverflow &&
             (({nativeEvent}) =>
@@ -46,14 +51,11 @@ export function KeptText({
               style={[
                 sheetTextStyle(content, zoom),
                 styles[block.direction],
+                margins,
                 // Phones clip a glyph that reaches out of its `Text`.
-                {
-                  paddingHorizontal: margin,
-                  paddingVertical: overhang,
-                  marginVertical: -overhang,
-                },
+                {paddingVertical: overhang, marginVertical: -overhang},
               ]}>
-              {block.text}
+              {isAlone ? withJoiners(block.text) : block.text}
             </Text>
           ))}
         </View>

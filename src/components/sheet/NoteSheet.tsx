@@ -13,15 +13,15 @@ interface NoteSheetProps extends KeptTextOptions, React.PropsWithChildren {
   /** A paper alone gives a bare sheet, for a note that is yet to be read. */
   content: SheetContent | Pick<SheetContent, 'paperColor'>;
   side: number;
-  /** The editor's text field, in place of the kept text. */
-  field?: React.ReactNode;
+  /** The editor's own, in place of the kept text. Screen readers then reach into the sheet. */
+  words?: React.ReactNode;
 }
 
 /** A note's paper and words, at any size. Its ink and stickers come as children. */
 export function NoteSheet({
   content,
   side,
-  field,
+  words,
   children,
   ...options
 }: NoteSheetProps): React.JSX.Element {
@@ -29,15 +29,15 @@ export function NoteSheet({
   const isWritten = 'text' in content;
   const spoken: ViewProps | false = isWritten && {
     testID: 'sheet',
-    accessible: !field,
-    role: field ? 'group' : 'img',
-    'aria-label': describeSheet(field ? {...content, text: ''} : content, t),
+    accessible: !words,
+    role: words ? 'group' : 'img',
+    'aria-label': describeSheet(words ? {...content, text: ''} : content, t),
   };
   return (
     <View testID="bare-sheet" {...spoken} style={{width: side, height: side}}>
       <PaperFace paper={PAPERS[content.paperColor]} side={side} />
       {isWritten &&
-        (field ?? <KeptText content={content} side={side} {...options} />)}
+        (words ?? <KeptText content={content} side={side} {...options} />)}
       {children}
     </View>
   );

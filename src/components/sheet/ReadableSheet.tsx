@@ -1,9 +1,10 @@
 import React, {useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
+import {contentOf, hasMarks} from '../../rules/note/note';
 import {textBlocks} from '../../rules/note/textBlocks';
 import type {Direction} from '../../rules/note/textBlocks';
-import {fittedTextSize} from '../../rules/note/textFit';
+import {fitText} from '../../rules/note/textFit';
 import type {Note} from '../../types/note';
 import {Label} from '../Label';
 import {KeptSheet} from './KeptSheet';
@@ -24,7 +25,9 @@ export function ReadableSheet({
 }: ReadableSheetProps): React.JSX.Element {
   const {fontScale} = useWindowDimensions();
   const [overflows, setOverflows] = useState(false);
-  const isSmall = fittedTextSize(note) * side < BODY_TEXT * fontScale;
+  const content = contentOf(note);
+  const {size} = fitText({...content, isAlone: !hasMarks(content)});
+  const isSmall = size * side < BODY_TEXT * fontScale;
   return (
     <>
       <KeptSheet note={note} side={side} onOverflow={setOverflows} />

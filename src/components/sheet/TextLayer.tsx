@@ -1,14 +1,16 @@
 import React, {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {fitText} from '../../rules/note/textFit';
-import {TEXT_MARGIN} from '../../rules/note/textLines';
 import type {Writing} from '../../rules/note/textLines';
-import {LAYOUT_FONT_SIZE} from './textStyle';
+import {inBrowser} from '../inBrowser';
+import {LAYOUT_FONT_SIZE, UNSCROLLED} from './textStyle';
 
-/** The sheet's margin and height, in the layer's own points. */
+/** In the layer's own points: the sheet's height, and the paper round the lines' room. */
 export interface LayerSizes {
-  margin: number;
   height: number;
+  paddingTop: number;
+  paddingLeft: number;
+  paddingRight: number;
 }
 
 interface TextLayerProps extends Writing {
@@ -22,26 +24,30 @@ interface TextLayerProps extends Writing {
 export function TextLayer({
   text,
   fontId,
+  isAlone,
   side,
   zoom = 1,
   children,
 }: TextLayerProps): React.JSX.Element {
-  const {size, lineWidth} = useMemo(
-    () => fitText({text, fontId}),
-    [text, fontId],
+  const {size, lineWidth, left, top} = useMemo(
+    () => fitText({text, fontId, isAlone}),
+    [text, fontId, isAlone],
   );
   const fontSize = zoom * LAYOUT_FONT_SIZE;
   const height = fontSize / size;
+  const right = 1 - left - lineWidth * size;
   // Whole points, so that rounding takes nothing from a line.
-  const margin = Math.round(TEXT_MARGIN * height);
+  const [paddingTop, paddingLeft, paddingRight] = [top, left, right].map(
+    share => Math.round(share * height),
+  );
   const square = {
-    width: lineWidth * fontSize + 2 * margin,
+    width: lineWidth * fontSize + (paddingLeft + paddingRight),
     height,
     transform: [{scale: side / height}],
   };
   return (
     <View testID="text-layer" style={[styles.layer, square]}>
-      {children({margin, height})}
+      {children({height, paddingTop, paddingLeft, paddingRight})}
     </View>
   );
 }
@@ -53,5 +59,7 @@ const styles = StyleSheet.create({
     left: 0,
     transformOrigin: [0, 0, 0],
     overflow: 'hidden',
+    // A note breaks the same way whatever the app's language.
+    ...inBrowser({...UNSCROLLED, wordBreak: 'normal', WebkitLocale: '"en"'}),
   },
 });

@@ -17,6 +17,9 @@ export const SHEET_TEXT_PROPS = {
   textBreakStrategy: 'simple',
 } as const;
 
+/** A browser scrolls what is merely hidden to the caret, and the words would leave their ink. */
+export const UNSCROLLED = {overflow: 'clip'};
+
 export const sheetTextStyle = (
   {fontId, paperColor}: SheetContent,
   zoom = 1,

@@ -3,7 +3,7 @@ import {inEveryLanguage} from './inEveryLanguage';
 export const sheet = inEveryLanguage({
   en: {
     'editor.field': 'Note text',
-    'editor.placeholder': 'How was today?',
+    'editor.placeholder': 'How was\ntoday?',
     'paper.lemon': 'Lemon',
     'paper.apricot': 'Apricot',
     'paper.coral': 'Coral',
@@ -23,7 +23,7 @@ export const sheet = inEveryLanguage({
   },
   ko: {
     'editor.field': '쪽지 내용',
-    'editor.placeholder': '오늘 하루는 어땠나요?',
+    'editor.placeholder': '오늘 하루는\n어땠나요?',
     'paper.lemon': '레몬',
     'paper.apricot': '살구',
     'paper.coral': '코랄',
@@ -43,7 +43,7 @@ export const sheet = inEveryLanguage({
   },
   ja: {
     'editor.field': 'ふせんの本文',
-    'editor.placeholder': '今日はどんな日でしたか？',
+    'editor.placeholder': '今日はどんな\n日でしたか？',
     'paper.lemon': 'レモン',
     'paper.apricot': 'あんず',
     'paper.coral': 'さんご',
@@ -63,7 +63,7 @@ export const sheet = inEveryLanguage({
   },
   'zh-Hant': {
     'editor.field': '便利貼內容',
-    'editor.placeholder': '今天過得怎麼樣？',
+    'editor.placeholder': '今天過得\n怎麼樣？',
     'paper.lemon': '檸檬黃',
     'paper.apricot': '杏桃橘',
     'paper.coral': '珊瑚紅',

@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 import {pinned} from '../../../__tests__/support/pinnedLines';
 import FONT_WIDTHS from '../../assets/fontWidths.json';
-import {fitText, fittedTextSize} from './textFit';
+import {fitText} from './textFit';
 import {caretHeight, wordBoxes} from './wordBoxes';
 
 const list = count => Array(count).fill('tea').join('\n');
-const sizeOf = (text, fontId = 0) => fittedTextSize({text, fontId});
+const sizeOf = (text, fontId = 0) => fitText({text, fontId}).size;
 
 test('notes take the sizes of earlier releases, and their boxes count the lines', () => {
   for (const {fontId, size, lines} of pinned) {
     const writing = {text: lines.join(''), fontId};
-    expect(fittedTextSize(writing)).toBe(size);
+    expect(fitText(writing).size).toBe(size);
     expect(wordBoxes(writing)).toHaveLength(
       lines.filter(line => line.trim()).length,
     );

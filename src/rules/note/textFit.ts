@@ -1,5 +1,6 @@
 import {WIDE_SCRIPTS} from './glyphWidths';
-import {drawableText} from './text';
+import {fitShortNote} from './shortNoteFit';
+import {drawableText, paragraphsOf} from './text';
 import {estimateFit} from './textEstimate';
 import {
   LINE_HEIGHT,
@@ -8,14 +9,9 @@ import {
   measureParagraphs,
   wrapLines,
 } from './textLines';
-import type {Paragraph, Writing} from './textLines';
+import type {Paragraph, TextFit, Writing} from './textLines';
 
-export interface TextFit {
-  /** In sheet sides. */
-  size: number;
-  /** In ems. */
-  lineWidth: number;
-}
+const FROM_THE_TOP = {left: TEXT_MARGIN, top: TEXT_MARGIN};
 
 /** A line is as wide as Chromium makes it on a sheet of 358 points, where it rounds the size down. */
 const STEPS: TextFit[] = [
@@ -24,7 +20,7 @@ const STEPS: TextFit[] = [
   {size: 0.066, lineWidth: 13.0419},
   {size: 0.057, lineWidth: 15.1007},
   {size: 0.05, lineWidth: 17.2109},
-];
+].map(step => ({...step, ...FROM_THE_TOP}));
 
 const LAST_STEP = STEPS[STEPS.length - 1];
 
@@ -42,7 +38,7 @@ function shrunkToFit(paragraphs: Paragraph[]): TextFit {
     rows++;
   }
   const lineWidth = rows * LINE_HEIGHT;
-  return {size: TEXT_ROOM / lineWidth, lineWidth};
+  return {size: TEXT_ROOM / lineWidth, lineWidth, ...FROM_THE_TOP};
 }
 
 const isInSight = (
@@ -59,10 +55,16 @@ const firstInSight = (paragraphs: Paragraph[], steps: TextFit[]): TextFit =>
  * The largest step that the estimate allows and at which no word passes the
  * sheet's bottom edge. Nothing is measured on screen, so every screen agrees.
  */
-function largestFit({text, fontId}: Writing): TextFit {
+function largestFit({text, fontId, isAlone}: Writing): TextFit {
   const drawable = drawableText(text);
+  const words = {text: drawable.trimEnd(), fontId, isAlone};
+  const blankLines = paragraphsOf(drawable.slice(words.text.length)).length - 1;
+  const large =
+    isAlone && fitShortNote(measureParagraphs(words, 'drawn'), blankLines);
+  if (large) {
+    return large;
+  }
   const seemsToFit = estimateFit(drawable);
-  const words = {text: drawable.trimEnd(), fontId};
   const fit = firstInSight(
     measureParagraphs(words, 'stored'),
     STEPS.filter(step => step === LAST_STEP || seemsToFit(step.size)),
@@ -85,13 +87,13 @@ function largestFit({text, fontId}: Writing): TextFit {
 let last: (Writing & {fit: TextFit}) | undefined;
 
 /** Remembered, since the editor's layout, sheet and caret all ask about each new letter. */
-export function fitText({text, fontId}: Writing): TextFit {
-  if (last?.text !== text || last.fontId !== fontId) {
-    last = {text, fontId, fit: largestFit({text, fontId})};
+export function fitText({text, fontId, isAlone}: Writing): TextFit {
+  if (
+    last?.text !== text ||
+    last.fontId !== fontId ||
+    last.isAlone !== isAlone
+  ) {
+    last = {text, fontId, isAlone, fit: largestFit({text, fontId, isAlone})};
   }
   return last.fit;
 }
-
-/** In sheet sides. */
-export const fittedTextSize = (writing: Writing): number =>
-  fitText(writing).size;

@@ -7,8 +7,20 @@ import type {Widths} from './glyphWidths';
 import {paragraphsOf} from './text';
 import {directionOf} from './textBlocks';
 import type {Direction} from './textBlocks';
+import {withJoiners} from './wordJoiners';
 
-export type Writing = Pick<SheetContent, 'text' | 'fontId'>;
+export interface Writing extends Pick<SheetContent, 'text' | 'fontId'> {
+  /** Words with no marks are set to suit themselves. Under marks, their layout is part of the stored format. */
+  isAlone?: boolean;
+}
+
+/** How a text lies on the sheet. Its `lineWidth` is in ems, and the rest in sheet sides. */
+export interface TextFit {
+  size: number;
+  lineWidth: number;
+  left: number;
+  top: number;
+}
 
 /** In sheet sides, so that a note looks the same at any size. */
 export const TEXT_MARGIN = 0.07;
@@ -65,10 +77,10 @@ function measureWords(
 }
 
 export const measureParagraphs = (
-  {text, fontId}: Writing,
+  {text, fontId, isAlone}: Writing,
   widths: Widths,
 ): Paragraph[] =>
-  paragraphsOf(text).map(paragraph => ({
+  paragraphsOf(isAlone ? withJoiners(text) : text).map(paragraph => ({
     words: measureWords(paragraph, fontId, widths),
     direction: directionOf(paragraph),
   }));

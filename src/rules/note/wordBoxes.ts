@@ -1,11 +1,6 @@
 import {drawableText} from './text';
 import {fitText} from './textFit';
-import {
-  LINE_HEIGHT,
-  TEXT_MARGIN,
-  measureParagraphs,
-  wrapLines,
-} from './textLines';
+import {LINE_HEIGHT, measureParagraphs, wrapLines} from './textLines';
 import type {Writing} from './textLines';
 
 /** In sheet sides. */
@@ -17,19 +12,14 @@ export interface WordBox {
 }
 
 /** The boxes of the lines that the text fills up to `end`, blank ones too. */
-function lineBoxes({text, fontId}: Writing, end = text.length): WordBox[] {
-  const {size, lineWidth} = fitText({text, fontId});
-  const paragraphs = measureParagraphs(
-    {
-      text: drawableText(text.slice(0, end)),
-      fontId,
-    },
-    'drawn',
-  );
+function lineBoxes(writing: Writing, end?: number): WordBox[] {
+  const {size, lineWidth, ...start} = fitText(writing);
+  const text = drawableText(writing.text.slice(0, end));
+  const paragraphs = measureParagraphs({...writing, text}, 'drawn');
   return wrapLines(paragraphs, lineWidth).map(({width, direction}, row) => {
     const left =
-      TEXT_MARGIN + (direction === 'rtl' ? lineWidth - width : 0) * size;
-    const top = TEXT_MARGIN + row * size * LINE_HEIGHT;
+      start.left + (direction === 'rtl' ? lineWidth - width : 0) * size;
+    const top = start.top + row * size * LINE_HEIGHT;
     return {
       left,
       top,

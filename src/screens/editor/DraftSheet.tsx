@@ -1,5 +1,7 @@
-import React from 'react';
+import React, {useState} from 'react';
+import {KeptText} from '../../components/sheet/KeptText';
 import {NoteSheet} from '../../components/sheet/NoteSheet';
+import {hasMarks} from '../../rules/note/note';
 import type {Pen} from '../../rules/note/stroke';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
@@ -31,16 +33,22 @@ export function DraftSheet({
 }: DraftSheetProps): React.JSX.Element {
   const {drawing, stickers} = content;
   const paper = PAPERS[content.paperColor];
+  // A draft with marks is shown first, with no keyboard over it. Choosing Text asks for one.
+  const [startsFocused, setStartsFocused] = useState(!hasMarks(content));
+  if (mode !== 'text' && !startsFocused) {
+    setStartsFocused(true);
+  }
   return (
     <FoldOrigin>
       <NoteSheet
         content={content}
         side={side}
-        field={
-          <TextField
-            {...{content, side, onCaretMove}}
-            isActive={mode === 'text'}
-          />
+        words={
+          mode === 'text' ? (
+            <TextField {...{content, side, startsFocused, onCaretMove}} />
+          ) : (
+            <KeptText {...{content, side}} isAlone={false} />
+          )
         }>
         {(mode === 'draw' || drawing.length > 0) && (
           <InkLayer

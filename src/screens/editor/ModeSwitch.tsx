@@ -26,7 +26,8 @@ export const ModeSwitch = memo(
             key={mode}
             testID={`mode-${mode}`}
             role="tab"
-            actsOnce={actsOnce}
+            // Text brings the keyboard, which moves the modes.
+            actsOnce={actsOnce || mode === 'text'}
             aria-selected={mode === chosen}
             onPress={() => onChoose(mode)}>
             <Label

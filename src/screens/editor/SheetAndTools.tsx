@@ -2,8 +2,9 @@ import React, {memo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Expanded} from '../../components/layout';
 import {useBox} from '../../components/useBox';
+import {hasMarks} from '../../rules/note/note';
 import type {Pen} from '../../rules/note/stroke';
-import {fittedTextSize} from '../../rules/note/textFit';
+import {fitText} from '../../rules/note/textFit';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 import {CONTROLS_HEIGHT, editorLayout} from './editorLayout';
@@ -38,7 +39,7 @@ export const SheetAndTools = memo(
     const layout = editorLayout({
       ...{width, height, controlsHeight, isSideBySide, isKeyboardUp},
       isTyping: mode === 'text',
-      textSize: fittedTextSize(content),
+      textSize: fitText({...content, isAlone: !hasMarks(content)}).size,
     });
     const {air, hasCompactTools} = layout;
 

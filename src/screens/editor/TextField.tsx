@@ -1,17 +1,20 @@
 import React, {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, TextInput} from 'react-native';
+import {inBrowser} from '../../components/inBrowser';
 import {TextLayer} from '../../components/sheet/TextLayer';
 import type {LayerSizes} from '../../components/sheet/TextLayer';
 import {
   LAYOUT_LINE_HEIGHT,
   SHEET_TEXT_PROPS,
+  UNSCROLLED,
   sheetTextStyle,
 } from '../../components/sheet/textStyle';
-import {isEmptySheet} from '../../rules/note/note';
+import {hasMarks} from '../../rules/note/note';
 import {drawableText, paragraphsOf} from '../../rules/note/text';
 import type {TextRange} from '../../rules/note/text';
 import {caretHeight} from '../../rules/note/wordBoxes';
+import {canKeepAllWords} from '../../rules/note/wordJoiners';
 import {PAPERS, placeholderOn, selectionOn} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 import {useFieldEdits} from './useFieldEdits';
@@ -19,9 +22,9 @@ import {useFieldEdits} from './useFieldEdits';
 interface TextFieldProps {
   content: SheetContent;
   side: number;
-  isActive: boolean;
+  startsFocused: boolean;
   /** Gets how far down the sheet the caret stands, in sheet sides. */
-  onCaretMove?(y: number): void;
+  onCaretMove(y: number): void;
 }
 
 interface InputProps extends Omit<TextFieldProps, 'side'> {
@@ -35,7 +38,6 @@ const SPARE_LINES = 2;
 
 function Input({
   content,
-  isActive,
   onCaretMove,
   layer,
   selected,
@@ -47,25 +49,19 @@ function Input({
   const paper = PAPERS[content.paperColor];
   // The field outgrows the sheet, so not even blank lines at the end make it scroll.
   const linesBelow = paragraphsOf(edits.value).length + SPARE_LINES;
-  const box = {
-    height: layer.height + linesBelow * LAYOUT_LINE_HEIGHT,
-    padding: layer.margin,
-    // An iOS field ignores `padding` at the top.
-    paddingTop: layer.margin,
-  };
+  const height = layer.height + linesBelow * LAYOUT_LINE_HEIGHT;
 
   const {text, fontId} = content;
+  const isAlone = !hasMarks(content);
+  // The kept text's joiners can't go in a field, so it is told to break alike. Android has no way to.
+  const breaks = isAlone && {
+    lineBreak: 'strict',
+    wordBreak: canKeepAllWords(text) ? 'keep-all' : 'normal',
+  };
   const followCaret = useCallback(() => {
-    onCaretMove?.(caretHeight({text, fontId}, selected.current.end));
-  }, [onCaretMove, text, fontId, selected]);
+    onCaretMove(caretHeight({text, fontId, isAlone}, selected.current.end));
+  }, [onCaretMove, text, fontId, isAlone, selected]);
   useEffect(followCaret, [followCaret]);
-
-  useEffect(() => {
-    if (!isActive) {
-      hasFocus.current = false;
-      field.current?.blur();
-    }
-  }, [isActive, hasFocus]);
 
   return (
     <TextInput
@@ -77,14 +73,14 @@ function Input({
       multiline
       scrollEnabled={false}
       autoFocus={hasFocus.current}
-      editable={isActive}
+      lineBreakStrategyIOS={isAlone ? 'hangul-word' : 'none'}
       onFocus={() => (hasFocus.current = true)}
       onBlur={() => (hasFocus.current = false)}
       onSelectionChange={({nativeEvent: {selection}}) => {
         selected.current = selection;
         followCaret();
       }}
-      placeholder={isActive ? t('editor.placeholder') : ''}
+      placeholder={t('editor.placeholder')}
       placeholderTextColor={placeholderOn(paper)}
       // iOS takes one colour for the caret and thins it for the selection itself.
       selectionColor={Platform.OS === 'ios' ? paper.text : selectionOn(paper)}
@@ -93,20 +89,28 @@ function Input({
       underlineColorAndroid="transparent"
       importantForAutofill="no"
       autoComplete="off"
-      style={[sheetTextStyle(content), box]}
+      style={[
+        sheetTextStyle(content),
+        {...layer, height},
+        inBrowser({...UNSCROLLED, ...breaks}),
+      ]}
     />
   );
 }
 
 export function TextField({side, ...props}: TextFieldProps): React.JSX.Element {
+  const {t} = useTranslation();
   const {text, fontId, paperColor} = props.content;
   const end = drawableText(text).length;
   const selected = useRef({start: end, end});
-  const hasFocus = useRef(isEmptySheet(props.content));
+  const hasFocus = useRef(props.startsFocused);
   // iOS doesn't restyle Korean or emoji in a field, so a new field takes over its focus and caret.
   const fieldKey = Platform.OS === 'ios' ? `${fontId} ${paperColor}` : null;
   return (
-    <TextLayer text={text} fontId={fontId} side={side}>
+    <TextLayer
+      text={text || t('editor.placeholder')}
+      isAlone={!hasMarks(props.content)}
+      {...{fontId, side}}>
       {layer => (
         <Input key={fieldKey} {...props} {...{layer, selected, hasFocus}} />
       )}

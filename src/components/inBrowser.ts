@@ -1,0 +1,5 @@
+import {Platform} from 'react-native';
+
+/** For CSS and props that only a browser has, and that React Native's types therefore lack. */
+export const inBrowser = (extras: Record<string, unknown>): object =>
+  Platform.OS === 'web' ? extras : {};
