@@ -37,6 +37,17 @@ describe.each(FONTS.map((family, fontId) => [family, fontId]))(
       ]);
     });
 
+    test('draws the everyday characters of Taiwan, Hong Kong and Japanese names, 1 em wide as the system did', () => {
+      const font = openFont(global.CanvasKit, family);
+      const glyphs = font.getGlyphIDs(
+        '啥喵呦噁祂瑋涂掰鑫鈺囡瑄齁粿啵嘞吔佢哋咗嘢啲喺冇嚟嘅嗰攞噉瞓啱嘥塡髙﨑',
+      );
+      expect(glyphs).not.toContain(0);
+      expect([...new Set(font.getGlyphWidths(glyphs).map(Math.round))]).toEqual(
+        [EM],
+      );
+    });
+
     // Android lays a field out by these once it has refused an edit.
     test('has the sheet’s line as its own, with the baseline at 0.95', () => {
       const {ascent, descent, leading} = openFont(
