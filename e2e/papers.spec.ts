@@ -12,7 +12,13 @@ import {
   tap,
 } from './support/actions';
 import {PHONE} from './support/chromium';
-import {colourAt, meanColour, pictureOf, pixelsNear} from './support/pixels';
+import {
+  colourAt,
+  meanColour,
+  pictureOf,
+  pixelsNear,
+  squareOf,
+} from './support/pixels';
 import {expect, test} from './support/test';
 
 const centreOf = async locator => colourAt(await pictureOf(locator), 0.5, 0.5);
@@ -144,7 +150,7 @@ for (const colorScheme of ['light', 'dark']) {
         ratio: 0.99,
       });
       for (const [index, day] of days.entries()) {
-        const tiny = await pictureOf(page.getByTestId(`tiny-sheet-${day}`));
+        const tiny = await squareOf(page.getByTestId(`tiny-sheet-${day}`));
         const mean = meanColour(tiny, (x, y) => x + y < 1.7);
         expect(
           Object.keys(VISIONS).map(vision => nearestPaper(mean, vision)),

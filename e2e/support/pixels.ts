@@ -5,6 +5,19 @@ import {difference} from '../../__tests__/support/colours';
 export const pictureOf = async locator =>
   PNG.sync.read(await locator.screenshot());
 
+/** A screenshot reaches out to whole points, so a square element is cut out of it. */
+export async function squareOf(locator) {
+  const picture = await pictureOf(locator);
+  const {x, y, width} = await locator.boundingBox();
+  const sharpness = await locator.page().evaluate('devicePixelRatio');
+  const [left, top, side] = [x % 1, y % 1, width].map(points =>
+    Math.floor(points * sharpness + 0.25),
+  );
+  const exact = new PNG({width: side, height: side});
+  PNG.bitblt(picture, exact, left, top, side, side);
+  return exact;
+}
+
 const hexAt = ({data}, offset) =>
   `#${data.toString('hex', offset, offset + 3)}`;
 

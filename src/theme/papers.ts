@@ -10,6 +10,7 @@ export const PAPERS = [
     sheet: '#fbec6a',
     fold: '#f4cd00',
     edge: '#9b8b00',
+    tinyEdge: '#a39500',
     glue: '#fae655',
     lifted: '#fcef82',
     outline: '#9b8b0070',
@@ -22,6 +23,7 @@ export const PAPERS = [
     sheet: '#f6bb82',
     fold: '#e69f57',
     edge: '#c3792d',
+    tinyEdge: '#bb8b4b',
     glue: '#f2b478',
     lifted: '#f7c492',
     outline: '#c3792d66',
@@ -34,6 +36,7 @@ export const PAPERS = [
     sheet: '#f08f8c',
     fold: '#e1706e',
     edge: '#c85b50',
+    tinyEdge: '#d87876',
     glue: '#ed8986',
     lifted: '#f29b99',
     outline: '#c85b5059',
@@ -46,6 +49,7 @@ export const PAPERS = [
     sheet: '#ffd1e4',
     fold: '#eeb4cd',
     edge: '#b4789a',
+    tinyEdge: '#b2869e',
     glue: '#fbc9de',
     lifted: '#ffdae9',
     outline: '#b4789a66',
@@ -58,6 +62,7 @@ export const PAPERS = [
     sheet: '#b19bf6',
     fold: '#9c7fea',
     edge: '#775cc1',
+    tinyEdge: '#9c7fea',
     glue: '#ad95f4',
     lifted: '#baa7f7',
     outline: '#775cc159',
@@ -70,6 +75,7 @@ export const PAPERS = [
     sheet: '#a4d2fa',
     fold: '#81bbec',
     edge: '#3b90d2',
+    tinyEdge: '#6f98ba',
     glue: '#9cccf7',
     lifted: '#b2d9fb',
     outline: '#3b90d259',
@@ -82,6 +88,7 @@ export const PAPERS = [
     sheet: '#54d8b1',
     fold: '#00c298',
     edge: '#269d64',
+    tinyEdge: '#00a87c',
     glue: '#42d3ac',
     lifted: '#6addbb',
     outline: '#269d6459',
@@ -94,6 +101,7 @@ export const PAPERS = [
     sheet: '#fffbec',
     fold: '#e9e2c9',
     edge: '#8f8a76',
+    tinyEdge: '#979488',
     glue: '#faf5e4',
     lifted: '#fffdf5',
     outline: '#8f8a768c',
@@ -109,9 +117,9 @@ export type Paper = (typeof PAPERS)[number];
 export const placeholderOn = (paper: Paper): string => `${paper.text}cc`;
 export const selectionOn = (paper: Paper): string => `${paper.text}38`;
 
-/** A third of a tiny sheet is its rim. In the dark it needs none to stand out, and the edge would dull it. */
+/** Much of a tiny sheet is rim, which dulls its colour. So the rim is only as dark as it must be to stand out. */
 export const tinyRimOf = (paper: Paper, isOnDark: boolean): string =>
-  isOnDark ? paper.fold : paper.edge;
+  isOnDark ? paper.fold : paper.tinyEdge;
 
 /** In sheet sides: the radius of what the curl cuts away, and the side of the curl's image. */
 export const CORNER_RADIUS = 0.085;

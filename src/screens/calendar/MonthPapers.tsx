@@ -57,7 +57,7 @@ export function MonthPapers({
 }
 
 const styles = StyleSheet.create({
-  day: {position: 'absolute', borderWidth: 1},
+  day: {position: 'absolute', borderWidth: 0.7},
   sheet: {borderRadius: 1.5, borderBottomRightRadius: 4.5},
   speck: {borderRadius: SPECK / 2},
 });
