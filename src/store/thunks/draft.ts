@@ -1,4 +1,5 @@
 import {instantOf} from '../../rules/calendar/dates';
+import {chooseLanguage} from '../../rules/language';
 import {isEmptySheet, noteFromDraft, showsSheet} from '../../rules/note/note';
 import {limitPassedBySheet} from '../../rules/note/noteLimits';
 import {startingChoices} from '../../rules/note/startingChoices';
@@ -17,14 +18,16 @@ const FOLD_SEEDS = 1_000_000;
 export const openDraft =
   (): Thunk =>
   (dispatch, getState, {device}) => {
-    const {draft, index} = getState();
+    const {draft, index, settings} = getState();
     if (draft.noteId === null) {
-      const {paperColor, fontId} = startingChoices(index) ?? draft;
+      const language = chooseLanguage(
+        settings.language,
+        device.systemLanguages(),
+      );
       dispatch(
         draftChanged({
           noteId: device.cryptography.randomUuid(),
-          paperColor,
-          fontId,
+          ...startingChoices(index, language),
           foldSeed: Math.floor(Math.random() * FOLD_SEEDS),
           updatedAt: new Date().toISOString(),
         }),
