@@ -29,7 +29,7 @@ export const jar = inEveryLanguage({
     'jar.today_other': '今日のふせん {{count, number}}枚',
     'jar.total_other': '{{month}}から{{count, number}}枚',
     'jar.empty': '最初のふせんを書いてみましょう',
-    'jar.lidHint': 'ふたを押すか振ると、昔のふせんが出ます',
+    'jar.lidHint': 'ふたをタップするかスマホを振ると、昔のふせんが出ます',
     'jar.lid': 'ふたを開ける',
     'jar.resumeNote': '書きかけのふせんを続ける',
     'jar.newNote': 'ふせんを書く',
