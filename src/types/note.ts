@@ -16,17 +16,21 @@ export interface PlacedSticker {
   rotation: number;
 }
 
-/** What is on a sheet, ready to draw. `tsc` leads from a new field here to every place that needs it. */
-export interface SheetContent {
-  paperColor: number;
-  fontId: number;
-  text: string;
+/** All that Skia draws on a sheet. */
+export interface Marks {
   drawing: Stroke[];
   stickers: PlacedSticker[];
 }
 
+/** What is on a sheet, ready to draw. `tsc` leads from a new field here to every place that needs it. */
+export interface SheetContent extends Marks {
+  paperColor: number;
+  fontId: number;
+  text: string;
+}
+
 /** A kept note, exactly as it is stored and exported. Its drawing and stickers are JSON. */
-export interface Note extends Omit<SheetContent, 'drawing' | 'stickers'> {
+export interface Note extends Omit<SheetContent, keyof Marks> {
   id: string;
   createdAt: string;
   dayKey: string;

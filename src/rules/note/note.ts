@@ -1,5 +1,5 @@
 import type {Moment} from '../../types/device';
-import type {Draft, Note, SheetContent, Stroke} from '../../types/note';
+import type {Draft, Marks, Note, SheetContent, Stroke} from '../../types/note';
 import {dayKeyOf, localTimestamp} from '../calendar/dates';
 import {remembered} from '../remember';
 
@@ -10,16 +10,14 @@ export const FONT_COUNT = 5;
 export const hasInk = (drawing: Stroke[]): boolean =>
   drawing.some(stroke => !stroke.eraser && stroke.points.length > 0);
 
-/** Marks are ink and stickers: all that Skia draws on a sheet. */
-export const hasMarks = ({
-  drawing,
-  stickers,
-}: Pick<SheetContent, 'drawing' | 'stickers'>): boolean =>
+export const hasMarks = ({drawing, stickers}: Marks): boolean =>
   stickers.length > 0 || hasInk(drawing);
 
-export const isEmptySheet = (
-  sheet: Pick<SheetContent, 'text' | 'drawing' | 'stickers'>,
-): boolean => sheet.text.trim() === '' && !hasMarks(sheet);
+/** U+2800 is the blank of braille. */
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export const isEmptySheet = (sheet: SheetContent): boolean =>
+  !VISIBLE.test(sheet.text) && !hasMarks(sheet);
 
 /** Remembered, so that typing a letter doesn't write the drawing out again. */
 const drawingText = remembered((drawing: Stroke[]) => JSON.stringify(drawing));

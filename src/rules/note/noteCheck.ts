@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type {NoteFault} from '../../types/backup';
 import type {Note} from '../../types/note';
 import {isRecord, parseJson} from '../json';
-import {contentOf, isEmptySheet} from './note';
+import {contentOf, hasMarks} from './note';
 import {MAX_NOTE_BYTES, countPassedBy, isTooHeavy} from './noteLimits';
 import {drawingSchema, noteSchema, stickersSchema} from './schemas';
 import {capText} from './text';
@@ -34,11 +34,11 @@ export function checkNote(value: unknown): NoteCheck {
   if (!v.is(stickersSchema, stickers)) {
     return {fault: 'stickers'};
   }
-  const parsed = {text: note.text, drawing, stickers};
-  if (isEmptySheet(parsed)) {
+  // Earlier releases kept notes of invisible characters, so those stay valid.
+  if (note.text.trim() === '' && !hasMarks({drawing, stickers})) {
     return {fault: 'empty'};
   }
-  if (countPassedBy(parsed)) {
+  if (countPassedBy({drawing, stickers})) {
     return {fault: 'overLimit'};
   }
   return {note, shortened: note.text !== value.text};

@@ -1,5 +1,5 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
-import type {Note, SheetContent, Stroke} from '../../types/note';
+import type {Marks, Note, SheetContent, Stroke} from '../../types/note';
 import {sum} from '../numbers';
 import {storedContent} from './note';
 
@@ -33,10 +33,7 @@ export function isTooHeavy({
 export const countPoints = (drawing: Stroke[]): number =>
   drawing.reduce((total, stroke) => total + stroke.points.length, 0);
 
-export function countPassedBy({
-  drawing,
-  stickers,
-}: Pick<SheetContent, 'drawing' | 'stickers'>): Limit | null {
+export function countPassedBy({drawing, stickers}: Marks): Limit | null {
   if (countPoints(drawing) > MAX_POINTS) {
     return 'points';
   }
