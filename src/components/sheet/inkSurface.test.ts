@@ -56,6 +56,8 @@ const plainlyPainted = (drawing, paper) =>
   );
 
 const ROUNDING = 4;
+/** Skia shades the soft edge of a curve a little differently where a clip cuts it. */
+const CLIPPED_EDGE = 100;
 
 test("one ink image gives each paper's own inks", () => {
   const drawing = strokes(20);
@@ -104,4 +106,21 @@ test('an undo paints no stroke again', () => {
   expect(makePath).not.toHaveBeenCalled();
   snapshotInk([...drawing.slice(0, 40), drawing[50]]).dispose();
   expect(makePath).toHaveBeenCalledTimes(1);
+});
+
+test('a moved stroke repaints only its neighbours, and an undo after it leaves no trace of its old place', () => {
+  const before = strokes(40);
+  const points = before[1].points.map(([x, y]) => [x + 0.05, y - 0.04]);
+  const after = before.with(1, {...before[1], points});
+  const faultsIn = drawing =>
+    bytesApart(
+      shown(drawing, PAPERS[0]),
+      plainlyPainted(drawing, PAPERS[0]),
+      CLIPPED_EDGE,
+    );
+  snapshotInk(before).dispose();
+  const makePath = jest.spyOn(Skia.Path, 'MakeFromCmds').mockClear();
+  snapshotInk(after).dispose();
+  expect(makePath.mock.calls.length).toBeLessThan(20);
+  expect([faultsIn(after), faultsIn(after.slice(0, 5))]).toEqual([0, 0]);
 });

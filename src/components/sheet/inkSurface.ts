@@ -1,5 +1,11 @@
-import {ClipOp, Skia} from '@shopify/react-native-skia';
-import type {SkImage, SkRect, SkSurface} from '@shopify/react-native-skia';
+import {ClipOp, Skia, bounds} from '@shopify/react-native-skia';
+import type {
+  SkCanvas,
+  SkImage,
+  SkRect,
+  SkSurface,
+} from '@shopify/react-native-skia';
+import {boxOfStroke} from '../../rules/note/boxes';
 import {lineWidthOf} from '../../rules/note/stroke';
 import type {Paper} from '../../theme/papers';
 import type {Stroke} from '../../types/note';
@@ -23,23 +29,38 @@ let painted: Stroke[] = [];
 const patches: Patch[] = [];
 
 /** Whole pixels that hold all of a stroke, with its soft edge. */
-function boxOf(stroke: Stroke): SkRect {
+function pixelsUnder(stroke: Stroke): SkRect {
   const reach = (lineWidthOf(stroke) / 2) * PIXELS + 2;
-  const [[x, width], [y, height]] = [0, 1].map(axis => {
-    const places = stroke.points.map(point => point[axis] * PIXELS);
-    const first = places.reduce((a, b) => Math.min(a, b), places[0] ?? 0);
-    const last = places.reduce((a, b) => Math.max(a, b), first);
-    const start = Math.max(0, Math.floor(first - reach));
-    return [start, Math.min(PIXELS, Math.ceil(last + reach)) - start];
-  });
-  return {x, y, width, height};
+  const {left, top, right, bottom} = boxOfStroke(stroke);
+  const [x, y] = [left, top].map(edge =>
+    Math.max(0, Math.floor(edge * PIXELS - reach)),
+  );
+  const [endX, endY] = [right, bottom].map(edge =>
+    Math.min(PIXELS, Math.ceil(edge * PIXELS + reach)),
+  );
+  return {x, y, width: Math.max(1, endX - x), height: Math.max(1, endY - y)};
+}
+
+function paint(canvas: SkCanvas, strokes: Stroke[]): void {
+  canvas.save();
+  canvas.scale(PIXELS, PIXELS);
+  strokes.forEach(stroke => paintStroke(canvas, stroke, INK_CODES));
+  canvas.restore();
+}
+
+function replacePixels(canvas: SkCanvas, box: SkRect, fill: () => void): void {
+  canvas.save();
+  canvas.clipRect(box, ClipOp.Intersect, false);
+  canvas.clear(Skia.Color('transparent'));
+  fill();
+  canvas.restore();
 }
 
 /** The index of the first stroke whose patch fits beside those of all later ones. */
 function firstUndoable(drawing: Stroke[]): number {
   let first = drawing.length;
   for (let saved = 0; first > 0; first--) {
-    const {width, height} = boxOf(drawing[first - 1]);
+    const {width, height} = pixelsUnder(drawing[first - 1]);
     saved += width * height;
     if (saved > MOST_SAVED) {
       break;
@@ -51,9 +72,31 @@ function firstUndoable(drawing: Stroke[]): number {
 const forgetOldest = (count: number): void =>
   patches.splice(0, count).forEach(({image}) => image.dispose());
 
-/** Leaves only strokes that the drawing starts with: all of those if the patches reach, else none. */
-function takeBack(pad: SkSurface, drawing: Stroke[]): void {
-  const canvas = pad.getCanvas();
+const meet = (a: SkRect, b: SkRect): boolean =>
+  a.x < b.x + b.width &&
+  b.x < a.x + a.width &&
+  a.y < b.y + b.height &&
+  b.y < a.y + a.height;
+
+/** Paints again where moved strokes were and where they are, and nowhere else. */
+function followMoves(canvas: SkCanvas, drawing: Stroke[]): void {
+  const moved = drawing.flatMap((stroke, i) =>
+    stroke === painted[i] ? [] : [stroke, painted[i]],
+  );
+  if (moved.length > 0) {
+    const box = bounds(moved.map(pixelsUnder));
+    replacePixels(canvas, box, () =>
+      paint(
+        canvas,
+        drawing.filter(stroke => meet(pixelsUnder(stroke), box)),
+      ),
+    );
+    forgetOldest(patches.length);
+  }
+}
+
+/** Takes off the strokes that were undone, by their patches. Where one has none left, it clears the whole sheet. */
+function takeBack(canvas: SkCanvas, drawing: Stroke[]): void {
   const firstGone = painted.findIndex((stroke, i) => stroke !== drawing[i]);
   if (firstGone < 0) {
     return;
@@ -67,11 +110,7 @@ function takeBack(pad: SkSurface, drawing: Stroke[]): void {
   for (const {box, image} of patches
     .splice(firstGone - painted.length)
     .reverse()) {
-    canvas.save();
-    canvas.clipRect(box, ClipOp.Intersect, false);
-    canvas.clear(Skia.Color('transparent'));
-    canvas.drawImage(image, box.x, box.y);
-    canvas.restore();
+    replacePixels(canvas, box, () => canvas.drawImage(image, box.x, box.y));
     image.dispose();
   }
   painted = painted.slice(0, firstGone);
@@ -80,18 +119,15 @@ function takeBack(pad: SkSurface, drawing: Stroke[]): void {
 /** A draft's ink as one image. Only what differs from the last drawing is painted. */
 export function snapshotInk(drawing: Stroke[]): SkImage {
   surface ??= Skia.Surface.Make(PIXELS, PIXELS)!;
-  takeBack(surface, drawing);
   const canvas = surface.getCanvas();
+  (drawing.length === painted.length ? followMoves : takeBack)(canvas, drawing);
   const firstSaved = firstUndoable(drawing);
   for (let index = painted.length; index < drawing.length; index++) {
     if (index >= firstSaved) {
-      const box = boxOf(drawing[index]);
+      const box = pixelsUnder(drawing[index]);
       patches.push({box, image: surface.makeImageSnapshot(box)});
     }
-    canvas.save();
-    canvas.scale(PIXELS, PIXELS);
-    paintStroke(canvas, drawing[index], INK_CODES);
-    canvas.restore();
+    paint(canvas, [drawing[index]]);
   }
   painted = drawing;
   forgetOldest(patches.length - (drawing.length - firstSaved));
