@@ -3,8 +3,10 @@ import {BackHandler} from 'react-native';
 import {textsIn} from '../src/i18n/texts';
 import {PAPERS} from '../src/theme/papers';
 import {phoneStore} from './fakes/memoryStore';
+import {fakeLocales} from './fakes/native';
 import {touchesOn} from './fakes/touches';
 import {
+  importNotes,
   isShown,
   launch,
   storedNotes,
@@ -13,6 +15,7 @@ import {
   wait,
   writeNote,
 } from './support/app';
+import {makeNote} from './support/diaries';
 import {
   draw,
   keptNote,
@@ -25,7 +28,7 @@ test('switching modes and papers, and a kill, lose nothing', async () => {
   await openEditor();
   await type('words');
   await tap('font-2', 'mode-draw', 'ink-2', 'width-2');
-  expect(screen.getByTestId('note-text')).toBeDisabled();
+  expect(isShown('note-text')).toBe(false);
   await draw([0.1, 0.1], [0.5, 0.9], [1.4, 0.2]);
   await tap('mode-sticker', 'sticker-moon', 'paper-7', 'mode-text');
   await openEditor();
@@ -81,6 +84,27 @@ test('a new note starts on the paper and font of the newest', async () => {
   expect(screen.getByTestId('paper-6')).toBeChecked();
   expect(screen.getByTestId('font-4')).toBeChecked();
 });
+
+test.each([
+  ['ja-JP', 'font-1'],
+  ['zh-TW', 'font-0'],
+])('in %s the first note of all starts on %s', async (tag, font) => {
+  fakeLocales.set(tag);
+  await openEditor();
+  expect(screen.getByTestId(font)).toBeChecked();
+});
+
+test.each(['\u200b', '\u3164', '\u2060 \ufe0f\n'])(
+  'invisible characters (%#) can’t be kept, but such a note is still imported',
+  async text => {
+    await launch();
+    await importNotes([makeNote({text})]);
+    expect(await storedNotes()).toEqual([makeNote({text})]);
+    await tap('tab-jar', 'new-note');
+    await type(text);
+    expect(screen.getByTestId('keep')).toBeDisabled();
+  },
+);
 
 test('Cancel asks only when there is something to lose', async () => {
   await openEditor('cancel');
@@ -157,7 +181,7 @@ test('stickers are dragged, pinched, turned and deleted by gestures', async () =
   const isDim = () =>
     screen.getByTestId('sheet').findAll(node => node.props.layer?.props)
       .length > 0;
-  const press = hand.land([0.18, 0.82]);
+  const press = hand.land([0.5, 0.5]);
   await wait(900);
   expect([
     isDim(),
@@ -168,7 +192,7 @@ test('stickers are dragged, pinched, turned and deleted by gestures', async () =
   expect(screen.getByTestId('keep')).toBeDisabled();
   await tap('sticker-dog');
   expect(isDim()).toBe(false);
-  const drag = hand.land([0.18, 0.82]);
+  const drag = hand.land([0.5, 0.5]);
   drag.move([3, 0.4]);
   drag.lift();
   const [thumb, finger] = [hand.land([0.3, 0.3]), hand.land([0.4, 0.3])];
@@ -195,7 +219,7 @@ test('stickers are sized, turned, moved and deleted by taps alone', async () => 
     'placed-up',
   );
   expect((await keptNote()).stickers).toEqual([
-    {stickerId: 'cat', x: 0.13, y: 0.77, scale: 0.8, rotation: 15},
+    {stickerId: 'cat', x: 0.45, y: 0.45, scale: 0.8, rotation: 15},
   ]);
 });
 

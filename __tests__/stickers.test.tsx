@@ -57,7 +57,11 @@ test('a sticker stays where it was dropped, and its place passes to no other', a
       .find(
         ({type: name, props}) => name === 'skGroup' && props.transform?.value,
       ).props.transform.value[1].translateY;
-  expect(drawnAt()).toBe(0.77);
+  expect(drawnAt()).toBe(0.45);
   await tap('placed-delete', 'sticker-dog');
-  expect(drawnAt()).toBe(0.82);
+  expect(drawnAt()).toBe(0.5);
+  await tap('placed-up', 'mode-text');
+  await type('Warm tea and more rain\n'.repeat(4));
+  await tap('mode-sticker');
+  expect(drawnAt()).toBe((await keptNote()).stickers[0].y);
 });

@@ -50,7 +50,7 @@ test('stickers take a drag, two fingers and a long press, in their own mode only
   await expect(page.getByTestId('keep')).toBeDisabled();
   await tap(page, 'sticker-dog', 'mode-text');
   await dragOver(page, sheet, [
-    [0.18, 0.82],
+    [0.5, 0.5],
     [0.9, 0.9],
   ]);
   await tap(page, 'mode-sticker');
@@ -58,7 +58,7 @@ test('stickers take a drag, two fingers and a long press, in their own mode only
     page,
     sheet,
     [
-      [0.18, 0.82],
+      [0.5, 0.5],
       [0.5, -0.1],
     ],
     3,
@@ -113,13 +113,13 @@ test('a palm, landing before a line or during it, neither ends it nor marks', as
   await hand.land({finger: [0.1, 0.2]});
   await hand.move({finger: [0.3, 0.3]});
   await hand.land({palm: [0.8, 0.8]});
-  await hand.move({finger: [0.5, 0.2], palm: [0.84, 0.84]});
+  await hand.move({finger: [0.5, 0.2], palm: [0.82, 0.82]});
   await hand.lift('palm');
   await hand.move({finger: [0.7, 0.3]});
   await hand.lift('finger');
 
   await hand.land({palm: [0.8, 0.8]});
-  await hand.move({palm: [0.82, 0.81]});
+  await hand.move({palm: [0.84, 0.8]});
   await hand.land({finger: [0.1, 0.5]});
   await hand.move({finger: [0.3, 0.6], palm: [0.805, 0.8]});
   await hand.move({finger: [0.5, 0.5]});
@@ -136,7 +136,7 @@ test('a sticker nudged slowly moves, and a drag needs no React render', async ({
   await tap(page, 'mode-sticker', 'sticker-cat');
   const sheet = page.getByTestId('sheet');
   const {x, y, width} = await sheet.boundingBox();
-  const [startX, startY] = [x + 0.18 * width, y + 0.82 * width];
+  const [startX, startY] = [x + 0.5 * width, y + 0.5 * width];
   await page.mouse.move(startX, startY);
   await page.mouse.down();
   // One step, so that a slow machine can't stretch the start of the nudge into a long press.
@@ -148,8 +148,8 @@ test('a sticker nudged slowly moves, and a drag needs no React render', async ({
       page.mouse.move(startX, y + 0.2 * width, {steps: 10}),
     ),
   ).toMatchObject({commits: 0});
-  await expect.poll(() => offPaper(sheet, 0.18, 0.82)).toBeLessThan(4);
-  expect(await offPaper(sheet, 0.18, 0.2)).toBeGreaterThan(8);
+  await expect.poll(() => offPaper(sheet, 0.5, 0.5)).toBeLessThan(4);
+  expect(await offPaper(sheet, 0.5, 0.2)).toBeGreaterThan(8);
   await page.mouse.up();
   expect((await keptMarks(page)).stickers[0].y).toBeCloseTo(0.2, 1);
 });
@@ -159,16 +159,16 @@ test('a pinch changes the selected sticker, though a finger lands on another', a
 }) => {
   await tap(page, 'mode-sticker', 'sticker-cat', 'sticker-dog');
   const hand = await fingersOn(page, page.getByTestId('sheet'));
-  await hand.land({thumb: [0.18, 0.82]});
-  await hand.move({thumb: [0.18, 0.835]});
-  await hand.land({finger: [0.18, 0.95]});
+  await hand.land({thumb: [0.5, 0.5]});
+  await hand.move({thumb: [0.5, 0.515]});
+  await hand.land({finger: [0.5, 0.63]});
   for (let step = 1; step <= 10; step++) {
-    await hand.move({thumb: [0.18, 0.835 - 0.04 * step]});
+    await hand.move({thumb: [0.5, 0.515 - 0.04 * step]});
   }
   await hand.lift('thumb', 'finger');
   await expect(page.getByTestId('placed-1')).toBeChecked();
   const [cat, dog] = (await keptMarks(page)).stickers;
-  expect(cat).toMatchObject({x: 0.18, y: 0.82, scale: 1});
+  expect(cat).toMatchObject({x: 0.5, y: 0.5, scale: 1});
   expect(dog.scale).toBeGreaterThan(1.5);
 });
 
@@ -177,16 +177,14 @@ test('a press that pauses dims its sticker, and a drag beside a resting hand the
 }) => {
   await tap(page, 'mode-sticker', 'sticker-heart');
   const sheet = page.getByTestId('sheet');
-  await expect.poll(() => offPaper(sheet, 0.18, 0.82)).toBeGreaterThan(30);
-  const bright = await offPaper(sheet, 0.18, 0.82);
+  await expect.poll(() => offPaper(sheet, 0.5, 0.5)).toBeGreaterThan(30);
+  const bright = await offPaper(sheet, 0.5, 0.5);
   const hand = await fingersOn(page, sheet);
   await hand.land({palm: [0.9, 0.9]});
   await hand.move({palm: [0.915, 0.89]});
   await page.waitForTimeout(400);
-  await hand.land({finger: [0.18, 0.82]});
-  await expect
-    .poll(() => offPaper(sheet, 0.18, 0.82))
-    .toBeLessThan(0.6 * bright);
+  await hand.land({finger: [0.5, 0.5]});
+  await expect.poll(() => offPaper(sheet, 0.5, 0.5)).toBeLessThan(0.6 * bright);
   await hand.move({finger: [0.4, 0.4]});
   await hand.lift('finger');
   await hand.lift('palm');
@@ -202,4 +200,20 @@ test('the tray shows a press', async ({page}) => {
   await expect(cell).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
   await page.mouse.down();
   await expect(cell).toHaveCSS('background-color', 'rgb(224, 224, 224)');
+});
+
+test('after the system cancels a stroke, the pen and Keep still work', async ({
+  page,
+}) => {
+  await tap(page, 'mode-draw');
+  const hand = await fingersOn(page, page.getByTestId('sheet'));
+  for (const [y, end] of [
+    [0.2, hand.cancel],
+    [0.6, () => hand.lift('finger')],
+  ]) {
+    await hand.land({finger: [0.1, y]});
+    await hand.move({finger: [0.5, y]});
+    await end();
+  }
+  expect((await keptMarks(page)).drawing).toHaveLength(2);
 });

@@ -1,5 +1,8 @@
+import {ringRound} from '../__tests__/support/annotations';
 import {makeNote} from '../__tests__/support/diaries';
+import {PAPERS} from '../src/theme/papers';
 import {
+  dragOver,
   exportNotes,
   importNotes,
   keep,
@@ -8,6 +11,7 @@ import {
   tap,
 } from './support/actions';
 import {SMALL_PHONE} from './support/chromium';
+import {colourAt, pictureOf} from './support/pixels';
 import {expect, test} from './support/test';
 
 const field = page => page.getByTestId('note-text');
@@ -205,4 +209,76 @@ test('the draft survives a reload', async ({page}) => {
   await tap(page, 'new-note');
   await expect(field(page)).toHaveValue('half a thought');
   await expect(page.getByTestId('paper-4')).toBeChecked();
+});
+
+test('as the words step down in size, the field keeps its focus, caret and composition, and all of it shows', async ({
+  page,
+}) => {
+  const sizes = new Set();
+  await page.keyboard.type('!');
+  await page.keyboard.press('Home');
+  for (let count = 1; count <= 36; count++) {
+    await compose(page, ['え', 'えき', '駅']);
+    sizes.add(
+      await page
+        .getByTestId('text-layer')
+        .evaluate(layer => layer.style.height),
+    );
+    expect(
+      await field(page).evaluate(node => [
+        node.value,
+        node.selectionEnd,
+        node.scrollTop,
+      ]),
+    ).toEqual([`${'駅'.repeat(count)}!`, count, 0]);
+  }
+  expect(sizes.size).toBe(5);
+});
+
+test('a ring stays on its word through two new lines and another font', async ({
+  page,
+}) => {
+  await field(page).fill('Rain and warm tea');
+  await tap(page, 'mode-draw', 'ink-1', 'width-2');
+  /** As the browser has set it, in sheet sides. */
+  const wordOn = sheet =>
+    sheet.evaluate(face => {
+      const words = face.querySelector('[dir]').firstChild;
+      const range = document.createRange();
+      range.setStart(words, words.data.indexOf('warm'));
+      range.setEnd(words, words.data.indexOf('warm') + 4);
+      const [box, {x, y, width}] = [range, face].map(each =>
+        each.getBoundingClientRect(),
+      );
+      return {
+        left: (box.left - x) / width,
+        top: (box.top - y) / width,
+        right: (box.right - x) / width,
+        bottom: (box.bottom - y) / width,
+      };
+    });
+  const sheet = page.getByTestId('sheet');
+  const before = await wordOn(sheet);
+  await dragOver(page, sheet, ringRound(before, 0).points, 1);
+  await tap(page, 'mode-text');
+  await expect(field(page)).toBeFocused();
+  await page.keyboard.press('Home');
+  await page.keyboard.type('Monday\nHome early\n');
+  await tap(page, 'font-2');
+  await keep(page);
+  await tap(page, 'open-today');
+
+  const kept = page.getByTestId('day-viewer').getByTestId('sheet');
+  const word = await wordOn(kept);
+  expect(word.top - before.top).toBeGreaterThan(0.2);
+  const {points} = ringRound(word, 0);
+  await expect
+    .poll(async () => {
+      const picture = await pictureOf(kept);
+      return points.map(point => colourAt(picture, ...point));
+    })
+    .toEqual(points.map(() => PAPERS[0].inks[1]));
+  expect(
+    colourAt(await pictureOf(kept), ...ringRound(before, 0).points[18]),
+  ).not.toBe(PAPERS[0].inks[1]);
 });

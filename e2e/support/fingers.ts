@@ -20,6 +20,10 @@ export async function fingersOn(page, locator) {
   return {
     land: places => put('touchStart', places),
     move: places => put('touchMove', places),
+    cancel() {
+      down.clear();
+      return send('touchCancel', []);
+    },
     async lift(...names) {
       await send(
         'touchEnd',

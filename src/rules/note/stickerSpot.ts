@@ -1,35 +1,44 @@
-import type {PlacedSticker, SheetContent, Stroke} from '../../types/note';
-import {sum, toThreeDecimals} from '../numbers';
-import {reachOf} from './sticker';
-import type {WordBox} from './wordBoxes';
-
-type Spot = Pick<PlacedSticker, 'x' | 'y'>;
+import type {Marks, PlacedSticker, Stroke} from '../../types/note';
+import {distance, sum, toThreeDecimals} from '../numbers';
+import type {Spot} from '../numbers';
+import {remembered} from '../remember';
+import {sharedArea} from './boxes';
+import type {Box} from './boxes';
+import {hasMarks} from './note';
+import {STICKER_SIZE, reachOf} from './sticker';
 
 /** All lengths are in sheet sides. */
-const FIRST_CHOICE = {x: 0.18, y: 0.82};
+const MIDDLE = {x: 0.5, y: 0.5};
+const LOWER_LEFT = {x: 0.18, y: 0.82};
 const AIR_ROUND_WORDS = 0.03;
 /** Words that come later fill the sheet from the top, so a step up counts for more than one across. */
 const RISE_WEIGHT = 4;
-/** Where a centre can be with the whole sticker on the sheet. */
+/** Where a centre can be with a whole new sticker on the sheet. */
 const PLACES = Array.from({length: 39}, (_, i) =>
   toThreeDecimals(0.12 + 0.02 * i),
 );
+const SPOTS = PLACES.flatMap(y => PLACES.map(x => ({x, y})));
 /** However full the sheet, a sticker keeps this far from the centre of another. */
 const LEAST_APART = 0.03;
 /** Covering words costs more than covering ink or a sticker, since they become unreadable. */
 const WORDS_WEIGHT = 3;
+/** How far a picture hides letters, at scale 1. Neither fills the corners of its box. */
+const HIDING_REACH = 0.4 * STICKER_SIZE;
 
 const INK_GRID = 10;
 
-const apart = (a: Spot, b: Spot): number => Math.hypot(a.x - b.x, a.y - b.y);
+const boxAt = ({x, y}: Spot, reach: number): Box => ({
+  left: x - reach,
+  top: y - reach,
+  right: x + reach,
+  bottom: y + reach,
+});
 
-function boxOf({x, y, scale}: Spot & {scale: number}, air = 0): WordBox {
-  const reach = reachOf({scale}) + air;
-  return {left: x - reach, top: y - reach, right: x + reach, bottom: y + reach};
-}
+const meetsAny = (box: Box, others: Box[]): boolean =>
+  others.some(other => sharedArea(box, other) > 0);
 
 /** The squares of a coarse grid that a line passes through. */
-function inkBoxes(drawing: Stroke[]): WordBox[] {
+const inkBoxes = remembered((drawing: Stroke[]): Box[] => {
   const cellOf = (place: number): number =>
     Math.min(INK_GRID - 1, Math.floor(place * INK_GRID));
   const cells = new Set(
@@ -44,41 +53,70 @@ function inkBoxes(drawing: Stroke[]): WordBox[] {
     const top = Math.floor(cell / INK_GRID) / INK_GRID;
     return {left, top, right: left + 1 / INK_GRID, bottom: top + 1 / INK_GRID};
   });
-}
+});
 
-const overlap = (a: WordBox, b: WordBox): number =>
-  Math.max(0, Math.min(a.right, b.right) - Math.max(a.left, b.left)) *
-  Math.max(0, Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top));
+const boxesOf = ({stickers, drawing}: Marks): Box[] => [
+  ...stickers.map(each => boxAt(each, reachOf(each))),
+  ...inkBoxes(drawing),
+];
 
-/** A sticker on the free paper nearest to the lower left, or else where it covers least. */
+export const coversWords = (sticker: PlacedSticker, words: Box[]): boolean =>
+  meetsAny(boxAt(sticker, HIDING_REACH * sticker.scale), words);
+
+/** In the middle of a blank sheet. Otherwise on the free paper nearest to the lower left, or else where it covers least. */
 export function newSticker(
   stickerId: string,
-  {stickers: placed, drawing}: Pick<SheetContent, 'stickers' | 'drawing'>,
-  words: WordBox[],
+  marks: Marks,
+  words: Box[],
 ): PlacedSticker {
-  const taken = [...placed.map(each => boxOf(each)), ...inkBoxes(drawing)];
-  let best = {spot: FIRST_CHOICE, covered: Infinity, distance: 0};
-  for (const spot of PLACES.flatMap(y => PLACES.map(x => ({x, y})))) {
-    const distance = Math.hypot(
-      spot.x - FIRST_CHOICE.x,
-      RISE_WEIGHT * (spot.y - FIRST_CHOICE.y),
+  const taken = boxesOf(marks);
+  const wanted = words.length > 0 || hasMarks(marks) ? LOWER_LEFT : MIDDLE;
+  let best = {spot: wanted, covered: Infinity, detour: 0};
+  for (const spot of SPOTS) {
+    const detour = Math.hypot(
+      spot.x - wanted.x,
+      RISE_WEIGHT * (spot.y - wanted.y),
     );
-    if (best.covered === 0 && distance >= best.distance) {
+    if (best.covered === 0 && detour >= best.detour) {
       continue;
     }
-    const areaOver = (boxes: WordBox[], air = 0): number => {
-      const box = boxOf({...spot, scale: 1}, air);
-      return sum(boxes.map(other => overlap(box, other)));
+    const areaOver = (boxes: Box[], air = 0): number => {
+      const box = boxAt(spot, reachOf({scale: 1}) + air);
+      return sum(boxes.map(other => sharedArea(box, other)));
     };
     const covered = toThreeDecimals(
       100 * (WORDS_WEIGHT * areaOver(words, AIR_ROUND_WORDS) + areaOver(taken)),
     );
     const isBetter =
       covered < best.covered ||
-      (covered === best.covered && distance < best.distance);
-    if (isBetter && placed.every(other => apart(spot, other) >= LEAST_APART)) {
-      best = {spot, covered, distance};
+      (covered === best.covered && detour < best.detour);
+    if (
+      isBetter &&
+      marks.stickers.every(other => distance(spot, other) >= LEAST_APART)
+    ) {
+      best = {spot, covered, detour};
     }
   }
   return {stickerId, ...best.spot, scale: 1, rotation: 0};
+}
+
+/** The sticker on the nearest free paper. Undefined where there is none. */
+export function steppedAside(
+  sticker: PlacedSticker,
+  others: Marks,
+  words: Box[],
+): PlacedSticker | undefined {
+  const taken = boxesOf(others);
+  const reach = reachOf(sticker);
+  const isFree = ({x, y}: Spot): boolean =>
+    Math.min(x, y, 1 - x, 1 - y) >= reach &&
+    !meetsAny(boxAt({x, y}, reach + AIR_ROUND_WORDS), words) &&
+    !meetsAny(boxAt({x, y}, reach), taken);
+  let nearest: Spot | undefined;
+  for (const spot of SPOTS) {
+    const isNearer =
+      !nearest || distance(spot, sticker) < distance(nearest, sticker);
+    nearest = isNearer && isFree(spot) ? spot : nearest;
+  }
+  return nearest && {...sticker, ...nearest};
 }

@@ -26,9 +26,11 @@ export interface TextFit {
 export const TEXT_MARGIN = 0.07;
 export const TEXT_ROOM = 1 - 2 * TEXT_MARGIN;
 export const LINE_HEIGHT = 1.3;
+export const SPACE = ' ';
 
 /** What lies between two chances to break a line. Lengths are in ems. */
 interface Word {
+  characters: string[];
   advances: number[];
   /** The blanks after it, which may hang over a line's end. */
   gap: number;
@@ -43,6 +45,8 @@ export interface Paragraph {
 export interface Line {
   /** In ems; 0 for a blank line. */
   width: number;
+  /** Where each starts and ends along the line. A space with no width stands round each word. */
+  letters: {character: string; from: number; to: number}[];
   direction: Direction;
 }
 
@@ -58,8 +62,8 @@ function measureWords(
   );
   let start = 0;
   let previous = '';
-  const measure = (text: string): number[] =>
-    collectGraphemes(text).map(character => {
+  const measure = (characters: string[]): number[] =>
+    characters.map(character => {
       const advance = advanceOf(character, previous, fontId, widths);
       previous = character;
       return advance;
@@ -67,9 +71,11 @@ function measureWords(
   for (let next = breaker.next(); !next.done; next = breaker.next()) {
     const run = paragraph.slice(start, (start += next.value.slice().length));
     const word = run.trimEnd();
+    const characters = collectGraphemes(word);
     words.push({
-      advances: measure(word),
-      gap: sum(measure(run.slice(word.length))),
+      characters,
+      advances: measure(characters),
+      gap: sum(measure(collectGraphemes(run.slice(word.length)))),
       endsLine: next.value.required && word !== run,
     });
   }
@@ -91,23 +97,33 @@ export function wrapLines(paragraphs: Paragraph[], lineWidth: number): Line[] {
   for (const {words, direction} of paragraphs) {
     let used = 0;
     const startLine = (): void => {
-      lines.push({width: 0, direction});
+      lines.push({width: 0, letters: [], direction});
       used = 0;
     };
+    const put = (character: string, advance = 0): void => {
+      const from = used;
+      used += advance;
+      lines[lines.length - 1].letters.push({character, from, to: used});
+    };
     startLine();
-    for (const {advances, gap, endsLine} of words) {
+    put(SPACE);
+    for (const {characters, advances, gap, endsLine} of words) {
       if (used > 0 && used + sum(advances) > lineWidth) {
         startLine();
       }
-      for (const advance of advances) {
+      for (const [i, advance] of advances.entries()) {
         if (used > 0 && used + advance > lineWidth) {
           startLine();
         }
-        used += advance;
+        put(characters[i], advance);
         lines[lines.length - 1].width = used;
+      }
+      if (gap > 0) {
+        put(SPACE);
       }
       used = endsLine ? Infinity : used + gap;
     }
+    put(SPACE);
   }
   return lines;
 }

@@ -1,41 +1,53 @@
+import {widthOf} from './boxes';
+import type {Box} from './boxes';
 import {drawableText} from './text';
 import {fitText} from './textFit';
 import {LINE_HEIGHT, measureParagraphs, wrapLines} from './textLines';
 import type {Writing} from './textLines';
 
-/** In sheet sides. */
-export interface WordBox {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
+/** Its box is as high as its line. */
+export interface Letter extends Box {
+  character: string;
 }
 
-/** The boxes of the lines that the text fills up to `end`, blank ones too. */
-function lineBoxes(writing: Writing, end?: number): WordBox[] {
-  const {size, lineWidth, ...start} = fitText(writing);
+/** The lines that the text fills up to `end`, blank ones too. */
+function linesOn(
+  writing: Writing,
+  end?: number,
+): {box: Box; letters: Letter[]}[] {
+  const {size, lineWidth, left, top} = fitText(writing);
   const text = drawableText(writing.text.slice(0, end));
   const paragraphs = measureParagraphs({...writing, text}, 'drawn');
-  return wrapLines(paragraphs, lineWidth).map(({width, direction}, row) => {
-    const left =
-      start.left + (direction === 'rtl' ? lineWidth - width : 0) * size;
-    const top = start.top + row * size * LINE_HEIGHT;
-    return {
-      left,
-      top,
-      right: left + width * size,
-      bottom: top + size * LINE_HEIGHT,
-    };
-  });
+  return wrapLines(paragraphs, lineWidth).map(
+    ({width, letters, direction}, row) => {
+      const boxOf = (from: number, to: number): Box => ({
+        left: left + (direction === 'rtl' ? lineWidth - to : from) * size,
+        right: left + (direction === 'rtl' ? lineWidth - from : to) * size,
+        top: top + row * size * LINE_HEIGHT,
+        bottom: top + (row + 1) * size * LINE_HEIGHT,
+      });
+      return {
+        box: boxOf(0, width),
+        letters: letters.map(({character, from, to}) => ({
+          character,
+          ...boxOf(from, to),
+        })),
+      };
+    },
+  );
 }
 
 /** The paper that the words cover, a box for each line. */
-export const wordBoxes = (writing: Writing): WordBox[] =>
-  lineBoxes(writing).filter(({left, right}) => right > left);
+export const wordBoxes = (writing: Writing): Box[] =>
+  linesOn(writing)
+    .map(({box}) => box)
+    .filter(box => widthOf(box) > 0);
+
+export const lettersOf = (writing: Writing): Letter[] =>
+  linesOn(writing).flatMap(({letters}) => letters);
 
 /** How far down the sheet a caret stands, in sheet sides. */
 export function caretHeight(writing: Writing, caret: number): number {
-  const boxes = lineBoxes(writing, caret);
-  const {top, bottom} = boxes[boxes.length - 1];
+  const {top, bottom} = linesOn(writing, caret).at(-1)!.box;
   return Math.min(1, (top + bottom) / 2);
 }

@@ -11,6 +11,7 @@ import type {Mode} from './ModeSwitch';
 import {StickerHandles} from './StickerHandles';
 import {StickerLayer} from './StickerLayer';
 import {TextField} from './TextField';
+import type {Rewrite} from './useRewrite';
 import type {StickerEditing} from './useStickers';
 
 interface DraftSheetProps {
@@ -19,6 +20,7 @@ interface DraftSheetProps {
   mode: Mode;
   pen: Pen;
   editing: StickerEditing;
+  rewrite: Rewrite;
   onCaretMove(y: number): void;
 }
 
@@ -29,6 +31,7 @@ export function DraftSheet({
   mode,
   pen,
   editing,
+  rewrite,
   onCaretMove,
 }: DraftSheetProps): React.JSX.Element {
   const {drawing, stickers} = content;
@@ -45,7 +48,9 @@ export function DraftSheet({
         side={side}
         words={
           mode === 'text' ? (
-            <TextField {...{content, side, startsFocused, onCaretMove}} />
+            <TextField
+              {...{content, side, startsFocused, rewrite, onCaretMove}}
+            />
           ) : (
             <KeptText {...{content, side}} isAlone={false} />
           )

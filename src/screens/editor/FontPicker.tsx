@@ -4,13 +4,16 @@ import styled from 'styled-components/native';
 import {Choice} from '../../components/Choice';
 import {Label} from '../../components/Label';
 import {Row} from '../../components/layout';
-import {useDiaryDispatch} from '../../store/hooks';
-import {editDraft} from '../../store/thunks/draft';
 import {FONTS} from '../../theme/fonts';
+import type {Rewrite} from './useRewrite';
 
-export const FontPicker = memo(({chosen}: {chosen: number}) => {
+interface FontPickerProps {
+  chosen: number;
+  rewrite: Rewrite;
+}
+
+export const FontPicker = memo(({chosen, rewrite}: FontPickerProps) => {
   const {t} = useTranslation();
-  const dispatch = useDiaryDispatch();
   return (
     <Row role="radiogroup" aria-label={t('mode.text')} $gap={4}>
       {FONTS.map((fontFamily, fontId) => (
@@ -18,7 +21,7 @@ export const FontPicker = memo(({chosen}: {chosen: number}) => {
           key={fontFamily}
           testID={`font-${fontId}`}
           aria-checked={fontId === chosen}
-          onPress={() => dispatch(editDraft(() => ({fontId})))}>
+          onPress={() => rewrite({fontId})}>
           <Label
             $size={14}
             numberOfLines={1}

@@ -17,6 +17,7 @@ import {SheetWindow} from './SheetWindow';
 import {StickerTools} from './StickerTools';
 import {StickerTray} from './StickerTray';
 import {useKeyboardIsUp} from './useKeyboardIsUp';
+import {useRewrite} from './useRewrite';
 import {useStickers} from './useStickers';
 
 interface SheetAndToolsProps {
@@ -34,7 +35,8 @@ export const SheetAndTools = memo(
     const [mode, setMode] = useState<Mode>('text');
     const [pen, setPen] = useState<Pen>({color: 0, width: 1, eraser: false});
     const [caret, setCaret] = useState(0);
-    const editing = useStickers();
+    const editing = useStickers(mode);
+    const rewrite = useRewrite(mode);
     const isKeyboardUp = useKeyboardIsUp();
     const layout = editorLayout({
       ...{width, height, controlsHeight, isSideBySide, isKeyboardUp},
@@ -47,7 +49,7 @@ export const SheetAndTools = memo(
       <Expanded onLayout={onLayout} style={isSideBySide && styles.sideBySide}>
         <SheetWindow layout={layout} caret={caret} text={content.text}>
           <DraftSheet
-            {...{content, mode, pen, editing}}
+            {...{content, mode, pen, editing, rewrite}}
             side={layout.side}
             onCaretMove={setCaret}
           />
@@ -72,7 +74,9 @@ export const SheetAndTools = memo(
               gap: air / 2,
               width: mode === 'sticker' ? layout.gridWidth : layout.rowWidth,
             }}>
-            {mode === 'text' && <FontPicker chosen={content.fontId} />}
+            {mode === 'text' && (
+              <FontPicker chosen={content.fontId} rewrite={rewrite} />
+            )}
             {mode === 'draw' && (
               <PenTools
                 pen={pen}

@@ -18,11 +18,13 @@ import {canKeepAllWords} from '../../rules/note/wordJoiners';
 import {PAPERS, placeholderOn, selectionOn} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
 import {useFieldEdits} from './useFieldEdits';
+import type {Rewrite} from './useRewrite';
 
 interface TextFieldProps {
   content: SheetContent;
   side: number;
   startsFocused: boolean;
+  rewrite: Rewrite;
   /** Gets how far down the sheet the caret stands, in sheet sides. */
   onCaretMove(y: number): void;
 }
@@ -38,6 +40,7 @@ const SPARE_LINES = 2;
 
 function Input({
   content,
+  rewrite,
   onCaretMove,
   layer,
   selected,
@@ -45,7 +48,7 @@ function Input({
 }: InputProps): React.JSX.Element {
   const {t} = useTranslation();
   const field = useRef<React.ComponentRef<typeof TextInput>>(null);
-  const edits = useFieldEdits(field, content.text, selected);
+  const edits = useFieldEdits(field, content.text, selected, rewrite);
   const paper = PAPERS[content.paperColor];
   // The field outgrows the sheet, so not even blank lines at the end make it scroll.
   const linesBelow = paragraphsOf(edits.value).length + SPARE_LINES;

@@ -2,8 +2,8 @@ import {useEffect, useRef, useState} from 'react';
 import type {RefObject} from 'react';
 import {drawableText, limitEdit} from '../../rules/note/text';
 import type {TextRange} from '../../rules/note/text';
-import {useDevice, useDiaryDispatch} from '../../store/hooks';
-import {editDraft} from '../../store/thunks/draft';
+import {useDevice, useDiaryStore} from '../../store/hooks';
+import type {Rewrite} from './useRewrite';
 
 interface FieldEdits {
   value: string;
@@ -17,8 +17,9 @@ export function useFieldEdits(
   field: RefObject<unknown>,
   text: string,
   selected: RefObject<TextRange>,
+  rewrite: Rewrite,
 ): FieldEdits {
-  const dispatch = useDiaryDispatch();
+  const store = useDiaryStore();
   const {guardField} = useDevice();
   const [selection, setSelection] = useState<TextRange | undefined>(
     selected.current,
@@ -40,16 +41,14 @@ export function useFieldEdits(
 
   function onChangeText(next: string): void {
     setComposed(composing.current ? next : null);
-    dispatch(
-      editDraft(draft => {
-        const cut = limitEdit(drawableText(draft.text), next, selected.current);
-        if (cut && !composing.current) {
-          selected.current = {start: cut.caret, end: cut.caret};
-          setSelection(selected.current);
-        }
-        return {text: cut?.text ?? next};
-      }),
-    );
+    // Edits can come faster than renders.
+    const previous = drawableText(store.getState().draft.text);
+    const cut = limitEdit(previous, next, selected.current);
+    if (cut && !composing.current) {
+      selected.current = {start: cut.caret, end: cut.caret};
+      setSelection(selected.current);
+    }
+    rewrite({text: cut?.text ?? next});
   }
 
   return {value: composed ?? drawableText(text), selection, onChangeText};

@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import type {SharedValue} from 'react-native-reanimated';
 import {changeSticker, stickerAt} from '../../rules/note/sticker';
@@ -8,6 +8,7 @@ import {wordBoxes} from '../../rules/note/wordBoxes';
 import {useDiaryDispatch, useDiaryStore} from '../../store/hooks';
 import {editDraft} from '../../store/thunks/draft';
 import type {PlacedSticker, SheetContent} from '../../types/note';
+import type {Mode} from './ModeSwitch';
 
 interface Moved {
   index: number;
@@ -24,7 +25,7 @@ export interface StickerEditing extends Omit<StickerSheet, 'side'> {
   place(stickerId: string): void;
 }
 
-export function useStickers(): StickerEditing {
+export function useStickers(mode: Mode): StickerEditing {
   const dispatch = useDiaryDispatch();
   const store = useDiaryStore();
   const [selected, setSelected] = useState(-1);
@@ -32,6 +33,9 @@ export function useStickers(): StickerEditing {
   const moved = useSharedValue<Moved | null>(null);
   // Gesture events can come faster than renders, so they work on the ref.
   const selection = useRef<{index: number; held?: PlacedSticker}>({index: -1});
+
+  // In another mode the words can move a sticker, so the fingers' place for it no longer holds.
+  useEffect(() => moved.set(null), [moved, mode]);
 
   return useMemo(() => {
     const current = (): PlacedSticker[] => store.getState().draft.stickers;
