@@ -118,6 +118,30 @@ describe('the Day viewer', () => {
     },
   );
 
+  test.each([
+    ['cat', 0.13, true],
+    ['cat', 0.5, false],
+    ['from-a-later-set', 0.13, false],
+  ])(
+    'repeats words that a sticker covers, as Rediscover does: %s at %d',
+    async (stickerId, y, isRepeated) => {
+      const stickers = JSON.stringify([
+        {stickerId, x: 0.2, y, scale: 1, rotation: 0},
+      ]);
+      const window = Dimensions.get('window');
+      Dimensions.set({window: {...window, fontScale: 1}});
+      await launch([makeNote({stickers})]);
+      for (const button of ['lid', 'open-day']) {
+        await tap(button);
+        expect(
+          screen.queryAllByTestId('plain-text', {includeHiddenElements: true}),
+        ).toHaveLength(Number(isRepeated));
+      }
+      kill();
+      Dimensions.set({window});
+    },
+  );
+
   test('has a chip for each of the day’s papers, and Delete says which note it means', async () => {
     await launch([
       ...on('2024-07-16', 'before'),
@@ -211,11 +235,12 @@ describe('Rediscover', () => {
   test('repeats small words as plain text at 200%', async () => {
     const window = Dimensions.get('window');
     Dimensions.set({window: {...window, width: 360, fontScale: 2}});
-    await launch(on('2024-06-01', 'Warm tea'));
+    const text = 'Warm tea\n'.repeat(5).trim();
+    await launch(on('2024-06-01', text));
     await tap('lid');
     expect(
       screen.getByTestId('plain-text', {includeHiddenElements: true}),
-    ).toHaveTextContent('Warm tea');
+    ).toHaveTextContent(text);
     kill();
     Dimensions.set({window});
   });

@@ -1,13 +1,16 @@
-import React, {useState} from 'react';
+import React, {useMemo, useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {contentOf, hasMarks} from '../../rules/note/note';
+import {coversWords} from '../../rules/note/stickerSpot';
 import {textBlocks} from '../../rules/note/textBlocks';
 import type {Direction} from '../../rules/note/textBlocks';
 import {fitText} from '../../rules/note/textFit';
+import {wordBoxes} from '../../rules/note/wordBoxes';
 import type {Note} from '../../types/note';
 import {Label} from '../Label';
 import {KeptSheet} from './KeptSheet';
+import {isKnownSticker} from './stickerArt';
 
 /** Its children stand right under the sheet. */
 interface ReadableSheetProps extends React.PropsWithChildren {
@@ -28,11 +31,17 @@ export function ReadableSheet({
   const content = contentOf(note);
   const {size} = fitText({...content, isAlone: !hasMarks(content)});
   const isSmall = size * side < BODY_TEXT * fontScale;
+  const isCovered = useMemo(() => {
+    const words = wordBoxes(content);
+    return content.stickers.some(
+      each => isKnownSticker(each.stickerId) && coversWords(each, words),
+    );
+  }, [content]);
   return (
     <>
       <KeptSheet note={note} side={side} onOverflow={setOverflows} />
       {children}
-      {(isSmall || overflows) && (
+      {(isSmall || overflows || isCovered) && (
         // Screen readers have had the words from the sheet.
         <View testID="plain-text" aria-hidden style={{width: side}}>
           {textBlocks(note.text).map(({text, direction}, index) => (
