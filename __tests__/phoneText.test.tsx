@@ -1,10 +1,12 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {Platform, StyleSheet} from 'react-native';
+import {withJoiners} from '../src/rules/note/wordJoiners';
 import {FONTS} from '../src/theme/fonts';
 import {PAPERS} from '../src/theme/papers';
 import {PhoneField, phone} from './fakes/phoneField';
 import {TODAY, launch, storedNotes, tap, wait} from './support/app';
 import {makeNote} from './support/diaries';
+import {keptNote, resumeWith} from './support/editor';
 
 beforeEach(() => {
   jest
@@ -57,7 +59,9 @@ test.each([
     await wait(1000);
     const [note] = await storedNotes();
     const viewer = await openKept(note.id);
-    expect(styleOf(viewer.getByText(note.text))).toMatchObject(shownAs);
+    expect(styleOf(viewer.getByText(withJoiners(note.text)))).toMatchObject(
+      shownAs,
+    );
     expect(sizeOn(viewer, shownAs)).toBe(size);
   },
 );
@@ -72,8 +76,48 @@ test('on an iPhone, shrinking leaves the field alone, and a new font keeps its f
   await tapAt(3);
   await tap('font-2');
   expect(phone.field).toMatchObject({isFocused: true, caret: 3});
-  await tap('mode-draw', 'paper-3');
+});
+
+test('the field takes the focus, with the caret at the end, in a resumed draft of words and after Draw', async () => {
+  await resumeWith({text: 'Tired.'});
+  expect(phone.field).toMatchObject({isFocused: true, caret: 6});
+  await tap('mode-sticker', 'sticker-cat');
+  await launch();
+  await tap('new-note');
   expect(phone.field.isFocused).toBe(false);
+  await tapAt(2);
+  await tap('mode-draw', 'mode-text');
+  expect(phone.field).toMatchObject({isFocused: true, caret: 6});
+});
+
+test('large words move to their place under marks on entering Draw or Sticker, and back if none is made', async () => {
+  await resumeWith({text: 'Tired.'});
+  const sizes = [];
+  for (const button of [
+    'mode-draw',
+    'mode-text',
+    'mode-sticker',
+    'sticker-cat',
+    'mode-text',
+  ]) {
+    await tap(button);
+    sizes.push(sizeOn(screen, {fontSize: 32}));
+  }
+  expect(sizes).toEqual(
+    [0.092, 0.22, 0.092, 0.092, 0.092].map(size => expect.closeTo(size, 5)),
+  );
+});
+
+test('joiners keep Korean words whole in the kept text alone', async () => {
+  await resumeWith({text: '도서관까지'});
+  expect(screen.getByTestId('note-text').props).toMatchObject({
+    value: '도서관까지',
+    lineBreakStrategyIOS: 'hangul-word',
+  });
+  const {id, text} = await keptNote();
+  const sheet = (await openKept(id)).getByTestId('sheet');
+  expect(sheet).toHaveTextContent([...text].join('\u2060'));
+  expect(sheet).toHaveAccessibleName('Lemon paper. 도서관까지');
 });
 
 describe.each(['ios', 'android'])('on %s', system => {
@@ -127,11 +171,11 @@ test.each([
     await launch([makeNote({dayKey: TODAY})]);
     Platform.OS = system;
     function layoutIn(view) {
-      const {fontSize, lineHeight, paddingHorizontal} = styleOf(
+      const {fontSize, lineHeight, paddingLeft, paddingRight} = styleOf(
         view.getByText('A note'),
       );
       const {width, height} = styleOf(view.getByTestId('text-layer'));
-      return [fontSize, lineHeight, width - 2 * paddingHorizontal, height];
+      return [fontSize, lineHeight, width - paddingLeft - paddingRight, height];
     }
     await tap('tab-calendar');
     const miniature = layoutIn(screen);

@@ -1,4 +1,3 @@
-import {PNG} from 'pngjs';
 import {difference} from '../__tests__/support/colours';
 import {seededRandom} from '../__tests__/support/diaries';
 import {PASSAGES, excerpt} from '../__tests__/support/passages';
@@ -14,7 +13,7 @@ import {
   waitForFonts,
 } from './support/actions';
 import {layoutOf, sheetWith} from './support/lines';
-import {pictureOf, thumbnail} from './support/pixels';
+import {squareOf, thumbnail} from './support/pixels';
 import {expect, test} from './support/test';
 
 const CELLS = 16;
@@ -30,21 +29,23 @@ const ODD_SHAPES = [
   `${'W'.repeat(70)}${'\n'.repeat(30)}\tthe end`,
 ];
 
+/** Two for each font. They are kept from the field, with no marks. */
+const WORDS_ALONE = [
+  ['Tired.', '오랜만에 걸어서 도서관까지 다녀왔다'],
+  ['ねこがひざの上で寝てしまった', `Ha. ${excerpt(PASSAGES.korean, 0, 150)}`],
+  ['milk\neggs\nstamps', 'גשם היום'],
+  [
+    '今天吃了芒果冰',
+    `あのちょっとコーヒー${excerpt(PASSAGES.japanese, 60, 90)}`,
+  ],
+  ['Found my hat!', '今日は駅でちょっとだけコーヒー'],
+];
+
 // Twice as sharp, so that a miniature's cells are many pixels wide.
 const SHARPNESS = 2;
 test.use({deviceScaleFactor: SHARPNESS, reducedMotion: 'reduce'});
 
-/** A screenshot reaches out to whole points, so the sheet is cut out of it. */
-async function appearanceOf(sheet) {
-  const picture = await pictureOf(sheet);
-  const {x, y, width} = await sheet.boundingBox();
-  const [left, top, side] = [x % 1, y % 1, width].map(points =>
-    Math.floor(points * SHARPNESS + 0.25),
-  );
-  const exact = new PNG({width: side, height: side});
-  PNG.bitblt(picture, exact, left, top, side, side);
-  return thumbnail(exact, CELLS);
-}
+const appearanceOf = async sheet => thumbnail(await squareOf(sheet), CELLS);
 
 /** The outer cells hold the edge, whose width doesn't scale. */
 const isInner = cell =>
@@ -60,26 +61,27 @@ const distance = (one, other) =>
   );
 
 /** Returns how the sheet looked when Keep was tapped. */
-async function writeAndKeep(page, {text, fontId, paperColor}, random) {
+async function writeAndKeep(page, {text, fontId, paperColor, isAlone}, random) {
   const pick = list => list[Math.floor(random() * list.length)];
   const line = () =>
     Array.from({length: 3}, () => [0.1 + 0.8 * random(), 0.1 + 0.8 * random()]);
-  const sheet = page
-    .getByTestId('sheet')
-    .filter({has: page.getByTestId('note-text')});
+  const sheet = page.getByTestId('stage').getByTestId('sheet');
   await tap(page, 'new-note');
   await page.getByTestId('note-text').fill(text);
-  await tap(page, `paper-${paperColor}`, `font-${fontId}`, 'mode-sticker');
-  await tap(page, `sticker-${pick(Object.keys(STICKERS))}`, 'placed-turn');
-  await tap(
-    page,
-    'mode-draw',
-    `width-${pick([1, 2])}`,
-    `ink-${pick([0, 1, 2, 3])}`,
-  );
-  await dragOver(page, sheet, line(), 3);
-  await tap(page, 'eraser');
-  await dragOver(page, sheet, line(), 3);
+  await tap(page, `paper-${paperColor}`, `font-${fontId}`);
+  if (!isAlone) {
+    await tap(page, 'mode-sticker');
+    await tap(page, `sticker-${pick(Object.keys(STICKERS))}`, 'placed-turn');
+    await tap(
+      page,
+      'mode-draw',
+      `width-${pick([1, 2])}`,
+      `ink-${pick([0, 1, 2, 3])}`,
+    );
+    await dragOver(page, sheet, line(), 3);
+    await tap(page, 'eraser');
+    await dragOver(page, sheet, line(), 3);
+  }
   let appearance;
   await expect
     .poll(async () => {
@@ -117,11 +119,14 @@ for (const [fontId, family] of FONTS.entries()) {
         LENGTHS[(script + fontId) % LENGTHS.length],
       ),
     );
-    const notes = [...texts, ODD_SHAPES[fontId]].map((text, place) => ({
-      text,
-      fontId,
-      paperColor: (5 * fontId + place) % PAPERS.length,
-    }));
+    const notes = [...texts, ODD_SHAPES[fontId], ...WORDS_ALONE[fontId]].map(
+      (text, place) => ({
+        text,
+        isAlone: WORDS_ALONE[fontId].includes(text),
+        fontId,
+        paperColor: (5 * fontId + place) % PAPERS.length,
+      }),
+    );
     await page.clock.setSystemTime(new Date('2024-06-10T10:00:00'));
     await openApp(page);
     await waitForFonts(page);
@@ -131,7 +136,7 @@ for (const [fontId, family] of FONTS.entries()) {
 
     await tap(page, 'tab-calendar');
     const wall = page.getByTestId(/^wall-note-/);
-    for (const note of [...notes].reverse()) {
+    for (const note of notes) {
       note.lines = await expectAsWritten(wall, note);
       await sheetWith(wall, note.text).click();
       expect(

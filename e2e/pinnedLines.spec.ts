@@ -1,3 +1,4 @@
+import {strokeOf} from '../__tests__/support/annotations';
 import {makeNote} from '../__tests__/support/diaries';
 import {PASSAGES, WIDE_PASSAGES, excerpt} from '../__tests__/support/passages';
 import {pinned} from '../__tests__/support/pinnedLines';
@@ -10,6 +11,9 @@ import {expect, test} from './support/test';
 
 const NARROW_PHONE = {width: 320, height: 640};
 
+/** Only a note with marks keeps its layout. */
+const DOT = JSON.stringify([strokeOf([[0.98, 0.02]])]);
+
 const notes = pinned.map(({fontId, lines}, place) =>
   makeNote({
     id: `${place}`,
@@ -17,6 +21,7 @@ const notes = pinned.map(({fontId, lines}, place) =>
     createdAt: new Date(Date.UTC(2024, 5, 10, 1, place)).toISOString(),
     fontId,
     text: lines.join(''),
+    drawing: DOT,
   }),
 );
 
@@ -53,7 +58,7 @@ async function openDay(page, texts) {
   const day = texts.map((text, i) => makeNote({id: `${10 + i}`, text}));
   await openApp(page);
   await importNotes(page, day);
-  await tap(page, 'tab-calendar', `wall-note-${day.at(-1).id}`, 'note-chip-0');
+  await tap(page, 'tab-calendar', `wall-note-${day[0].id}`);
   return day;
 }
 
