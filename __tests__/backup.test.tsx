@@ -109,7 +109,7 @@ test('Replace says what it deletes, and spares good copies, settings and the dra
   await tap('replace');
   expect(
     screen.getByText(
-      '7 notes in your diary are not in this file and will be deleted.',
+      "6 notes in your diary are not in this file and will be deleted. 1 note in your diary will be overwritten by this file's.",
     ),
   ).toBeVisible();
   await tap('dismiss');

@@ -17,7 +17,7 @@ export async function entriesIn(diary) {
 export const idsIn = async diary => (await entriesIn(diary)).map(({id}) => id);
 
 export const notesIn = async diary =>
-  byId(await diary.notes(await idsIn(diary)));
+  byId((await diary.notes(await idsIn(diary))).map(read => read.note ?? read));
 
 export function editStored(store, key, edit) {
   store.values.set(

@@ -6,10 +6,10 @@ import type {OnProgress} from '../types/diary';
 import type {NoteStorage} from './storage';
 import {NOTES_PER_CALL} from './storage/batches';
 
-/** What the file would do to the diary, whose notes have these ids. A note that storage has damaged is new, as Merge mends it. */
+/** What the file would do to the diary, whose notes have these ids. A note that is damaged or unreadable is new, as Merge mends it. */
 export async function summarise(
   {notes, damagedIds, skipped, repeated, shortened}: BackupContents,
-  diary: NoteStorage,
+  noteStorage: NoteStorage,
   ids: string[],
   onProgress: OnProgress,
 ): Promise<ImportSummary> {
@@ -19,21 +19,25 @@ export async function summarise(
     NOTES_PER_CALL,
   );
   let alreadyHere = 0;
-  let notInFile = ids.filter(
+  let overwritten = 0;
+  const notInFile = ids.filter(
     id => !inFile.has(id) && !damagedIds.has(id),
   ).length;
   for (const [done, batch] of batches.entries()) {
-    const own = (await diary.notes(batch)).filter(note => note !== null);
-    alreadyHere += own.length;
-    notInFile += own.filter(
-      note => !isSameNote(note, inFile.get(note.id)!),
-    ).length;
+    for (const read of await noteStorage.notes(batch)) {
+      const isWhole = read.status === 'whole';
+      alreadyHere += Number(isWhole);
+      overwritten += Number(
+        !isWhole || !isSameNote(read.note, inFile.get(read.note.id)!),
+      );
+    }
     onProgress((done + 1) / batches.length);
   }
   return {
     tally: tallyOf(notes),
     alreadyHere,
     notInFile,
+    overwritten,
     skipped,
     repeated,
     shortened,

@@ -5,17 +5,19 @@ import {inBatches} from '../rules/lists';
 import type {Moment} from '../types/device';
 import type {OnProgress} from '../types/diary';
 import type {Files} from '../types/files';
+import {KnownError} from './knownError';
 import type {NoteStorage} from './storage';
 import {NOTES_PER_CALL} from './storage/batches';
 
 export interface WrittenBackup {
   names: string[];
-  unreadable: number;
+  /** Notes that are damaged or unreadable. */
+  leftOut: number;
 }
 
 /** Writes the notes of these ids in pieces, as files that are each a whole backup within `maxBytes`. */
 export async function writeBackup(
-  diary: NoteStorage,
+  noteStorage: NoteStorage,
   ids: string[],
   files: Files,
   now: Moment,
@@ -29,16 +31,18 @@ export async function writeBackup(
   let part = 1;
   let piece = head;
   let noteBytes = 0;
-  let unreadable = 0;
+  let leftOut = 0;
+  let cause: unknown = new KnownError('damagedNotes');
 
   await files.clear();
   for (const [done, batch] of batches.entries()) {
-    for (const note of await diary.notes(batch)) {
-      if (!note) {
-        unreadable++;
+    for (const read of await noteStorage.notes(batch)) {
+      if (read.status !== 'whole') {
+        leftOut++;
+        cause = read.status === 'unreadable' ? read.reason : cause;
         continue;
       }
-      const json = JSON.stringify(note);
+      const json = JSON.stringify(read.note);
       const bytes = utf8fromString(json).length + ','.length;
       if (
         noteBytes > 0 &&
@@ -55,6 +59,9 @@ export async function writeBackup(
     piece = '';
     onProgress((done + 1) / batches.length);
   }
+  if (leftOut === ids.length) {
+    throw cause;
+  }
   await files.append(unfinished(part), piece + tail);
 
   const names: string[] = [];
@@ -63,5 +70,5 @@ export async function writeBackup(
     await files.rename(unfinished(each), name);
     names.push(name);
   }
-  return {names, unreadable};
+  return {names, leftOut};
 }

@@ -1,8 +1,6 @@
+import {KnownError} from '../services/knownError';
 import {UnconfirmedWriteError} from '../services/storage/confirmedWrite';
-import {NewerDiaryError} from '../services/storage/generations';
 import type {Failure} from '../types/failure';
-
-export class DamagedSettingsError extends Error {}
 
 const STORAGE_FULL =
   /ENOSPC|SQLITE_FULL|quota|disk is full|no space left|out of space/i;
@@ -11,11 +9,8 @@ export function failureOf(error: unknown): Failure {
   if (error instanceof UnconfirmedWriteError) {
     return failureOf(error.reason);
   }
-  if (error instanceof NewerDiaryError) {
-    return {known: 'newerDiary'};
-  }
-  if (error instanceof DamagedSettingsError) {
-    return {known: 'damagedSettings'};
+  if (error instanceof KnownError) {
+    return {known: error.known};
   }
   const detail = error instanceof Error ? error.message : String(error);
   // Chromium's quota error has only a name, which async-storage drops.

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {DEFAULT_SETTINGS} from '../rules/settings';
-import {DamagedSettingsError} from './failure';
 import {storedDraft, storedSettings} from './storedSlices';
 
 const lock = {
@@ -58,7 +57,7 @@ test.each(Object.keys(lock))('a lock with a damaged %s is refused', name => {
   for (const damage of [...DAMAGE, '""']) {
     expect(() =>
       storedSettings(stored({...lock, ...others}, {[name]: damage})),
-    ).toThrow(DamagedSettingsError);
+    ).toThrow('damagedSettings');
   }
 });
 
@@ -74,7 +73,7 @@ test('no edit of the stored text turns a lock off', () => {
     try {
       return storedSettings(value).lockType;
     } catch (error) {
-      return error.constructor;
+      return error.known;
     }
   };
   fc.assert(
@@ -83,7 +82,7 @@ test('no edit of the stored text turns a lock off', () => {
       fc.nat(40),
       fc.string({maxLength: 2}),
       (at, cut, inserted) => {
-        expect(['passcode', DamagedSettingsError]).toContain(
+        expect(['passcode', 'damagedSettings']).toContain(
           lockTypeOf(text.slice(0, at) + inserted + text.slice(at + cut)),
         );
       },

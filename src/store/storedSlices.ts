@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import {isRecord, parseJson} from '../rules/json';
 import {draftSchema} from '../rules/note/schemas';
 import {languageSchema, settingsSchema} from '../rules/settings';
+import {KnownError} from '../services/knownError';
 import type {Draft} from '../types/note';
 import type {Settings} from '../types/settings';
-import {DamagedSettingsError} from './failure';
 
 /** redux-persist stores an object whose fields are each JSON again. */
 function fieldsOf(value: string | null): Record<string, unknown> {
@@ -21,7 +21,7 @@ function fieldsOf(value: string | null): Record<string, unknown> {
 export function storedSettings(value: string): Settings {
   const check = v.safeParse(settingsSchema, fieldsOf(value));
   if (!check.success) {
-    throw new DamagedSettingsError();
+    throw new KnownError('damagedSettings');
   }
   return check.output;
 }

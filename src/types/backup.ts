@@ -31,6 +31,7 @@ export interface ImportSummary
   extends Pick<BackupContents, 'skipped' | 'repeated' | 'shortened'> {
   tally: Tally;
   alreadyHere: number;
-  /** The diary's notes that Replace would delete. */
+  /** The diary's notes that Replace would delete, and those that it would write another note over. */
   notInFile: number;
+  overwritten: number;
 }

@@ -40,6 +40,12 @@ export interface Note extends Omit<SheetContent, keyof Marks> {
   schemaVersion: number;
 }
 
+/** What storage has under a note's id. An unreadable note may be whole, and may read next time. */
+export type NoteRead =
+  | {status: 'whole'; note: Note}
+  | {status: 'missing' | 'deleted' | 'damaged'}
+  | {status: 'unreadable'; reason: unknown};
+
 export interface Draft
   extends SheetContent,
     Pick<Note, 'foldSeed' | 'schemaVersion'> {

@@ -37,6 +37,10 @@ export const backup = inEveryLanguage({
       '{{count, number}} note in your diary is not in this file and will be deleted.',
     'import.replaceLoses_other':
       '{{count, number}} notes in your diary are not in this file and will be deleted.',
+    'import.replaceOverwrites_one':
+      "{{count, number}} note in your diary will be overwritten by this file's.",
+    'import.replaceOverwrites_other':
+      "{{count, number}} notes in your diary will be overwritten by this file's.",
     'import.replaceLosesNone': 'No notes will be deleted.',
     'import.done_one': '{{count, number}} note imported',
     'import.done_other': '{{count, number}} notes imported',
@@ -102,6 +106,8 @@ export const backup = inEveryLanguage({
     'import.replaceTitle': '일기를 바꿀까요?',
     'import.replaceLoses_other':
       '이 파일에 없는 쪽지 {{count, number}}장이 일기에서 삭제돼요.',
+    'import.replaceOverwrites_other':
+      '일기의 쪽지 {{count, number}}장을 이 파일의 내용으로 덮어써요.',
     'import.replaceLosesNone': '삭제되는 쪽지는 없어요.',
     'import.done_other': '쪽지 {{count, number}}장을 가져왔어요',
     'working.export': '백업을 만드는 중…',
@@ -166,6 +172,8 @@ export const backup = inEveryLanguage({
     'import.replaceTitle': '日記を置き換えますか？',
     'import.replaceLoses_other':
       'このファイルにない{{count, number}}枚のふせんが日記から削除されます。',
+    'import.replaceOverwrites_other':
+      '日記の{{count, number}}枚のふせんがこのファイルの内容で上書きされます。',
     'import.replaceLosesNone': '削除されるふせんはありません。',
     'import.done_other': '{{count, number}}枚のふせんを読み込みました',
     'working.export': 'バックアップを作成中…',
@@ -231,6 +239,8 @@ export const backup = inEveryLanguage({
     'import.replaceTitle': '要取代日記嗎？',
     'import.replaceLoses_other':
       '日記中有 {{count, number}} 張便利貼不在這個檔案裡，將會被刪除。',
+    'import.replaceOverwrites_other':
+      '日記中有 {{count, number}} 張便利貼將被這個檔案的內容覆寫。',
     'import.replaceLosesNone': '不會刪除任何便利貼。',
     'import.done_other': '已匯入 {{count, number}} 張便利貼',
     'working.export': '正在建立備份…',

@@ -46,6 +46,7 @@ export const browsing = inEveryLanguage({
     'delete.failed': "Couldn't delete your note, try again",
     'day.damaged':
       'This note is damaged. Merging a backup that has it brings it back.',
+    'day.unreadable': "Couldn't read this note",
   },
   ko: {
     'format.day': 'M월 D일 dddd',
@@ -90,6 +91,7 @@ export const browsing = inEveryLanguage({
     'delete.failed': '쪽지를 삭제하지 못했어요. 다시 시도해 주세요',
     'day.damaged':
       '이 쪽지는 손상되었어요. 이 쪽지가 든 백업을 합치면 되살릴 수 있어요.',
+    'day.unreadable': '이 쪽지를 읽지 못했어요',
   },
   ja: {
     'format.day': 'M月D日 dddd',
@@ -134,6 +136,7 @@ export const browsing = inEveryLanguage({
     'delete.failed': 'ふせんを削除できませんでした。もう一度お試しください',
     'day.damaged':
       'このふせんは壊れています。これを含むバックアップを統合すると元に戻ります。',
+    'day.unreadable': 'このふせんを読み込めませんでした',
   },
   'zh-Hant': {
     'format.day': 'M月D日 dddd',
@@ -177,5 +180,6 @@ export const browsing = inEveryLanguage({
     'day.deleteBody': '刪除後無法復原。',
     'delete.failed': '無法刪除便利貼，請再試一次',
     'day.damaged': '這張便利貼已損毀。合併含有它的備份即可找回。',
+    'day.unreadable': '無法讀取這張便利貼',
   },
 });

@@ -5,6 +5,7 @@ export const storage = inEveryLanguage({
     'failure.read': "Couldn't read your diary",
     'failure.newerDiary': 'It was saved by a newer version. Update the app.',
     'failure.damagedSettings': 'Its settings are damaged.',
+    'failure.damagedNotes': 'All of its notes are damaged.',
     'failure.storageFull': 'Storage is full. Free up some space.',
     'failure.unexplained':
       'Storage may be full. Free up some space and try again.',
@@ -28,6 +29,7 @@ export const storage = inEveryLanguage({
     'failure.newerDiary':
       '더 새로운 버전에서 저장한 일기예요. 앱을 업데이트해 주세요.',
     'failure.damagedSettings': '설정이 손상되었어요.',
+    'failure.damagedNotes': '모든 쪽지가 손상되었어요.',
     'failure.storageFull': '저장 공간이 가득 찼어요. 공간을 확보해 주세요.',
     'failure.unexplained':
       '저장 공간이 부족할 수 있어요. 공간을 확보한 뒤 다시 시도해 주세요.',
@@ -50,6 +52,7 @@ export const storage = inEveryLanguage({
     'failure.newerDiary':
       '新しいバージョンで保存された日記です。アプリを更新してください。',
     'failure.damagedSettings': '設定が壊れています。',
+    'failure.damagedNotes': 'すべてのふせんが壊れています。',
     'failure.storageFull':
       'ストレージがいっぱいです。空き容量を増やしてください。',
     'failure.unexplained':
@@ -73,6 +76,7 @@ export const storage = inEveryLanguage({
     'failure.read': '無法讀取日記',
     'failure.newerDiary': '這份日記由較新的版本儲存，請更新 App。',
     'failure.damagedSettings': '設定已損毀。',
+    'failure.damagedNotes': '所有便利貼都已損毀。',
     'failure.storageFull': '儲存空間已滿，請釋出一些空間。',
     'failure.unexplained': '儲存空間可能不足，請釋出一些空間後再試。',
     'unsaved.draft': '無法儲存草稿',

@@ -53,12 +53,12 @@ export const contentOf = remembered(
 );
 
 /** Whether the second has all the fields of the first, with the same values. */
-const holdsAllOf = (part: Partial<Note>, note: Note): boolean =>
+const holdsAllOf = (part: Partial<Note>, note: Partial<Note>): boolean =>
   (Object.keys(part) as (keyof Note)[]).every(
     field => part[field] === note[field],
   );
 
 export const isSameNote: (a: Note, b: Note) => boolean = holdsAllOf;
 
-export const showsSheet = (note: Note, sheet: SheetContent): boolean =>
+export const showsSheet = (note: Partial<Note>, sheet: SheetContent): boolean =>
   holdsAllOf(storedContent(sheet), note);

@@ -45,13 +45,10 @@ export function checkNote(value: unknown): NoteCheck {
 }
 
 /**
- * Null for a value that is missing, blanked by a delete, or damaged. The limits
+ * Null for a damaged value. The limits
  * are for new notes: one that was kept stays whole, whatever they become.
  */
-export function storedNote(value: string | null): Note | null {
-  if (!value) {
-    return null;
-  }
+export function storedNote(value: string): Note | null {
   try {
     const note = v.parse(noteSchema, JSON.parse(value), FIRST_FAULT_ONLY);
     const {drawing, stickers} = contentOf(note);

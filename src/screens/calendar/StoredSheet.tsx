@@ -1,11 +1,12 @@
 import React, {memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Label} from '../../components/Label';
 import {ReadFailure} from '../../components/ReadFailure';
 import {ReadableSheet} from '../../components/sheet/ReadableSheet';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import type {IndexEntry} from '../../types/diary';
-import {DamagedNote} from './DamagedNote';
+import {FaultyNote} from './FaultyNote';
 import {useStoredNote} from './useStoredNote';
 
 interface StoredSheetProps {
@@ -21,8 +22,9 @@ const MARGIN = 16;
 /** One slide of the Day viewer: a note with its time, read when it comes near. */
 export const StoredSheet = memo(
   ({entry, width, height, has24HourClock}: StoredSheetProps) => {
+    const {t} = useTranslation();
     const dates = useDateLabels();
-    const {note, failure, retry} = useStoredNote(entry);
+    const {note, fault, failure, retry} = useStoredNote(entry);
     const side = Math.floor(Math.min(width - 2 * MARGIN, height - TIME_HEIGHT));
     return (
       <ScrollView
@@ -35,8 +37,14 @@ export const StoredSheet = memo(
             </Label>
           </ReadableSheet>
         )}
-        {note === null && <DamagedNote side={side} />}
-        {failure && <ReadFailure failure={failure} onRetry={retry} />}
+        {fault === 'damaged' && <FaultyNote fault={fault} side={side} />}
+        {failure && (
+          <ReadFailure
+            title={t('day.unreadable')}
+            failure={failure}
+            onRetry={retry}
+          />
+        )}
       </ScrollView>
     );
   },

@@ -3,13 +3,24 @@ import {failureOf} from '../../store/failure';
 import {useDiaryStore} from '../../store/hooks';
 import type {IndexEntry} from '../../types/diary';
 import type {Failure} from '../../types/failure';
-import type {Note} from '../../types/note';
+import type {Note, NoteRead} from '../../types/note';
 
 /** Empty until storage has answered. */
 interface Answer {
-  /** Null for a damaged note. */
-  note?: Note | null;
+  note?: Note;
+  fault?: 'damaged' | 'unreadable';
+  /** Why it is unreadable. */
   failure?: Failure;
+  /** No other note would read either. */
+  isStoreDown?: boolean;
+}
+
+function answerTo(read: NoteRead): Answer {
+  if (read.status === 'unreadable') {
+    return {fault: 'unreadable', failure: failureOf(read.reason)};
+  }
+  // The index lists it, so one that isn't there is damage too.
+  return read.status === 'whole' ? {note: read.note} : {fault: 'damaged'};
 }
 
 /**
@@ -25,8 +36,11 @@ export function useStoredNote(entry: IndexEntry): Answer & {retry(): void} {
     noteStorage
       .notes([entry.id])
       .then(
-        ([note]) => ({note}),
-        error => ({failure: failureOf(error)}),
+        ([read]) => answerTo(read),
+        reason => ({
+          ...answerTo({status: 'unreadable', reason}),
+          isStoreDown: true,
+        }),
       )
       .then(answer => setLast({entry, answer}));
   }, [noteStorage, entry, attempt]);

@@ -12,7 +12,8 @@ import {SafeScreen} from '../../components/layout';
 import type {RootScreenProps} from '../../navigation/types';
 import {isEmptySheet} from '../../rules/note/note';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {discardDraft, keepDraft} from '../../store/thunks/draft';
+import {discardDraft} from '../../store/thunks/draft';
+import {keepDraft} from '../../store/thunks/keep';
 import {EditorBar} from './EditorBar';
 import {SheetAndTools} from './SheetAndTools';
 

@@ -33,13 +33,13 @@ export function RediscoverCard({
   const dates = useDateLabels();
   const navigation = useNavigation();
   const side = dialogBodyWidth(useWindowDimensions().width);
-  const note = 'note' in rediscovery ? rediscovery.note : null;
+  const {note, poolSize = 0} = 'note' in rediscovery ? rediscovery : {};
   const another: TextButtonProps = {
     title: t('rediscover.another'),
     testID: 'another',
     kind: 'primary',
     actsOnce: true,
-    disabled: 'note' in rediscovery && !rediscovery.hasOthers,
+    disabled: poolSize < 2,
     onPress: onAnother,
   };
 
@@ -73,7 +73,9 @@ export function RediscoverCard({
           </WhenFontsLoaded>
         </>
       ) : (
-        <Label $tone="secondText">{t('rediscover.none')}</Label>
+        <Label $tone="secondText">
+          {t(poolSize > 0 ? 'day.damaged' : 'rediscover.none')}
+        </Label>
       )}
     </Prompt>
   );

@@ -7,10 +7,8 @@ import {drawOldNote} from '../../store/thunks/keptNotes';
 import type {Failure} from '../../types/failure';
 import type {Note} from '../../types/note';
 
-/** A null note means that nothing is old yet. */
-export type Rediscovery =
-  | {note: Note | null; hasOthers: boolean}
-  | PendingProps;
+/** The note is null where none of the pool is whole. */
+export type Rediscovery = {note: Note | null; poolSize: number} | PendingProps;
 
 interface Card {
   isDrawing: boolean;
@@ -58,7 +56,7 @@ export function useRediscovery(today: string): {
     }
     return shown === undefined
       ? null
-      : {note: shown, hasOthers: dayStart(entries, today) > 1};
+      : {note: shown, poolSize: dayStart(entries, today)};
   }
 
   return {rediscovery: card && rediscovery(), draw, close: () => setCard(null)};

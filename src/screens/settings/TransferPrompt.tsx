@@ -53,10 +53,8 @@ function promptFor(
           {transfer.files > 1 && (
             <Remark text={t('export.parts', {files: transfer.files})} />
           )}
-          {transfer.unreadable > 0 && (
-            <Remark
-              text={t('export.unreadable', {count: transfer.unreadable})}
-            />
+          {transfer.leftOut > 0 && (
+            <Remark text={t('export.unreadable', {count: transfer.leftOut})} />
           )}
         </>,
       );
@@ -105,20 +103,18 @@ function promptFor(
     }
     case 'confirmReplace': {
       const {summary} = transfer;
-      const count = summary.notInFile;
+      const {notInFile, overwritten} = summary;
+      const losses = [
+        notInFile && t('import.replaceLoses', {count: notInFile}),
+        overwritten && t('import.replaceOverwrites', {count: overwritten}),
+      ]
+        .filter(Boolean)
+        .join('\n');
       const back = (): unknown =>
         dispatch(transferMoved({step: 'summary', summary}));
       return {
         title: t('import.replaceTitle'),
-        children: (
-          <Remark
-            text={
-              count > 0
-                ? t('import.replaceLoses', {count})
-                : t('import.replaceLosesNone')
-            }
-          />
-        ),
+        children: <Remark text={losses || t('import.replaceLosesNone')} />,
         onDismiss: back,
         dismissTitle: t('cancel'),
         actions: [

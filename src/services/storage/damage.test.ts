@@ -7,7 +7,6 @@ import {
   notesIn,
 } from '../../../__tests__/support/storage';
 import {entryOf} from '../../rules/calendar/dayIndex';
-import {NewerDiaryError} from './generations';
 
 const [deleted, ...notes] = makeDiary(40, {lastDay: '2024-07-01', days: 90});
 let store;
@@ -45,11 +44,18 @@ test('a damaged note hides no other, and a Merge mends it', async () => {
   store.values.set(`g2/note/${notes[3].id}`, '{"id":');
   const diary = diaryOn(store);
   expect(await diary.notes([notes[2].id, notes[3].id])).toEqual([
-    notes[2],
-    null,
+    {status: 'whole', note: notes[2]},
+    {status: 'damaged'},
   ]);
   expect(await diary.merge(notes, ignore)).toBe(1);
   expect(await notesIn(diary)).toEqual(byId(notes));
+});
+
+test('a read tells a deleted note from one that never was', async () => {
+  expect(await diaryOn(store).notes([deleted.id, 'never'])).toEqual([
+    {status: 'deleted'},
+    {status: 'missing'},
+  ]);
 });
 
 test('a failed read is no empty diary, and nothing is written', async () => {
@@ -72,7 +78,7 @@ test('where every stored key is unreadable, the read has failed', async () => {
 test('a diary of a later format is left alone', async () => {
   store.values.set('root', '{"format":2}');
   const before = store.snapshot();
-  await expect(diaryOn(store).add(deleted)).rejects.toThrow(NewerDiaryError);
+  await expect(diaryOn(store).add(deleted)).rejects.toThrow('newerDiary');
   expect(store.snapshot()).toEqual(before);
 });
 
@@ -153,5 +159,5 @@ test.each([
     `g2/note/${id}`,
     JSON.stringify({...notes[0], [field]: value}),
   );
-  expect(await diaryOn(store).notes([id])).toEqual([null]);
+  expect(await diaryOn(store).notes([id])).toEqual([{status: 'damaged'}]);
 });

@@ -1,14 +1,13 @@
 import {isRecord, parseJson} from '../../rules/json';
 import {inBatches} from '../../rules/lists';
 import type {KeyValueStore} from '../../types/device';
+import {KnownError} from '../knownError';
 import {KEYS_PER_CALL} from './batches';
 import {ROOT_KEY, SWEEP_KEY, catalogueKey, generationOf} from './keys';
 import {Unreadable, readValues, textOf, throwIfUnreadable} from './readValues';
 import type {StoredValue} from './readValues';
 
 const STORAGE_FORMAT = 1;
-
-export class NewerDiaryError extends Error {}
 
 export const rootValue = (generation: number): string =>
   JSON.stringify({format: STORAGE_FORMAT, generation});
@@ -32,7 +31,7 @@ export async function readRoot(storage: KeyValueStore): Promise<Root> {
     ? root
     : ({} as Record<string, unknown>);
   if (typeof format === 'number' && format > STORAGE_FORMAT) {
-    throw new NewerDiaryError();
+    throw new KnownError('newerDiary');
   }
   return {
     named:

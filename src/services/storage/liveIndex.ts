@@ -1,17 +1,16 @@
 import {catalogueWith, tallyOf} from '../../rules/calendar/dayIndex';
 import type {Pages} from '../../rules/calendar/dayIndex';
 import {withChange} from '../../rules/calendar/readingOrder';
-import {storedNote} from '../../rules/note/noteCheck';
 import {inBatches} from '../../rules/lists';
 import type {KeyValueStore} from '../../types/device';
 import type {IndexEntry, PageSummary} from '../../types/diary';
-import type {Note} from '../../types/note';
+import type {NoteRead} from '../../types/note';
 import {PAGES_PER_CALL} from './batches';
 import {decodePage} from './indexFormat';
 import {headValues, pageValues, writePages} from './indexWrites';
 import {catalogueKey, noteKey, pageKey} from './keys';
+import {noteReadOf} from './noteStatus';
 import {readValues, textOf} from './readValues';
-import type {StoredValue} from './readValues';
 
 /** The live generation's index. Pages are read when first needed. */
 export interface LiveIndex {
@@ -21,21 +20,13 @@ export interface LiveIndex {
   entries: IndexEntry[];
   isWhole(): boolean;
   readPages(summaries: PageSummary[]): Promise<Pages>;
-  readNoteValues(ids: string[]): Promise<StoredValue[]>;
-  /** Null in the place of a note that is missing, damaged or unreadable. */
-  readNotes(ids: string[]): Promise<(Note | null)[]>;
+  readNotes(ids: string[]): Promise<NoteRead[]>;
   /** Writes the values and then the index, in one transaction. */
   commit(values: Record<string, string>, changed: Pages): Promise<void>;
   /** Takes effect even on a full disk, and is then stored before the next commit. */
   mend(changed: Pages): Promise<void>;
   /** True while a mend is in memory only. A commit stores it first, so none can have landed since. */
   isAheadOfStorage(): boolean;
-}
-
-/** One that bears another id is damaged: in a backup it could displace the note of that id. */
-export function noteIn(value: StoredValue, id: string): Note | null {
-  const note = storedNote(textOf(value));
-  return note?.id === id ? note : null;
 }
 
 export function createLiveIndex(
@@ -96,15 +87,10 @@ export function createLiveIndex(
       return new Map(summaries.map(({page}) => [page, loaded.get(page)!]));
     },
 
-    readNoteValues: ids =>
-      readValues(
-        storage,
-        ids.map(id => noteKey(generation, id)),
-      ),
-
     async readNotes(ids) {
-      const values = await index.readNoteValues(ids);
-      return values.map((value, i) => noteIn(value, ids[i]));
+      const keys = ids.map(id => noteKey(generation, id));
+      const values = await readValues(storage, keys);
+      return values.map((value, i) => noteReadOf(value, ids[i]));
     },
 
     async commit(values, changed) {

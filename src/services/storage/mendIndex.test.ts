@@ -113,20 +113,24 @@ test('it finds the notes of a lost last line whose page a new month has taken', 
 });
 
 test.each([
-  ['is cut short', () => store.values.set(keyOf(all[9]), '{"id":')],
+  ['is cut short', () => store.values.set(keyOf(all[9]), '{"id":'), 'damaged'],
   [
     'bears another’s id',
     () => editStored(store, keyOf(all[9]), note => ({...note, id: all[8].id})),
+    'damaged',
   ],
-  ['is unreadable', () => store.unreadable.add(keyOf(all[9]))],
+  ['is unreadable', () => store.unreadable.add(keyOf(all[9])), 'unreadable'],
 ])(
-  'a note that %s stays listed as damaged, and is still counted after a rebuild',
-  async (_, damage) => {
+  'a note that %s stays listed, and is still counted after a rebuild',
+  async (_, damage, status) => {
     damage();
     const value = store.values.get(keyOf(all[9]));
     const diary = diaryOn(store);
     expect(await diary.check()).toEqual([]);
-    expect(await diary.notes([all[8].id, all[9].id])).toEqual([all[8], null]);
+    expect(await diary.notes([all[8].id, all[9].id])).toMatchObject([
+      {note: all[8]},
+      {status},
+    ]);
     store.values.set('g1/catalogue', '');
     const rebuilt = diaryOn(store);
     expect(await rebuilt.check()).toEqual([all[9].id]);

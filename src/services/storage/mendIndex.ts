@@ -3,9 +3,9 @@ import {inBatches} from '../../rules/lists';
 import type {IndexEntry} from '../../types/diary';
 import {NOTES_PER_CALL} from './batches';
 import {idOfNoteKey, noteKey, notePrefix} from './keys';
-import {noteIn} from './liveIndex';
 import type {LiveIndex} from './liveIndex';
 import {pagesWithout} from './noteChanges';
+import {isAbsent} from './noteStatus';
 
 /**
  * Makes the index list each stored note once, and nothing else. Gives the ids of the notes
@@ -32,11 +32,10 @@ export async function mendIndex(
   const found: IndexEntry[] = [];
   const setAside: string[] = [];
   for (const ids of inBatches([...doubted, ...unlistedIds], NOTES_PER_CALL)) {
-    (await index.readNoteValues(ids)).forEach((value, i) => {
-      const note = noteIn(value, ids[i]);
-      if (note) {
-        found.push(entryOf(note));
-      } else if (value && !doubted.delete(ids[i])) {
+    (await index.readNotes(ids)).forEach((read, i) => {
+      if (read.status === 'whole') {
+        found.push(entryOf(read.note));
+      } else if (!isAbsent(read) && !doubted.delete(ids[i])) {
         setAside.push(ids[i]);
       }
     });

@@ -12,21 +12,7 @@ import {confirmed} from './confirmedWrite';
 import {rootValue, unusedGeneration} from './generations';
 import {headValues, writePages} from './indexWrites';
 import {ROOT_KEY} from './keys';
-import {noteIn} from './liveIndex';
-import type {LiveIndex} from './liveIndex';
 import {noteValues} from './noteChanges';
-import {throwIfUnreadable} from './readValues';
-
-/** One that can't be read may be whole, so Replace stops rather than go on without it. */
-export async function sparedNotes(
-  index: LiveIndex,
-  ids: string[],
-): Promise<Note[]> {
-  return (await index.readNoteValues(ids)).flatMap((value, i) => {
-    throwIfUnreadable(value);
-    return noteIn(value, ids[i]) ?? [];
-  });
-}
 
 /** Its last write makes the generation live. */
 export async function writeGeneration(

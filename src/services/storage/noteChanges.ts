@@ -10,9 +10,7 @@ import type {IndexEntry, PageSummary} from '../../types/diary';
 import type {Note} from '../../types/note';
 import {noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
-
-/** Takes a deleted note's place, in one transaction with the index, so that a rebuild can't bring it back. */
-export const BLANK = '';
+import {BLANK} from './noteStatus';
 
 export const noteValues = (
   generation: number,

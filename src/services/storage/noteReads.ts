@@ -1,7 +1,6 @@
 import type {Overview} from '../../types/diary';
-import type {Note} from '../../types/note';
+import type {NoteRead} from '../../types/note';
 import type {IndexAccess} from './indexAccess';
-import {BLANK} from './noteChanges';
 import {overviewOf} from './overview';
 
 export interface NoteReads {
@@ -9,9 +8,7 @@ export interface NoteReads {
   overview(today: string): Promise<Overview>;
   /** Reads the rest of the index, for the next overview. Other jobs go on meanwhile. */
   loadIndex(): Promise<void>;
-  /** Null in the place of a note that is missing, damaged or unreadable. */
-  notes(ids: string[]): Promise<(Note | null)[]>;
-  wasDeleted(id: string): Promise<boolean>;
+  notes(ids: string[]): Promise<NoteRead[]>;
 }
 
 export function createNoteReads({withIndex}: IndexAccess): NoteReads {
@@ -34,8 +31,5 @@ export function createNoteReads({withIndex}: IndexAccess): NoteReads {
     },
 
     notes: ids => withIndex(index => index.readNotes(ids)),
-
-    wasDeleted: id =>
-      withIndex(async index => (await index.readNoteValues([id]))[0] === BLANK),
   };
 }

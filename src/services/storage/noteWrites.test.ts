@@ -36,14 +36,16 @@ test('changes that are asked for at once land in order', async () => {
 
 test('a keep that landed succeeds, whatever its write reported, and is not unlisted by the next', async () => {
   store.breakWrite(0, 'fails though written');
-  expect(await diary.add(two)).toBe(true);
+  expect(await diary.add(two)).toEqual({status: 'whole', note: two});
   await diary.add(three);
   await expectNotes([one, two, three]);
 });
 
 test('a keep never writes over a note, even an unreadable one', async () => {
   store.unreadable.add('g1/note/1');
-  expect(await diary.add({...one, text: 'other'})).toBe(false);
+  expect(await diary.add({...one, text: 'other'})).toMatchObject({
+    status: 'unreadable',
+  });
   store.mend();
   await expectNotes([one]);
 });

@@ -2,7 +2,7 @@ import {entryOf} from '../../rules/calendar/dayIndex';
 import {byDayThenTime} from '../../rules/calendar/readingOrder';
 import {inBatches} from '../../rules/lists';
 import type {IndexEntry, OnProgress} from '../../types/diary';
-import type {Note} from '../../types/note';
+import type {Note, NoteRead} from '../../types/note';
 import {NOTES_PER_CALL} from './batches';
 import {confirmed} from './confirmedWrite';
 import {sweep} from './generations';
@@ -10,13 +10,14 @@ import type {IndexAccess} from './indexAccess';
 import {SWEEP_KEY, noteKey} from './keys';
 import type {LiveIndex} from './liveIndex';
 import {mendIndex} from './mendIndex';
-import {sparedNotes, writeGeneration} from './newGeneration';
-import {BLANK, changeNotes} from './noteChanges';
+import {writeGeneration} from './newGeneration';
+import {changeNotes} from './noteChanges';
+import {BLANK, isAbsent, requireReadable} from './noteStatus';
 
 /** A kept note never changes, so there is no update. */
 export interface NoteWrites {
-  /** False, with nothing written, where the id is taken. */
-  add(note: Note): Promise<boolean>;
+  /** Gives what is then under the note's id. Nothing is written where that is or may be taken. */
+  add(note: Note): Promise<NoteRead>;
   remove(entry: IndexEntry): Promise<void>;
   /** Adds the notes that aren't here, and gives their number. */
   merge(notes: Note[], onProgress: OnProgress): Promise<number>;
@@ -34,7 +35,7 @@ export interface NoteWrites {
 
 const WRITING_SHARE = 0.8;
 
-/** A listed note that storage has damaged counts as missing, so a backup mends it. */
+/** A listed note that is damaged or unreadable counts as missing, so a backup mends it. */
 async function addMissing(
   index: LiveIndex,
   listed: Map<string, IndexEntry>,
@@ -42,7 +43,7 @@ async function addMissing(
 ): Promise<number> {
   const known = notes.filter(note => listed.has(note.id));
   const stored = await index.readNotes(known.map(note => note.id));
-  const damaged = known.filter((_, i) => !stored[i]);
+  const damaged = known.filter((_, i) => stored[i].status !== 'whole');
   const missing = notes.filter(note => !listed.has(note.id)).concat(damaged);
   if (missing.length > 0) {
     await changeNotes(
@@ -77,16 +78,16 @@ export function createNoteWrites(access: IndexAccess): NoteWrites {
   return {
     add: note =>
       withIndex(async index => {
-        const [present] = await index.readNoteValues([note.id]);
-        if (!present) {
-          const changing = changeNotes(index, [note], []);
-          await confirmChange(
-            changing,
-            noteKey(index.generation, note.id),
-            JSON.stringify(note),
-          );
+        const [present] = await index.readNotes([note.id]);
+        if (!isAbsent(present)) {
+          return present;
         }
-        return !present;
+        await confirmChange(
+          changeNotes(index, [note], []),
+          noteKey(index.generation, note.id),
+          JSON.stringify(note),
+        );
+        return {status: 'whole', note};
       }),
 
     remove: entry =>
@@ -118,11 +119,11 @@ export function createNoteWrites(access: IndexAccess): NoteWrites {
     replace: (notes, sparedIds, onProgress) =>
       withIndex(async index => {
         const incoming = new Set(notes.map(note => note.id));
+        const spared = await index.readNotes(
+          [...sparedIds].filter(id => !incoming.has(id)),
+        );
         const all = notes.concat(
-          await sparedNotes(
-            index,
-            [...sparedIds].filter(id => !incoming.has(id)),
-          ),
+          spared.flatMap(read => requireReadable(read) ?? []),
         );
         await index.commit({[SWEEP_KEY]: '1'}, new Map());
         try {

@@ -5,7 +5,8 @@ import {catalogueKey} from './keys';
 import {createLiveIndex} from './liveIndex';
 import type {LiveIndex} from './liveIndex';
 import {mendIndex} from './mendIndex';
-import {readValues, textOf, throwIfUnreadable} from './readValues';
+import {requireReadable} from './noteStatus';
+import {readValues, textOf} from './readValues';
 
 /** Null where the generation has no catalogue with a line in it. */
 async function storedIndex(
@@ -31,7 +32,7 @@ async function indexOfNotes(
   const setAsideIds = await mendIndex(index, keys);
   // Where no note reads, the read has failed: it must not show as an empty diary.
   if (index.catalogue.length === 0) {
-    (await index.readNoteValues(setAsideIds)).forEach(throwIfUnreadable);
+    (await index.readNotes(setAsideIds)).forEach(requireReadable);
   }
   return index;
 }

@@ -1,6 +1,8 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import type {Failure} from '../../types/failure';
+import type {Draft} from '../../types/note';
+import {draftClosed} from './draft';
 
 interface SessionState {
   phase: 'loading' | 'openElsewhere' | 'ready';
@@ -13,6 +15,8 @@ interface SessionState {
   locked: boolean;
   inBackground: boolean;
   keeping: boolean;
+  /** A draft of which it can't be told whether it has been kept. */
+  unconfirmed: Draft | null;
 }
 
 const initialState: SessionState = {
@@ -23,6 +27,7 @@ const initialState: SessionState = {
   locked: true,
   inBackground: false,
   keeping: false,
+  unconfirmed: null,
 };
 
 export const sessionSlice = createSlice({
@@ -33,6 +38,10 @@ export const sessionSlice = createSlice({
       Object.assign(state, payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(draftClosed, state => {
+      state.unconfirmed = null;
+    }),
 });
 
 export const {sessionChanged} = sessionSlice.actions;

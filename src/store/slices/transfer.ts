@@ -12,7 +12,7 @@ export type FailedJob = Exclude<TransferJob, 'export'> | 'unconfirmed';
 export type Transfer =
   | {step: 'idle' | 'picking' | 'interrupted'}
   | {step: 'working'; job: TransferJob; run: string; percent: number}
-  | {step: 'exported'; files: number; unreadable: number}
+  | {step: 'exported'; files: number; leftOut: number}
   | {step: 'refused'; refusal: Refusal}
   | {step: 'summary' | 'confirmReplace'; summary: ImportSummary}
   | {step: 'imported'; count: number}

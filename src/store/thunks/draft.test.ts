@@ -1,5 +1,6 @@
 // The orders of events that take too many restarts to play through the screens.
-import {phoneStore} from '../../../__tests__/fakes/memoryStore';
+import fc from 'fast-check';
+import {FAULTS, phoneStore} from '../../../__tests__/fakes/memoryStore';
 import {makeNote} from '../../../__tests__/support/diaries';
 import {
   damageFields,
@@ -11,7 +12,8 @@ import {
 } from '../../../__tests__/support/storage';
 import {createDiaryStore} from '..';
 import {createDevice} from '../../device';
-import {discardDraft, editDraft, keepDraft, openDraft} from './draft';
+import {discardDraft, editDraft, openDraft} from './draft';
+import {keepDraft} from './keep';
 import {deleteNote} from './keptNotes';
 import {openDiary} from './launch';
 import {syncIndexOrShut} from './noteIndex';
@@ -23,9 +25,9 @@ async function run(thunk) {
   store.dispatch(thunk);
   await jest.advanceTimersByTimeAsync(50);
 }
-async function restart() {
+async function restart({mends = true} = {}) {
   phoneStore.kill();
-  phoneStore.mend();
+  mends && phoneStore.mend();
   store = createDiaryStore(createDevice());
   await run(openDiary(store));
 }
@@ -45,6 +47,8 @@ const found = async () => ({
   notes: (await notesIn(diaryOn(phoneStore))).map(({text}) => text).sort(),
   draft: store.getState().draft.text,
 });
+
+const lastNotice = () => store.getState().notice.waiting.at(-1)?.text;
 
 beforeEach(async () => {
   jest.useFakeTimers({now: new Date('2024-07-17T10:00:00')});
@@ -114,6 +118,36 @@ describe('after a Keep that landed and could not be read back', () => {
     expect(await found()).toEqual({notes: ['first'], draft: ''});
   });
 
+  describe.each([
+    ['at once', () => {}],
+    ['after a restart', () => restart({mends: false})],
+  ])('while its key refuses to read, %s', (_, meanwhile) => {
+    beforeEach(async () => {
+      phoneStore.unreadable.add(`g1/note/${store.getState().draft.noteId}`);
+      await meanwhile();
+    });
+
+    test('another Keep says again that it can’t be told, also after an edit that is taken back', async () => {
+      await write('first!');
+      await write('first');
+      await run(keepDraft());
+      expect(lastNotice()).toBe('keep.unconfirmed');
+      phoneStore.mend();
+      await run(keepDraft());
+      expect(await found()).toEqual({notes: ['first'], draft: ''});
+      await write('first');
+      await run(keepDraft());
+      expect(await found()).toEqual({notes: ['first', 'first'], draft: ''});
+    });
+
+    test('an edited draft is kept beside it', async () => {
+      await write('second');
+      await run(keepDraft());
+      phoneStore.mend();
+      expect(await found()).toEqual({notes: ['first', 'second'], draft: ''});
+    });
+  });
+
   test('new words outlast a clock set back, and are kept beside the note', async () => {
     jest.setSystemTime(Date.now() - HOUR);
     await write('second');
@@ -148,6 +182,84 @@ describe('after a Keep that landed and could not be read back', () => {
     await restart();
     expect(await found()).toEqual({notes: [], draft: 'second'});
   });
+});
+
+test('where no note’s key reads, Keep says that it failed and the draft stays', async () => {
+  await write('dear');
+  const onRead = jest.fn(
+    keys => keys.some(key => key.includes('/note/')) && ioError(),
+  );
+  phoneStore.onRead = keys =>
+    onRead.mock.calls.length < 50 ? onRead(keys) : phoneStore.kill();
+  await run(keepDraft());
+  expect(lastNotice()).toBe('keep.failed');
+  phoneStore.mend();
+  expect(await found()).toEqual({notes: [], draft: 'dear'});
+});
+
+test('through broken writes, refused reads and kills, each draft becomes one note', async () => {
+  const attempt = fc.record({
+    write: fc.option(
+      fc.tuple(fc.nat(1), fc.constantFrom(...FAULTS, 'fails though written')),
+    ),
+    refusedReads: fc.uniqueArray(fc.nat(6), {maxLength: 4}),
+    refusesOwnKey: fc.boolean(),
+    restarts: fc.boolean(),
+  });
+  const told = new Set();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.array(attempt, {maxLength: 4}), {minLength: 1, maxLength: 3}),
+      async drafts => {
+        phoneStore.reset();
+        await restart();
+        const texts = drafts.map((_, i) => `note ${i}`);
+        for (const [i, attempts] of drafts.entries()) {
+          await write(texts[i]);
+          const key = `g1/note/${store.getState().draft.noteId}`;
+          for (const {
+            write: fault,
+            refusedReads,
+            refusesOwnKey,
+            restarts,
+          } of attempts) {
+            let reads = 0;
+            phoneStore.mend();
+            fault && phoneStore.breakWrite(...fault);
+            phoneStore.onRead = keys =>
+              (refusedReads.includes(reads++) ||
+                (refusesOwnKey &&
+                  keys.includes(key) &&
+                  phoneStore.values.has(key))) &&
+              ioError();
+            const {waiting} = store.getState().notice;
+            await run(keepDraft());
+            if (store.getState().notice.waiting !== waiting) {
+              told.add(lastNotice());
+              expect([lastNotice(), phoneStore.values.has(key)]).not.toEqual([
+                'keep.failed',
+                true,
+              ]);
+            }
+            if (restarts || fault?.[1].startsWith('stops')) {
+              await restart({mends: false});
+              store.getState().session.phase === 'ready' || (await restart());
+            }
+          }
+          await restart();
+          await run(keepDraft());
+          expect(await found()).toEqual({
+            notes: texts.slice(0, i + 1),
+            draft: '',
+          });
+        }
+      },
+    ),
+    {numRuns: 120},
+  );
+  expect([...told]).toEqual(
+    expect.arrayContaining(['keep.failed', 'keep.unconfirmed']),
+  );
 });
 
 test('a draft whose id an import has taken is kept beside that note', async () => {

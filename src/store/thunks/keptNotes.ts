@@ -1,7 +1,8 @@
 import {dayStart} from '../../rules/calendar/readingOrder';
 import {drawOrder, withRecent} from '../../rules/jar/rediscover';
+import {requireReadable} from '../../services/storage/noteStatus';
 import type {IndexEntry} from '../../types/diary';
-import type {Note} from '../../types/note';
+import type {Note, NoteRead} from '../../types/note';
 import {draftChanged} from '../slices/draft';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
@@ -30,20 +31,29 @@ export const deleteNote =
     }
   };
 
-/** A random note from before today, other than the one on screen. Null when there is none. */
+/** Where so many in a row are damaged or unreadable, trying the rest would only keep her waiting. */
+const MOST_DRAWS = 100;
+
+/** A random note from before today, other than the one on screen. Null when none is whole. */
 export const drawOldNote =
   (shownId?: string): Thunk<Promise<Note | null>> =>
   async (dispatch, getState, {noteStorage}) => {
     const {entries = [], today} = getState().index;
     const recentIds = getState().settings.lastRediscoveredIds;
     const poolSize = dayStart(entries, today);
+    const passedOver: NoteRead[] = [];
     for (const id of drawOrder(entries, poolSize, recentIds, Math.random)) {
-      const [note] = id === shownId ? [] : await noteStorage.notes([id]);
-      if (note) {
+      const [read] = id === shownId ? [] : await noteStorage.notes([id]);
+      if (read?.status === 'whole') {
         const lastRediscoveredIds = withRecent(recentIds, id);
         dispatch(settingsChanged({lastRediscoveredIds}));
-        return note;
+        return read.note;
+      }
+      if (read && passedOver.push(read) === MOST_DRAWS) {
+        break;
       }
     }
+    // One that can't be read is a failure, and not a lack of notes.
+    passedOver.forEach(requireReadable);
     return null;
   };

@@ -4,7 +4,7 @@ import {noticeShown} from '../slices/notice';
 import {sessionChanged} from '../slices/session';
 import {settingsChanged} from '../slices/settings';
 import type {Thunk} from '../types';
-import {dropKeptDraft} from './draft';
+import {dropKeptDraft} from './keep';
 import {completeIndex, syncIndex} from './noteIndex';
 import {createSaveListener} from './saving';
 

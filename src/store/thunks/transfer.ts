@@ -56,7 +56,7 @@ export const exportDiary =
     }
     try {
       const {onProgress} = dispatch(startJob('export'));
-      const {names, unreadable} = await writeBackup(
+      const {names, leftOut} = await writeBackup(
         noteStorage,
         await dispatch(storedNoteIds()),
         device.files,
@@ -78,8 +78,8 @@ export const exportDiary =
         }
         await device.files.share(names);
         dispatch(
-          names.length > 1 || unreadable > 0
-            ? transferMoved({step: 'exported', files: names.length, unreadable})
+          names.length > 1 || leftOut > 0
+            ? transferMoved({step: 'exported', files: names.length, leftOut})
             : transferMoved({step: 'idle'}),
         );
         return;

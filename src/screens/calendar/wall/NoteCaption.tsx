@@ -8,7 +8,7 @@ import type {WallSizes} from './wallSizes';
 interface NoteCaptionProps {
   dayKey: string;
   /** Absent until the note has been read. */
-  time?: string | null;
+  time?: string;
   /** A day's first note has its date on a dark tab. */
   opensDay: boolean;
   sizes: WallSizes;

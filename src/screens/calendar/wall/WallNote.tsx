@@ -8,7 +8,7 @@ import {useDateLabels} from '../../../i18n/useDateLabels';
 import type {HungNote} from '../../../rules/calendar/wallLayout';
 import {contentOf} from '../../../rules/note/note';
 import type {Failure} from '../../../types/failure';
-import {DamagedNote} from '../DamagedNote';
+import {FaultyNote} from '../FaultyNote';
 import {useStoredNote} from '../useStoredNote';
 import type {MarksPainter} from './marksPainter';
 import {NoteCaption} from './NoteCaption';
@@ -50,19 +50,24 @@ export const WallNote = memo(
     const navigation = useNavigation();
     const {side} = sizes;
     const {id: noteId, dayKey} = entry;
-    const {note, failure, retry} = useStoredNote(entry);
+    const {note, fault, failure, isStoreDown, retry} = useStoredNote(entry);
     const content = note && contentOf(note);
     const time = note && dates.time(note.createdAt, has24HourClock);
     const spoken = [
       dates.day(dayKey, 'fullDate'),
       time,
       content && describeSheet(content, t),
-      note === null && t('day.damaged'),
+      fault && t(`day.${fault}`),
     ];
 
     useEffect(
-      () => failure && onFailure({failure, retry}),
-      [failure, retry, onFailure],
+      () => (failure && isStoreDown ? onFailure({failure, retry}) : undefined),
+      [failure, isStoreDown, retry, onFailure],
+    );
+    // It may have been read in the Day viewer meanwhile.
+    useEffect(
+      () => failure && navigation.addListener('focus', retry),
+      [failure, retry, navigation],
     );
 
     return (
@@ -74,8 +79,8 @@ export const WallNote = memo(
         }
         style={{width: side}}>
         <NoteCaption {...{dayKey, time, opensDay, sizes}} />
-        {note === null ? (
-          <DamagedNote side={side} />
+        {fault ? (
+          <FaultyNote fault={fault} side={side} />
         ) : (
           <NoteSheet content={content ?? entry} side={side} isMiniature>
             {note && <StillMarks {...{note, side, y, painter}} />}

@@ -3,13 +3,18 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 
-/** In the place of a sheet that can't be read. */
-export function DamagedNote({side}: {side: number}): React.JSX.Element {
+interface FaultyNoteProps {
+  fault: 'damaged' | 'unreadable';
+  side: number;
+}
+
+/** In the place of a sheet that can't be shown. */
+export function FaultyNote({fault, side}: FaultyNoteProps): React.JSX.Element {
   const {t} = useTranslation();
   return (
     <Square style={{width: side, height: side}}>
       <Label $size={14} $tone="secondText" $centred adjustsFontSizeToFit>
-        {t('day.damaged')}
+        {t(`day.${fault}`)}
       </Label>
     </Square>
   );
