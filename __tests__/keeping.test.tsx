@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FAULTS, phoneStore} from './fakes/memoryStore';
+import {strokeOf} from './support/annotations';
 import {
   TODAY,
   isShown,
@@ -11,6 +12,7 @@ import {
   writeNote,
 } from './support/app';
 import {makeNote} from './support/diaries';
+import {resumeWith} from './support/editor';
 import {leaveNextChangeUnconfirmed} from './support/storage';
 
 const older = makeNote({text: 'older'});
@@ -193,3 +195,28 @@ test('a damaged draft is reported and does not shut the diary', async () => {
   );
   expect(await draftText()).toBe('');
 });
+
+test.each([
+  ['drawing', 'drawing', 'dear', 'Cat sticker'],
+  ['stickers', 'stickers', 'dear', 'A drawing'],
+  ['text', 'words', '', 'A drawing. Cat sticker'],
+])(
+  'a draft whose %s is damaged keeps the rest, and she is told once',
+  async (field, lost, text, marks) => {
+    await resumeWith({
+      text: 'dear',
+      drawing: [strokeOf([[0.5, 0.5]])],
+      stickers: [{stickerId: 'cat', x: 0.5, y: 0.5, scale: 1, rotation: 0}],
+      [field]: 7,
+    });
+    expect(screen.getByTestId('toast')).toHaveTextContent(
+      `Your draft lost its ${lost} to damage`,
+    );
+    expect(screen.getByTestId('note-text')).toHaveDisplayValue(text);
+    expect(screen.getByTestId('sheet')).toHaveAccessibleName(
+      `Lemon paper. ${marks}`,
+    );
+    await launch();
+    expect(isShown('toast')).toBe(false);
+  },
+);

@@ -190,7 +190,7 @@ test.each(['unreadable', '{"lockType":', '{"lockType":"\\"none\\""}', ''])(
     if (damage === 'unreadable') {
       phoneStore.onRead = () => Promise.reject(new Error('disk I/O error'));
     } else {
-      phoneStore.values.set('settings', damage);
+      phoneStore.values.set('settings', damage).set('settings-copy', damage);
     }
     const before = phoneStore.snapshot();
     await launch();

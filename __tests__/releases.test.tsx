@@ -24,6 +24,9 @@ describe.each(['release-1.0.0', 'release-1.1.0', 'release-1.2.0'])(
     test('its stored diary opens whole: lock, language, draft and notes', async () => {
       phoneStore.reset(JSON.parse(stored));
       await launch();
+      // That launch has made the copy, which now has to serve.
+      phoneStore.values.set('settings', '?');
+      await launch();
       await enterPasscode('1234');
       expect(screen.getByTestId('jar')).toHaveAccessibleName(
         '쪽지 10장이 든 유리병',

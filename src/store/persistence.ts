@@ -3,19 +3,16 @@ import {persistReducer, persistStore} from 'redux-persist';
 import type {PersistedState, Persistor} from 'redux-persist';
 import {isEmptySheet} from '../rules/note/note';
 import {createQueue} from '../services/queue';
-import {
-  Unreadable,
-  readValues,
-  textOf,
-  throwIfUnreadable,
-} from '../services/storage/readValues';
+import {Unreadable, readValues, textOf} from '../services/storage/readValues';
 import type {KeyValueStore} from '../types/device';
+import type {Notice} from '../types/notice';
 import type {Settings} from '../types/settings';
 import {storedDraft, storedLanguage, storedSettings} from './storedSlices';
 
 export type PersistedSlice = 'settings' | 'draft';
 
-export type DraftFault = 'draftDamaged' | 'draftUnreadable';
+/** Without its settings the diary stays shut, so they are stored twice. */
+const KEYS = {settings: ['settings', 'settings-copy'], draft: ['draft']};
 
 export interface SaveListener {
   onSaved(slice: PersistedSlice): void;
@@ -24,8 +21,8 @@ export interface SaveListener {
 
 export interface Persistence {
   wrap<State>(slice: PersistedSlice, reducer: Reducer<State>): Reducer<State>;
-  /** Rejects rather than give defaults, which redux-persist would then save over the data. */
-  load(): Promise<DraftFault | null>;
+  /** Rejects rather than give defaults, which redux-persist would then save over the data. Gives what to tell of the draft. */
+  load(): Promise<Notice['text'][]>;
   /** The chosen language, for what shows before `start`. Null after it, or if it can't be read. */
   peekLanguage(): Promise<Settings['language'] | null>;
   /** Puts what was loaded into the store and saves every change from then on. */
@@ -49,7 +46,9 @@ export function createPersistence(storage: KeyValueStore): Persistence {
   async function write(slice: PersistedSlice, value: string): Promise<void> {
     inStorage[slice] = null;
     try {
-      await storage.setItem(slice, value);
+      await storage.setMany(
+        Object.fromEntries(KEYS[slice].map(key => [key, value])),
+      );
     } catch (error) {
       listener.onFailed(slice, error);
       throw error;
@@ -63,7 +62,7 @@ export function createPersistence(storage: KeyValueStore): Persistence {
     queue(async () => {
       const value = latest.get(slice);
       if (slice === 'draft' && isDraftSetAside) {
-        const draft = storedDraft(value ?? '');
+        const draft = storedDraft(value ?? null)?.draft;
         if (!draft || isEmptySheet(draft)) {
           return;
         }
@@ -103,27 +102,32 @@ export function createPersistence(storage: KeyValueStore): Persistence {
 
     async load() {
       if (persistor) {
-        return null;
+        return [];
       }
-      const [settings, draft] = await readValues(storage, [
-        'settings',
-        'draft',
+      const [draft, ...copies] = await readValues(storage, [
+        ...KEYS.draft,
+        ...KEYS.settings,
       ]);
-      throwIfUnreadable(settings);
-      inStorage = {settings, draft: textOf(draft)};
-      loaded.settings =
-        settings === null ? undefined : storedSettings(settings);
-      loaded.draft = storedDraft(textOf(draft) ?? '');
+      loaded.settings = storedSettings(copies);
+      // Copies that differ are both written again, as soon as redux-persist starts.
+      inStorage = {
+        settings: copies[0] === copies[1] ? textOf(copies[0]) : null,
+        draft: textOf(draft),
+      };
+      const left = storedDraft(draft);
+      loaded.draft = left?.draft;
       isDraftSetAside = draft instanceof Unreadable;
-      if (draft === null || loaded.draft) {
-        return null;
+      if (left || draft === null) {
+        return left?.lost.map(part => `editor.lost.${part}` as const) ?? [];
       }
-      return isDraftSetAside ? 'draftUnreadable' : 'draftDamaged';
+      return [
+        isDraftSetAside ? 'editor.draftUnreadable' : 'editor.draftDamaged',
+      ];
     },
 
     peekLanguage: () =>
-      storage.getItem('settings').then(
-        value => (persistor ? null : storedLanguage(value)),
+      readValues(storage, KEYS.settings).then(
+        copies => (persistor ? null : storedLanguage(copies)),
         () => null,
       ),
 

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import {DEFAULT_SETTINGS} from '../rules/settings';
 import {storedDraft, storedSettings} from './storedSlices';
 
+const settingsIn = value => storedSettings([value, null]);
+
 const lock = {
   lockType: 'passcode',
   lockHash: 'a1'.repeat(32),
@@ -43,7 +45,7 @@ test.each(Object.keys(others))(
   name => {
     for (const damage of DAMAGE) {
       expect(
-        storedSettings(stored({...lock, ...others}, {[name]: damage})),
+        settingsIn(stored({...lock, ...others}, {[name]: damage})),
       ).toEqual({
         ...lock,
         ...others,
@@ -56,14 +58,14 @@ test.each(Object.keys(others))(
 test.each(Object.keys(lock))('a lock with a damaged %s is refused', name => {
   for (const damage of [...DAMAGE, '""']) {
     expect(() =>
-      storedSettings(stored({...lock, ...others}, {[name]: damage})),
+      settingsIn(stored({...lock, ...others}, {[name]: damage})),
     ).toThrow('damagedSettings');
   }
 });
 
 test('a lock that is off needs nothing else', () => {
   expect(
-    storedSettings(stored({lockType: 'off'}, {lockHash: '7', lockSalt: '{'})),
+    settingsIn(stored({lockType: 'off'}, {lockHash: '7', lockSalt: '{'})),
   ).toEqual(DEFAULT_SETTINGS);
 });
 
@@ -71,7 +73,7 @@ test('no edit of the stored text turns a lock off', () => {
   const text = stored({...lock, ...others});
   const lockTypeOf = value => {
     try {
-      return storedSettings(value).lockType;
+      return settingsIn(value).lockType;
     } catch (error) {
       return error.known;
     }
@@ -100,8 +102,13 @@ test.each([
   'updatedAt',
 ])("a draft's words outlast a damaged %s", name => {
   for (const damage of DAMAGE) {
-    expect(storedDraft(stored(draft, {[name]: damage}))).toMatchObject({
+    expect(storedDraft(stored(draft, {[name]: damage})).draft).toMatchObject({
       text: 'unfinished',
     });
   }
+});
+
+test('a whole copy of another lock never serves in place of a sound one', () => {
+  const first = stored({...lock, ...others}, {language: '7'});
+  expect(storedSettings([first, stored(DEFAULT_SETTINGS)])).toMatchObject(lock);
 });

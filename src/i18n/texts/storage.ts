@@ -12,6 +12,10 @@ export const storage = inEveryLanguage({
     'unsaved.draft': "Couldn't save your draft",
     'unsaved.discard': "Couldn't erase your draft, so it may come back",
     'unsaved.settings': "Couldn't save your settings",
+    'index.leftOut_one':
+      "{{count, number}} note couldn't be read and was left out. Merging a backup can bring it back",
+    'index.leftOut_other':
+      "{{count, number}} notes couldn't be read and were left out. Merging a backup can bring them back",
     'keep.failed': "Couldn't keep your note, try again",
     'keep.unconfirmed':
       "Couldn't tell whether your note was kept. Tap Keep again to be sure",
@@ -23,6 +27,9 @@ export const storage = inEveryLanguage({
       "Couldn't read your unfinished note. It may come back, unless you write a new one",
     'editor.draftDamaged':
       "Your unfinished note was damaged and couldn't be opened",
+    'editor.lost.text': 'Your draft lost its words to damage',
+    'editor.lost.drawing': 'Your draft lost its drawing to damage',
+    'editor.lost.stickers': 'Your draft lost its stickers to damage',
   },
   ko: {
     'failure.read': '일기를 읽을 수 없어요',
@@ -36,6 +43,8 @@ export const storage = inEveryLanguage({
     'unsaved.draft': '작성 중인 쪽지를 저장하지 못했어요',
     'unsaved.discard': '작성 중인 쪽지를 지우지 못해 다시 나타날 수 있어요',
     'unsaved.settings': '설정을 저장하지 못했어요',
+    'index.leftOut_other':
+      '쪽지 {{count, number}}장을 읽지 못해 일기에서 빠졌어요. 백업을 합치면 되살릴 수 있어요',
     'keep.failed': '쪽지를 담지 못했어요. 다시 시도해 주세요',
     'keep.unconfirmed':
       '쪽지가 담겼는지 알 수 없어요. 한 번 더 담아서 확인해 주세요',
@@ -46,6 +55,9 @@ export const storage = inEveryLanguage({
     'editor.draftUnreadable':
       '작성 중이던 쪽지를 읽지 못했어요. 새로 쓰지 않으면 다음에 돌아올 수 있어요',
     'editor.draftDamaged': '작성 중이던 쪽지가 손상되어 열 수 없어요',
+    'editor.lost.text': '쓰던 쪽지의 글이 손상되어 사라졌어요',
+    'editor.lost.drawing': '쓰던 쪽지의 그림이 손상되어 사라졌어요',
+    'editor.lost.stickers': '쓰던 쪽지의 스티커가 손상되어 사라졌어요',
   },
   ja: {
     'failure.read': '日記を読み込めませんでした',
@@ -61,6 +73,8 @@ export const storage = inEveryLanguage({
     'unsaved.discard':
       '下書きを消去できませんでした。また表示されることがあります',
     'unsaved.settings': '設定を保存できませんでした',
+    'index.leftOut_other':
+      '{{count, number}}枚のふせんを読み込めず、日記から外しました。バックアップを統合すると戻せます',
     'keep.failed': 'ふせんをしまえませんでした。もう一度お試しください',
     'keep.unconfirmed':
       'ふせんをしまえたか確認できませんでした。もう一度しまって確かめてください',
@@ -71,6 +85,9 @@ export const storage = inEveryLanguage({
     'editor.draftUnreadable':
       '書きかけのふせんを読み込めませんでした。新しく書かなければ、次回戻ることがあります',
     'editor.draftDamaged': '書きかけのふせんが壊れていて開けませんでした',
+    'editor.lost.text': '下書きの文字が壊れて失われました',
+    'editor.lost.drawing': '下書きの絵が壊れて失われました',
+    'editor.lost.stickers': '下書きのシールが壊れて失われました',
   },
   'zh-Hant': {
     'failure.read': '無法讀取日記',
@@ -82,6 +99,8 @@ export const storage = inEveryLanguage({
     'unsaved.draft': '無法儲存草稿',
     'unsaved.discard': '無法清除草稿，它可能會再次出現',
     'unsaved.settings': '無法儲存設定',
+    'index.leftOut_other':
+      '有 {{count, number}} 張便利貼無法讀取而未列入日記，合併備份即可找回',
     'keep.failed': '無法收好便利貼，請再試一次',
     'keep.unconfirmed': '無法確認便利貼是否已收好，請再收一次以確認',
     'delete.unconfirmed': '無法確認便利貼是否已刪除，請查看那一天',
@@ -90,5 +109,8 @@ export const storage = inEveryLanguage({
     'editor.draftUnreadable':
       '無法讀取未完成的便利貼。只要不寫新的，下次仍可能恢復',
     'editor.draftDamaged': '未完成的便利貼已損毀，無法開啟',
+    'editor.lost.text': '草稿的文字已損毀而遺失',
+    'editor.lost.drawing': '草稿的手繪已損毀而遺失',
+    'editor.lost.stickers': '草稿的貼紙已損毀而遺失',
   },
 });

@@ -69,14 +69,21 @@ export const noteSchema = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION),
 } satisfies FieldsOf<Note>);
 
-/** Only damage to its words, ink or stickers loses a draft. */
+/** What she has put on a draft. */
+export const DRAFT_PARTS = {
+  text: v.string(),
+  drawing: drawingSchema,
+  stickers: stickersSchema,
+};
+
+/** A damaged field takes its default, and the others stay. */
 export const draftSchema = v.object({
   noteId: v.fallback(v.nullable(noteSchema.entries.id), null),
   paperColor: v.fallback(noteSchema.entries.paperColor, 0),
   fontId: v.fallback(noteSchema.entries.fontId, 0),
-  text: v.string(),
-  drawing: drawingSchema,
-  stickers: stickersSchema,
+  text: v.fallback(DRAFT_PARTS.text, ''),
+  drawing: v.fallback(DRAFT_PARTS.drawing, () => []),
+  stickers: v.fallback(DRAFT_PARTS.stickers, () => []),
   foldSeed: v.fallback(noteSchema.entries.foldSeed, 0),
   schemaVersion: v.fallback(noteSchema.entries.schemaVersion, SCHEMA_VERSION),
   updatedAt: v.fallback(v.string(), ''),

@@ -4,11 +4,7 @@ import * as v from 'valibot';
 import {draftSchema} from '../../rules/note/schemas';
 import type {Draft} from '../../types/note';
 
-const initialState: Draft = v.parse(draftSchema, {
-  text: '',
-  drawing: [],
-  stickers: [],
-});
+const initialState: Draft = v.parse(draftSchema, {});
 
 export const draftSlice = createSlice({
   name: 'draft',

@@ -31,13 +31,11 @@ export const openDiary =
         dispatch(sessionChanged({phase: 'openElsewhere'}));
         dispatch(speakChosenLanguage());
       });
-      const draftFault = await persistence.load();
+      const draftNotices = await persistence.load();
       dispatch(sessionChanged({hasSettings: true}));
       await dispatch(syncIndex());
       await persistence.start(store, createSaveListener(dispatch, getState));
-      if (draftFault) {
-        dispatch(noticeShown({text: `editor.${draftFault}`}));
-      }
+      draftNotices.forEach(text => dispatch(noticeShown({text})));
       await dispatch(dropKeptDraft());
       const locked = getState().settings.lockType !== 'off';
       dispatch(sessionChanged({phase: 'ready', locked}));
