@@ -31,6 +31,10 @@ const notes = ['2024-05-01', '2024-06-01', '2024-07-01'].map(dayKey =>
   makeNote({id: dayKey, dayKey}),
 );
 const seed = () => diaryOn(phoneStore).merge(notes, ignore);
+const damageSettings = fields =>
+  ['settings', 'settings-copy'].forEach(key =>
+    damageFields(phoneStore, key, fields),
+  );
 const exported = async () => JSON.parse(await exportFile()).notes;
 const expectJarOf = count =>
   expect(screen.getByTestId('jar')).toHaveAccessibleName(
@@ -39,7 +43,7 @@ const expectJarOf = count =>
 
 test('a damaged setting beside the lock takes its default', async () => {
   await launch(notes);
-  damageFields(phoneStore, 'settings', {lastRediscoveredIds: '{"cut'});
+  damageSettings({lastRediscoveredIds: '{"cut'});
   await launch();
   expectJarOf(3);
 });
@@ -138,7 +142,9 @@ describe('one key that cannot be read', () => {
     await launch();
     expectJarOf(2);
     await exported();
-    expect(screen.getByText(/^1 note couldn't be read/)).toBeVisible();
+    expect(
+      screen.getByText(/^1 note couldn't be read and is not in/),
+    ).toBeVisible();
   });
 
   test.each([
@@ -167,8 +173,11 @@ describe('one key that cannot be read', () => {
 });
 
 test.each([
-  ['unreadable', () => phoneStore.unreadable.add('settings')],
-  ['damaged', () => damageFields(phoneStore, 'settings', {lockType: '7'})],
+  [
+    'unreadable',
+    () => phoneStore.unreadable.add('settings').add('settings-copy'),
+  ],
+  ['damaged', () => damageSettings({lockType: '7'})],
 ])(
   '%s settings keep the app shut, with a way on and no Export',
   async (_, damage) => {
@@ -206,6 +215,42 @@ test.each([
     await exportFile();
     expect(screen.getByTestId('toast')).toHaveTextContent(cause);
     expect([fakeShare.timesOpened(), fakeDisk.files()]).toEqual([0, []]);
+  },
+);
+
+test.each([
+  [
+    'a page and a note are damaged',
+    1,
+    () =>
+      phoneStore.values.set('g1/page/1', '[').set('g1/note/2024-06-01', '{'),
+  ],
+  [
+    'a page and all notes are',
+    3,
+    () =>
+      ['page/1', ...notes.map(({id}) => `note/${id}`)].forEach(key =>
+        phoneStore.values.set(`g1/${key}`, '['),
+      ),
+  ],
+  [
+    'a note has vanished',
+    1,
+    () => phoneStore.values.delete('g1/note/2024-06-01'),
+  ],
+])(
+  'when %s, she is told once that %i is left out, and a Merge brings it back',
+  async (_, count, damage) => {
+    await seed();
+    damage();
+    await launch();
+    expect(screen.getByTestId('toast')).toHaveTextContent(
+      new RegExp(`^${count} note.* left out. Merging`),
+    );
+    await launch();
+    expect(isShown('toast')).toBe(false);
+    await importNotes(notes);
+    expect(await storedNotes()).toEqual(notes);
   },
 );
 
@@ -254,12 +299,12 @@ test.each([
     'the notes',
     () => (phoneStore.onRead = keys => !keys.includes('settings') && ioError()),
   ],
-  ['the lock', () => damageFields(phoneStore, 'settings', {lockType: '7'})],
+  ['the lock', () => damageSettings({lockType: '7'})],
 ])(
   "when %s can't be read, the error is in the chosen language",
   async (_, damage) => {
     await launch();
-    damageFields(phoneStore, 'settings', {language: '"ja"'});
+    damageSettings({language: '"ja"'});
     damage();
     await launch();
     expect(screen.getByText('日記を開けませんでした')).toBeVisible();

@@ -1,11 +1,9 @@
-import {createQueue} from '../../src/services/queue';
 import {createNoteStorage} from '../../src/services/storage';
 
 export const ignore = () => {};
 
 /** The note storage as a newly started app would open it. */
-export const diaryOn = store =>
-  createNoteStorage(store.connect(), createQueue());
+export const diaryOn = store => createNoteStorage(store.connect(), ignore);
 
 export const byId = notes => [...notes].sort((a, b) => (a.id < b.id ? -1 : 1));
 

@@ -36,7 +36,7 @@ export function Toast({
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const {height} = useWindowDimensions();
-  const text = notice && t(notice.text);
+  const text = notice && t(notice.text, {count: notice.count});
   const clear = useGuardedPress(onDone, true);
 
   useEffect(() => {

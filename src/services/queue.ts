@@ -1,4 +1,4 @@
-export type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs one at a time, in order. Writes that overlap can reorder on Android. */
 export function createQueue(): Queue {

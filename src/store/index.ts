@@ -1,9 +1,9 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {createQueue} from '../services/queue';
 import {createNoteStorage} from '../services/storage';
 import type {Device} from '../types/device';
 import {createPersistence} from './persistence';
 import {reducers} from './slices';
+import {noticeShown} from './slices/notice';
 import type {DiaryStore, Services} from './types';
 
 export function createDiaryStore(device: Device): DiaryStore {
@@ -11,7 +11,11 @@ export function createDiaryStore(device: Device): DiaryStore {
   const services: Services = {
     device,
     persistence,
-    noteStorage: createNoteStorage(device.storage, createQueue()),
+    noteStorage: createNoteStorage(device.storage, count => {
+      if (count > 0) {
+        store.dispatch(noticeShown({text: 'index.leftOut', count}));
+      }
+    }),
     offered: {backup: null},
   };
   const reducer = {

@@ -45,4 +45,7 @@ export interface DayDot {
   previous?: IndexEntry;
 }
 
+/** Told how many notes a mend of the index has had to leave out. */
+export type OnLeftOut = (count: number) => void;
+
 export type OnProgress = (fraction: number) => void;

@@ -4,5 +4,6 @@ import type {Failure} from './failure';
 /** What a toast says. */
 export interface Notice {
   text: ParseKeys;
+  count?: number;
   failure?: Failure;
 }

@@ -43,11 +43,11 @@ export async function readRoot(storage: KeyValueStore): Promise<Root> {
   };
 }
 
-/** Null for a diary that has never been written. */
+/** A diary that has never been written has the first. */
 export function liveGeneration(
   {named, isSweepDue, value}: Root,
   keys: string[],
-): number | null {
+): number {
   const present = generationsIn(keys);
   // A catalogue is written last, so it marks a whole generation.
   const newestWhole = present
@@ -61,7 +61,7 @@ export function liveGeneration(
   if (present.length === 0) {
     throwIfUnreadable(value);
   }
-  return newestWhole ?? present[0] ?? null;
+  return newestWhole ?? present[0] ?? 1;
 }
 
 export async function unusedGeneration(

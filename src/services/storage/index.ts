@@ -1,5 +1,5 @@
 import type {KeyValueStore} from '../../types/device';
-import type {Queue} from '../queue';
+import type {OnLeftOut} from '../../types/diary';
 import {createIndexAccess} from './indexAccess';
 import {createNoteReads} from './noteReads';
 import type {NoteReads} from './noteReads';
@@ -10,8 +10,8 @@ export type NoteStorage = NoteReads & NoteWrites;
 
 export function createNoteStorage(
   storage: KeyValueStore,
-  queue: Queue,
+  onLeftOut: OnLeftOut,
 ): NoteStorage {
-  const access = createIndexAccess(storage, queue);
+  const access = createIndexAccess(storage, onLeftOut);
   return {...createNoteReads(access), ...createNoteWrites(access)};
 }

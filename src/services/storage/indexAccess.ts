@@ -1,11 +1,13 @@
 import type {KeyValueStore} from '../../types/device';
-import type {Queue} from '../queue';
+import type {OnLeftOut} from '../../types/diary';
+import {createQueue} from '../queue';
 import {DamagedIndexError} from './indexFormat';
 import type {LiveIndex} from './liveIndex';
 import {openIndex, rebuildIndex} from './openIndex';
 
 export interface IndexAccess {
   storage: KeyValueStore;
+  onLeftOut: OnLeftOut;
   /** Runs a job in its turn. One that meets a damaged index runs again on the rebuilt one. */
   withIndex<Result>(
     job: (index: LiveIndex) => Promise<Result>,
@@ -16,8 +18,9 @@ export interface IndexAccess {
 
 export function createIndexAccess(
   storage: KeyValueStore,
-  queue: Queue,
+  onLeftOut: OnLeftOut,
 ): IndexAccess {
+  const queue = createQueue();
   let index: LiveIndex | null = null;
   const forgetIndex = (): void => {
     index = null;
@@ -28,7 +31,7 @@ export function createIndexAccess(
     open: typeof openIndex,
   ): Promise<Result> {
     try {
-      index ??= await open(storage);
+      index ??= await open(storage, onLeftOut);
       return await job(index);
     } catch (error) {
       // After a failure only the store knows what was written.
@@ -49,5 +52,5 @@ export function createIndexAccess(
       }),
     );
 
-  return {storage, withIndex, forgetIndex};
+  return {storage, onLeftOut, withIndex, forgetIndex};
 }

@@ -7,14 +7,18 @@ import type {LiveIndex} from './liveIndex';
 import {pagesWithout} from './noteChanges';
 import {isAbsent} from './noteStatus';
 
-/**
- * Makes the index list each stored note once, and nothing else. Gives the ids of the notes
- * that can't be listed, as they are damaged or unreadable. A sound index is not written.
- */
+interface Mended {
+  /** Of the notes that can't be listed, as they are damaged or unreadable. */
+  setAsideIds: string[];
+  /** By how many the listed notes have fallen. */
+  lost: number;
+}
+
+/** Makes the index list each stored note once, and nothing else. A sound index is not written. */
 export async function mendIndex(
   index: LiveIndex,
   keys: string[],
-): Promise<string[]> {
+): Promise<Mended> {
   const {generation, catalogue} = index;
   const unlisted = new Set(keys);
   /** Listed twice, or with no key. */
@@ -30,13 +34,13 @@ export async function mendIndex(
     .filter(key => key.startsWith(notePrefix(generation)))
     .map(idOfNoteKey);
   const found: IndexEntry[] = [];
-  const setAside: string[] = [];
+  const setAsideIds: string[] = [];
   for (const ids of inBatches([...doubted, ...unlistedIds], NOTES_PER_CALL)) {
     (await index.readNotes(ids)).forEach((read, i) => {
       if (read.status === 'whole') {
         found.push(entryOf(read.note));
       } else if (!isAbsent(read) && !doubted.delete(ids[i])) {
-        setAside.push(ids[i]);
+        setAsideIds.push(ids[i]);
       }
     });
   }
@@ -49,5 +53,5 @@ export async function mendIndex(
       ]),
     );
   }
-  return setAside;
+  return {setAsideIds, lost: doubted.size - found.length};
 }

@@ -56,7 +56,7 @@ async function addMissing(
 }
 
 export function createNoteWrites(access: IndexAccess): NoteWrites {
-  const {storage, withIndex, forgetIndex} = access;
+  const {storage, onLeftOut, withIndex, forgetIndex} = access;
 
   /** A failed sweep only wastes space, and the next launch tries it again. */
   const trySweep = (onProgress?: OnProgress): Promise<void> =>
@@ -139,7 +139,14 @@ export function createNoteWrites(access: IndexAccess): NoteWrites {
       }),
 
     check: () =>
-      withIndex(async index => mendIndex(index, await storage.getAllKeys())),
+      withIndex(async index => {
+        const {setAsideIds, lost} = await mendIndex(
+          index,
+          await storage.getAllKeys(),
+        );
+        onLeftOut(lost);
+        return setAsideIds;
+      }),
 
     sweep: () => withIndex(() => trySweep()).catch(() => undefined),
   };

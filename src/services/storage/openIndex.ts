@@ -1,4 +1,5 @@
 import type {KeyValueStore} from '../../types/device';
+import type {OnLeftOut, PageSummary} from '../../types/diary';
 import {liveGeneration, readRoot} from './generations';
 import {decodeCatalogue} from './indexFormat';
 import {catalogueKey} from './keys';
@@ -8,55 +9,51 @@ import {mendIndex} from './mendIndex';
 import {requireReadable} from './noteStatus';
 import {readValues, textOf} from './readValues';
 
-/** Null where the generation has no catalogue with a line in it. */
-async function storedIndex(
+/** Null where it is missing, damaged or unreadable. */
+async function storedCatalogue(
   storage: KeyValueStore,
-  generation: number | null,
-): Promise<LiveIndex | null> {
-  if (generation === null) {
-    return null;
-  }
+  generation: number,
+): Promise<PageSummary[] | null> {
   const [value] = await readValues(storage, [catalogueKey(generation)]);
-  const catalogue = decodeCatalogue(textOf(value));
-  return catalogue?.length
-    ? createLiveIndex(storage, generation, catalogue)
-    : null;
+  return decodeCatalogue(textOf(value));
 }
 
-async function indexOfNotes(
+export async function rebuildIndex(
   storage: KeyValueStore,
-  generation: number | null,
-  keys: string[],
+  onLeftOut: OnLeftOut,
 ): Promise<LiveIndex> {
-  const index = createLiveIndex(storage, generation ?? 1, []);
-  const setAsideIds = await mendIndex(index, keys);
-  // Where no note reads, the read has failed: it must not show as an empty diary.
-  if (index.catalogue.length === 0) {
+  const keys = await storage.getAllKeys();
+  const generation = liveGeneration(await readRoot(storage), keys);
+  const index = createLiveIndex(storage, generation, []);
+  const {setAsideIds} = await mendIndex(index, keys);
+  if (index.catalogue.length === 0 && setAsideIds.length > 0) {
+    // Where no note reads, the read has failed: it must not show as an empty diary.
     (await index.readNotes(setAsideIds)).forEach(requireReadable);
+    // An empty index is rebuilt at every launch, but she is told only when it became empty.
+    if ((await storedCatalogue(storage, generation))?.length === 0) {
+      return index;
+    }
+    await index.mend(new Map());
   }
+  onLeftOut(setAsideIds.length);
   return index;
 }
 
 /** Lists the keys only where the root leads to no notes, or a Replace has left keys behind. */
-export async function openIndex(storage: KeyValueStore): Promise<LiveIndex> {
+export async function openIndex(
+  storage: KeyValueStore,
+  onLeftOut: OnLeftOut,
+): Promise<LiveIndex> {
   const root = await readRoot(storage);
-  const named = !root.isSweepDue && (await storedIndex(storage, root.named));
-  if (named) {
-    return named;
+  async function stored(generation: number): Promise<LiveIndex | null> {
+    const catalogue = await storedCatalogue(storage, generation);
+    return catalogue?.length
+      ? createLiveIndex(storage, generation, catalogue)
+      : null;
   }
-  const keys = await storage.getAllKeys();
-  const generation = liveGeneration(root, keys);
   return (
-    (await storedIndex(storage, generation)) ??
-    indexOfNotes(storage, generation, keys)
-  );
-}
-
-export async function rebuildIndex(storage: KeyValueStore): Promise<LiveIndex> {
-  const keys = await storage.getAllKeys();
-  return indexOfNotes(
-    storage,
-    liveGeneration(await readRoot(storage), keys),
-    keys,
+    (!root.isSweepDue && root.named !== null && (await stored(root.named))) ||
+    (await stored(liveGeneration(root, await storage.getAllKeys()))) ||
+    rebuildIndex(storage, onLeftOut)
   );
 }
