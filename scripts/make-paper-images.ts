@@ -1,5 +1,4 @@
 // Draws the sheets' grain and each paper's curl from papers.ts: npm run papers
-import {Buffer} from 'node:buffer';
 import {writeFileSync} from 'node:fs';
 import CanvasKitInit from 'canvaskit-wasm';
 import {formatHex, interpolate} from 'culori';
@@ -10,9 +9,6 @@ import {CORNER_RADIUS, CURL_SIDE, PAPERS} from '../src/theme/papers';
 const GRAIN_PIXELS = 300;
 /** As sharp as a full-width sheet on a 3× screen. */
 const CURL_PIXELS = 176;
-
-const dataUri = png =>
-  `data:image/png;base64,${Buffer.from(png).toString('base64')}`;
 
 /** Dark and light specks, which leave the mean colour and the cut corner alone. */
 function grain() {
@@ -27,9 +23,11 @@ function grain() {
       speck < 0.2 ? [0, 7] : speck < 0.4 ? [255, 16] : [0, 0];
     image.data.set([grey, grey, grey, alpha], 4 * pixel);
   }
-  return dataUri(
-    PNG.sync.write(image, {colorType: 4, filterType: 0, deflateStrategy: 0}),
-  );
+  return PNG.sync.write(image, {
+    colorType: 4,
+    filterType: 0,
+    deflateStrategy: 0,
+  });
 }
 
 // In thousandths of a sheet's side, from its lower right corner.
@@ -84,15 +82,12 @@ function curl(kit, {sheet, fold, edge, text}) {
     paint.setColor(colour(edge, edge, 0));
     paint.setAlphaf(0.55);
   });
-  return dataUri(surface.makeImageSnapshot().encodeToBytes());
+  return surface.makeImageSnapshot().encodeToBytes();
 }
 
+const save = (name, png) => writeFileSync(`src/assets/papers/${name}.png`, png);
+
 CanvasKitInit().then(kit => {
-  const curls = Object.fromEntries(
-    PAPERS.map(paper => [paper.name, curl(kit, paper)]),
-  );
-  writeFileSync(
-    'src/assets/paperImages.json',
-    `${JSON.stringify({grain: grain(), curls}, null, 1)}\n`,
-  );
+  save('grain', grain());
+  PAPERS.forEach(paper => save(`curl-${paper.name}`, curl(kit, paper)));
 });

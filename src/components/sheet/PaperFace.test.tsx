@@ -23,3 +23,15 @@ test.each(PAPERS)(
     expect(processBoxShadow(style.boxShadow)).toHaveLength(1);
   },
 );
+
+test.each(PAPERS)(
+  'the grain and the curl of $name are bundled files',
+  paper => {
+    render(<PaperFace paper={paper} side={179} />);
+    expect(
+      screen.root
+        .findAllByType('Image')
+        .map(({props}) => props.source.testUri.split('/').pop()),
+    ).toEqual(['grain.png', `curl-${paper.name}.png`]);
+  },
+);

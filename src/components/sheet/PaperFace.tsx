@@ -1,6 +1,6 @@
 import React, {memo} from 'react';
 import {Image, Platform, StyleSheet, View} from 'react-native';
-import images from '../../assets/paperImages.json';
+import grain from '../../assets/papers/grain.png';
 import {CORNER_RADIUS} from '../../theme/papers';
 import type {Paper} from '../../theme/papers';
 import {Curl} from '../Curl';
@@ -10,7 +10,6 @@ interface PaperFaceProps {
   side: number;
 }
 
-const GRAIN = {uri: images.grain};
 const GRADIENT =
   Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
 
@@ -29,7 +28,7 @@ export const PaperFace = memo(({paper, side}: PaperFaceProps) => {
     <View style={[styles.layer, shape, face]}>
       <Image
         aria-hidden
-        source={GRAIN}
+        source={grain}
         fadeDuration={0}
         style={{width: side, height: side, opacity: paper.grain}}
       />
