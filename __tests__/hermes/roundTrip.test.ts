@@ -80,8 +80,8 @@ onHermes('on the Hermes VM, where it is built for this system', () => {
   test('a byte-order mark is dropped, and broken files are refused', () => {
     expect(trip.verdicts).toEqual([
       backupNotes('eight-papers.json'),
-      'notJson',
-      'notJson',
+      'cutShort',
+      'cutShort',
     ]);
   });
 });

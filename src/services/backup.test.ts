@@ -135,6 +135,8 @@ test.each([
   ['', 'notJson'],
   ['['.repeat(100_000), 'notJson'],
   ['['.repeat(100_000) + ']'.repeat(100_000), 'otherKind'],
+  ['{"notes":[{"foldSeed":1},{', 'cutShort'],
+  ['{"app":"another","notes":[{', 'notJson'],
   ['null', 'otherKind'],
   ['{"format":"jar-diary-backup","version":"1","notes":[]}', 'otherKind'],
   ['{"format":"jar-diary-backup","version":1}', 'otherKind'],

@@ -34,7 +34,7 @@ test.each([1, 2, 3, 5])(
 
 test('a file that ends inside a character is refused', async () => {
   const bytes = Buffer.from(`${backupOf([makeNote()])}雨`).subarray(0, -1);
-  expect(await readBackup(fileOf(bytes), ignore)).toBe('notJson');
+  expect(await readBackup(fileOf(bytes), ignore)).toBe('cutShort');
 });
 
 const {head} = backupEnvelope(0);

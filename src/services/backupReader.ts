@@ -1,5 +1,9 @@
 import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
-import {MAX_IMPORT_BYTES, createNoteSorter} from '../rules/backup/backupFile';
+import {
+  MAX_IMPORT_BYTES,
+  createNoteSorter,
+  refusalOfBroken,
+} from '../rules/backup/backupFile';
 import {createBackupParser} from '../rules/backup/backupParser';
 import type {BackupContents, Refusal} from '../types/backup';
 import type {OnProgress} from '../types/diary';
@@ -16,17 +20,19 @@ async function openFile(
 ): Promise<unknown[] | Refusal> {
   const decoder = new TextDecoder('utf-8', {fatal: true});
   const parser = createBackupParser();
+  let opening = '';
   for (let read = 0; Math.max(read, file.size) <= MAX_IMPORT_BYTES; ) {
     const bytes = await file.read(read, PIECE_BYTES);
     let piece: string;
     try {
       piece = decoder.decode(bytes, {stream: bytes.length > 0});
     } catch {
-      return 'notJson';
+      return refusalOfBroken(opening);
     }
+    opening += read < PIECE_BYTES ? piece : '';
     const outcome = bytes.length > 0 ? parser.take(piece) : parser.finish();
     if (outcome) {
-      return outcome;
+      return outcome === 'notJson' ? refusalOfBroken(opening) : outcome;
     }
     read += bytes.length;
     onProgress(read / Math.max(read, file.size));

@@ -10,6 +10,7 @@ export interface BackupFile {
 
 export type Refusal =
   | 'notJson'
+  | 'cutShort'
   | 'otherKind'
   | 'newerVersion'
   | 'tooLarge'

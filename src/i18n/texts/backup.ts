@@ -55,6 +55,7 @@ export const backup = inEveryLanguage({
     'stopped.unconfirmed':
       "Couldn't tell whether your diary was replaced. It is either the whole old one or the whole new one, so look at it before you try again.",
     'refusal.notJson': 'It is not readable as JSON.',
+    'refusal.cutShort': 'The backup is cut short or damaged.',
     'refusal.otherKind': 'It is another kind of file.',
     'refusal.newerVersion':
       'It was made by a newer version. Update the app to open it.',
@@ -121,6 +122,7 @@ export const backup = inEveryLanguage({
     'stopped.unconfirmed':
       '일기가 바뀌었는지 확인하지 못했어요. 이전 일기나 새 일기 중 하나가 온전히 남아 있으니, 다시 시도하기 전에 살펴봐 주세요.',
     'refusal.notJson': 'JSON으로 읽을 수 없어요.',
+    'refusal.cutShort': '백업이 중간에 잘렸거나 손상되었어요.',
     'refusal.otherKind': '다른 종류의 파일이에요.',
     'refusal.newerVersion':
       '더 새로운 버전에서 만든 파일이에요. 앱을 업데이트해 주세요.',
@@ -189,6 +191,7 @@ export const backup = inEveryLanguage({
     'stopped.unconfirmed':
       '日記が置き換えられたか確認できませんでした。元の日記か新しい日記のどちらかがそのまま残っています。やり直す前に確認してください。',
     'refusal.notJson': 'JSONとして読み込めません。',
+    'refusal.cutShort': 'バックアップが途中で切れているか、壊れています。',
     'refusal.otherKind': '別の種類のファイルです。',
     'refusal.newerVersion':
       '新しいバージョンで作成されています。アプリを更新してください。',
@@ -254,6 +257,7 @@ export const backup = inEveryLanguage({
     'stopped.unconfirmed':
       '無法確認日記是否已被取代。現在的日記是完整的舊日記或完整的新日記，請先查看再重試。',
     'refusal.notJson': '無法以 JSON 格式讀取。',
+    'refusal.cutShort': '備份不完整或已損毀。',
     'refusal.otherKind': '這是其他類型的檔案。',
     'refusal.newerVersion': '它由較新的版本建立，請更新 App 後再開啟。',
     'refusal.tooLarge': '檔案超過 150 MB。',

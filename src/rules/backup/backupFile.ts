@@ -19,6 +19,12 @@ export function backupEnvelope(now: number): {head: string; tail: string} {
   return {head: JSON.stringify(empty).slice(0, -tail.length), tail};
 }
 
+/** Why a file that isn't JSON is refused, given how it begins. With its keys reordered, the notes come first. */
+export const refusalOfBroken = (opening: string): Refusal =>
+  [FORMAT, 'foldSeed'].some(word => opening.includes(`"${word}"`))
+    ? 'cutShort'
+    : 'notJson';
+
 /** The file's notes, still unchecked, or why the file is no backup. */
 export function openBackup(file: unknown): unknown[] | Refusal {
   if (!isRecord(file) || file.format !== FORMAT) {
