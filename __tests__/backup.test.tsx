@@ -11,6 +11,7 @@ import {
 } from './support/app';
 import {backupOf, makeNote} from './support/diaries';
 import {backupBytes, backupNotes} from './support/fixtures';
+import {ioError} from './support/storage';
 
 const eight = backupNotes('eight-papers.json');
 const summary = () => within(screen.getByTestId('import-summary'));
@@ -64,7 +65,7 @@ test('a partly damaged file names what it skips and keeps the rest', async () =>
 test.each([
   ['newer-version.json', /newer version/],
   ['another-app.json', /another kind of file/],
-  ['cut-short.json', /not readable as JSON/],
+  ['cut-short.json', /cut short or damaged/],
   ['not-utf8.json', /not readable as JSON/],
 ])('%s is refused with its cause', async (name, cause) => {
   await launch(eight);
@@ -222,3 +223,25 @@ describe('a note that the index has lost while the app is open', () => {
     expect(screen.getByText(/^1 note in your diary is not/)).toBeVisible();
   });
 });
+
+test.each([
+  [
+    'Import',
+    () => chooseFile(backupOf(eight)),
+    () => isShown('import-summary'),
+  ],
+  ['Export', exportFile, () => fakeShare.timesOpened() === 1],
+])(
+  '%s says so where the diary can’t be read, and Retry carries on',
+  async (_, start, isDone) => {
+    await launch(eight);
+    phoneStore.onRead = ioError;
+    await start();
+    await tap('retry');
+    expect(screen.getByText("Couldn't read your diary")).toBeVisible();
+    expect(isDone()).toBe(false);
+    phoneStore.mend();
+    await tap('retry');
+    expect(isDone()).toBe(true);
+  },
+);

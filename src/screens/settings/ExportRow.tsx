@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {DiaryTally} from '../../components/DiaryTally';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {exportDiary} from '../../store/thunks/transfer';
+import {exportDiary} from '../../store/thunks/export';
 import {SettingRow} from './SettingRow';
 
 export function ExportRow({testID}: {testID: string}): React.JSX.Element {

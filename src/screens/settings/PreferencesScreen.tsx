@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {TabScreen} from '../../components/layout';
 import {LANGUAGE_NAMES} from '../../i18n';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
-import {pickBackup} from '../../store/thunks/transfer';
+import {pickBackup} from '../../store/thunks/import';
 import {AboutPrompt} from './AboutPrompt';
 import {ExportRow} from './ExportRow';
 import {LanguagePrompt} from './LanguagePrompt';

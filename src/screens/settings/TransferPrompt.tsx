@@ -8,7 +8,9 @@ import type {DialogProps} from '../../components/dialog/DialogCard';
 import {useDiaryDispatch, useDiarySelector} from '../../store/hooks';
 import {transferMoved} from '../../store/slices/transfer';
 import type {Transfer} from '../../store/slices/transfer';
-import {endTransfer, importBackup} from '../../store/thunks/transfer';
+import {exportDiary} from '../../store/thunks/export';
+import {compareWithDiary, importBackup} from '../../store/thunks/import';
+import {endTransfer} from '../../store/thunks/transferJob';
 import type {DiaryDispatch} from '../../store/types';
 import {ImportDetails} from './ImportDetails';
 import {Progress} from './Progress';
@@ -68,6 +70,20 @@ function promptFor(
         t(`stopped.${transfer.job}`),
         <Cause failure={transfer.failure} />,
       );
+    case 'diaryUnread': {
+      const retry = transfer.job === 'export' ? exportDiary : compareWithDiary;
+      return {
+        ...message(t('failure.read'), <Cause failure={transfer.failure} />),
+        dismissTitle: t('cancel'),
+        actions: [
+          {
+            title: t('retry'),
+            testID: 'retry',
+            onPress: () => dispatch(retry()),
+          },
+        ],
+      };
+    }
     case 'imported':
       return {
         ...message(t('import.done', {count: transfer.count})),

@@ -16,6 +16,7 @@ export type Transfer =
   | {step: 'refused'; refusal: Refusal}
   | {step: 'summary' | 'confirmReplace'; summary: ImportSummary}
   | {step: 'imported'; count: number}
+  | {step: 'diaryUnread'; job: 'export' | 'read'; failure: Failure}
   | {step: 'failed'; job: FailedJob; failure: Failure};
 
 export const transferSlice = createSlice({

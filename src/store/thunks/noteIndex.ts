@@ -30,7 +30,7 @@ export const syncIndexOrShut =
     });
 
 /** Mends the index from the stored notes. Gives the ids of those that it can't list. */
-export const checkIndex =
+const checkIndex =
   (): Thunk<Promise<string[]>> =>
   async (dispatch, _getState, {noteStorage}) => {
     const setAsideIds = await noteStorage.check();
@@ -53,4 +53,14 @@ export const completeIndex =
     await noteStorage.sweep();
     // The user asked for nothing, so a failure isn't shown. The next launch, Export or Import checks again.
     await dispatch(checkIndex()).catch(() => undefined);
+  };
+
+/** Of every stored note, in reading order and with the damaged ones that have no place in it last. */
+export const storedNoteIds =
+  (): Thunk<Promise<string[]>> =>
+  async (dispatch, getState, {noteStorage}) => {
+    await noteStorage.loadIndex();
+    const setAsideIds = await dispatch(checkIndex());
+    const listedIds = getState().index.entries!.map(({id}) => id);
+    return listedIds.concat(setAsideIds);
   };

@@ -34,3 +34,10 @@ export const startJob =
     }
     return {onProgress, isCancelled};
   };
+
+export const endTransfer =
+  (): Thunk =>
+  (dispatch, _getState, {offered}) => {
+    offered.backup = null;
+    dispatch(transferMoved({step: 'idle'}));
+  };
