@@ -262,7 +262,7 @@ describe('Rediscover', () => {
   test('the date opens that note in the Day viewer, and leaves the calendar on today', async () => {
     await launch(on('2024-06-01', 'a', 'b', 'c'));
     await tap('lid');
-    const text = screen.getByText(/^[abc]$/).props.children;
+    const text = screen.getByText(/^[abc]$/).props.children.trim();
     await tap('open-day');
     await expectInView(
       text,

@@ -41,11 +41,13 @@ const hostsIn = view =>
     typeof child.type === 'string' ? [child] : hostsIn(child),
   );
 
-/** Text is one line of letters 0.55 em wide. */
+/** Text never wraps, and its letters are 0.55 em wide. */
 function measureText(node, view) {
-  const {fontSize = 14} = StyleSheet.flatten(view.props.style) ?? {};
-  const width = String(view.props.children).length * 0.55 * fontSize;
-  node.setMeasureFunc(() => ({width, height: 1.35 * fontSize}));
+  const {fontSize = 14, lineHeight = 1.35 * fontSize} =
+    StyleSheet.flatten(view.props.style) ?? {};
+  const lines = String(view.props.children).split('\n');
+  const width = Math.max(...lines.map(line => line.length)) * 0.55 * fontSize;
+  node.setMeasureFunc(() => ({width, height: lines.length * lineHeight}));
 }
 
 function build(view, config, phone, built, style = view.props.style) {

@@ -5,7 +5,12 @@ import {textBlocks} from '../../rules/note/textBlocks';
 import {withJoiners} from '../../rules/note/wordJoiners';
 import type {SheetContent} from '../../types/note';
 import {TextLayer} from './TextLayer';
-import {LAYOUT_FONT_SIZE, SHEET_TEXT_PROPS, sheetTextStyle} from './textStyle';
+import {
+  LAYOUT_FONT_SIZE,
+  LAYOUT_LINE_HEIGHT,
+  SHEET_TEXT_PROPS,
+  sheetTextStyle,
+} from './textStyle';
 
 export interface KeptTextOptions {
   isMiniature?: boolean;
@@ -33,6 +38,9 @@ export function KeptText({
   // iOS holds a bitmap of the text as it is before scaling. Half the size takes a quarter.
   const zoom = isMiniature && Platform.OS === 'ios' ? 0.5 : 1;
   const overhang = (zoom * LAYOUT_FONT_SIZE) / 2;
+  // iOS drops a last line that rounding has left short, so a blank one is there to be dropped.
+  const spareLines = Platform.OS === 'ios' ? 1 : 0;
+  const marginBottom = -overhang - spareLines * zoom * LAYOUT_LINE_HEIGHT;
   return (
     <TextLayer {...{text, fontId, isAlone, side, zoom}}>
       {({height, paddingTop, ...margins}) => (
@@ -53,9 +61,10 @@ export function KeptText({
                 styles[block.direction],
                 margins,
                 // Phones clip a glyph that reaches out of its `Text`.
-                {paddingVertical: overhang, marginVertical: -overhang},
+                {paddingVertical: overhang, marginTop: -overhang, marginBottom},
               ]}>
-              {isAlone ? withJoiners(block.text) : block.text}
+              {(isAlone ? withJoiners(block.text) : block.text) +
+                '\n '.repeat(spareLines)}
             </Text>
           ))}
         </View>
