@@ -29,6 +29,10 @@ export const general = inEveryLanguage({
     'about.version': 'Version {{version}}',
     'about.privacy':
       'Your notes stay on this device. The app has no account, collects nothing and never goes online.',
+    'about.leaving':
+      "Notes leave only in your phone's own backup, or in a file that you export, which is not encrypted.",
+    'about.deleting':
+      'Delete a note on its day, or uninstall the app to delete them all. Backups stay until you delete them.',
     'about.licences': 'Licences',
   },
   ko: {
@@ -58,6 +62,10 @@ export const general = inEveryLanguage({
     'about.version': '버전 {{version}}',
     'about.privacy':
       '쪽지는 이 기기에만 보관돼요. 계정도, 정보 수집도, 인터넷 연결도 없어요.',
+    'about.leaving':
+      '쪽지는 휴대폰 자체 백업이나 직접 내보낸 파일로만 기기 밖에 나가요. 내보낸 파일은 암호화되지 않아요.',
+    'about.deleting':
+      '쪽지는 해당 날짜에서 삭제하고, 모두 지우려면 앱을 삭제하세요. 백업은 직접 지울 때까지 남아요.',
     'about.licences': '라이선스',
   },
   ja: {
@@ -87,6 +95,10 @@ export const general = inEveryLanguage({
     'about.version': 'バージョン {{version}}',
     'about.privacy':
       'ふせんはこの端末にだけ保存されます。アカウントもデータ収集も通信もありません。',
+    'about.leaving':
+      'ふせんが端末の外に出るのは、端末自体のバックアップと、ご自身で書き出したファイル（暗号化なし）だけです。',
+    'about.deleting':
+      'ふせんはその日の画面で削除でき、アプリを削除するとすべて消えます。バックアップはご自身で消すまで残ります。',
     'about.licences': 'ライセンス',
   },
   'zh-Hant': {
@@ -115,6 +127,10 @@ export const general = inEveryLanguage({
     'about.version': '版本 {{version}}',
     'about.privacy':
       '便利貼只會留在這部裝置上。不需帳號、不收集資料，也不連線。',
+    'about.leaving':
+      '便利貼只會透過手機本身的備份，或你匯出的檔案（未加密）離開這部裝置。',
+    'about.deleting':
+      '可在當天的頁面刪除便利貼，解除安裝 App 則會全部刪除。備份會保留到你自行刪除為止。',
     'about.licences': '授權條款',
   },
 });

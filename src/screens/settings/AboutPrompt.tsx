@@ -16,6 +16,8 @@ export function AboutPrompt({onClose}: {onClose(): void}): React.JSX.Element {
       dismissTitle={t('close')}>
       <Label $tone="secondText">{t('about.version', {version})}</Label>
       <Label>{t('about.privacy')}</Label>
+      <Label>{t('about.leaving')}</Label>
+      <Label>{t('about.deleting')}</Label>
       <Label role="heading" $bold>
         {t('about.licences')}
       </Label>
