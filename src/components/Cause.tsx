@@ -11,8 +11,14 @@ interface CauseProps {
   centred?: boolean;
 }
 
-export const causeOf = (failure: Failure, t: TFunction): string =>
+const causeOf = (failure: Failure, t: TFunction): string =>
   'known' in failure ? t(`failure.${failure.known}`) : failure.detail;
+
+export const withCause = (
+  text: string,
+  failure: Failure | undefined,
+  t: TFunction,
+): string => (failure ? `${text}\n${causeOf(failure, t)}` : text);
 
 export function Cause({
   failure,

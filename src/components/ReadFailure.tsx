@@ -1,11 +1,12 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Failure} from '../types/failure';
-import {Cause} from './Cause';
+import {Cause, withCause} from './Cause';
 import {Glyph} from './Glyph';
 import {Label} from './Label';
 import {Centred} from './layout';
 import {TextButton} from './TextButton';
+import {useAnnouncement} from './useAnnouncement';
 
 interface ReadFailureProps {
   failure: Failure;
@@ -19,11 +20,12 @@ export function ReadFailure({
   title,
 }: ReadFailureProps): React.JSX.Element {
   const {t} = useTranslation();
+  const heading = title ?? t('failure.read');
   return (
-    <Centred role="alert">
+    <Centred {...useAnnouncement(withCause(heading, failure, t), 'alert')}>
       <Glyph name="error-outline" tone="danger" size={36} />
       <Label $size={18} $bold $centred>
-        {title ?? t('failure.read')}
+        {heading}
       </Label>
       <Cause failure={failure} centred />
       <TextButton

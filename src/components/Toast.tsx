@@ -1,7 +1,6 @@
 import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  AccessibilityInfo,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -10,9 +9,10 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import type {Notice} from '../types/notice';
-import {Cause} from './Cause';
+import {Cause, withCause} from './Cause';
 import {Label} from './Label';
 import {useGuardedPress} from './TapGuard';
+import {useAnnouncement} from './useAnnouncement';
 
 interface ToastProps {
   notice: Notice | null;
@@ -37,15 +37,18 @@ export function Toast({
   const {top, bottom} = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const text = notice && t(notice.text, {count: notice.count});
+  const alert = useAnnouncement(
+    text && withCause(text, notice.failure, t),
+    'alert',
+  );
   const clear = useGuardedPress(onDone, true);
 
   useEffect(() => {
-    if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
+    if (notice) {
       const timer = setTimeout(onDone, SHOWN_FOR);
       return () => clearTimeout(timer);
     }
-  }, [notice, text, onDone]);
+  }, [notice, onDone]);
 
   return (
     <KeyboardAvoidingView
@@ -58,7 +61,7 @@ export function Toast({
       {notice && (
         <Bubble
           testID="toast"
-          role="alert"
+          {...alert}
           onPress={clear}
           style={isOnTop && {maxHeight: height / 2 - top}}>
           <Label $tone="onToast" $bold>

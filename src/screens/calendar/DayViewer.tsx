@@ -2,7 +2,7 @@ import React, {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {IconButton} from '../../components/IconButton';
-import {Label} from '../../components/Label';
+import {StatusLabel} from '../../components/StatusLabel';
 import {TitleBar} from '../../components/TitleBar';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import type {RootScreenProps} from '../../navigation/types';
@@ -91,9 +91,9 @@ export function DayViewer({
           name="note"
           previous={{label: t('day.previous'), onPress: arrow(-1)}}
           next={{label: t('day.next'), onPress: arrow(1)}}>
-          <Label testID="note-place" $bold aria-live="polite">
+          <StatusLabel testID="note-place" $bold>
             {`${day.indexOf(entry) + 1} / ${day.length}`}
-          </Label>
+          </StatusLabel>
         </Stepper>
       </Footer>
       {isAsking && (

@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
 import {TabScreen} from '../../components/layout';
 import {Pending} from '../../components/Pending';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useDateLabels} from '../../i18n/useDateLabels';
 import {isInPeriod} from '../../rules/calendar/periods';
 import {countBetween, dotOn} from '../../rules/calendar/readingOrder';
@@ -37,6 +38,12 @@ function Days({entries}: {entries: IndexEntry[]}): React.JSX.Element {
   const isPeriodEmpty = countBetween(entries, firstDay, lastDay) === 0;
   const isChosenEmpty =
     chosen && isInPeriod(period, chosen) && !dotOn(entries, chosen);
+  const emptyDayAlert = useAnnouncement(
+    isChosenEmpty
+      ? `${t('calendar.empty.day')}\n${dates.day(chosen, 'fullDate')}`
+      : null,
+    'alert',
+  );
 
   function choose(dayKey: string): void {
     dispatch(calendarMoved({shown: dayKey, chosen: dayKey}));
@@ -65,7 +72,7 @@ function Days({entries}: {entries: IndexEntry[]}): React.JSX.Element {
             onTurn={by => (by > 0 ? turns.onNext : turns.onPrevious)?.()}
           />
           {isChosenEmpty && (
-            <EmptyDay testID="empty-day" role="alert">
+            <EmptyDay testID="empty-day" {...emptyDayAlert}>
               <Label $bold $centred>
                 {t('calendar.empty.day')}
               </Label>

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
+import {StatusLabel} from '../../components/StatusLabel';
 import {Row} from '../../components/layout';
 import {InlineButton} from '../../components/Tappable';
 import {useDateLabels} from '../../i18n/useDateLabels';
@@ -53,14 +54,9 @@ export function GridCard({
           testID="month-title"
           accessibilityHint={t('calendar.jump')}
           onPress={onJump}>
-          <Label
-            $size={18}
-            $bold
-            $centred
-            $tone="accentText"
-            aria-live="polite">
+          <StatusLabel $size={18} $bold $centred $tone="accentText">
             {dates.months(firstDay, lastDay)}
-          </Label>
+          </StatusLabel>
           <Glyph name="arrow-drop-down" />
         </InlineButton>
       </Stepper>

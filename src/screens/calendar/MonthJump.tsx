@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import {Choice} from '../../components/Choice';
 import {dialogBodyWidth} from '../../components/dialog/DialogCard';
 import {Label} from '../../components/Label';
+import {StatusLabel} from '../../components/StatusLabel';
 import {Row} from '../../components/layout';
 import {Prompt} from '../../components/Prompt';
 import {useIsLargeText} from '../../components/useIsLargeText';
@@ -95,9 +96,9 @@ export function MonthJump({
           label: t('calendar.nextYear'),
           onPress: year < yearOf(lastDay) ? () => setYear(year + 1) : undefined,
         }}>
-        <Label $size={18} $bold aria-live="polite">
+        <StatusLabel $size={18} $bold>
           {dates.day(dayInMonth(year * 12, 1), 'year')}
-        </Label>
+        </StatusLabel>
       </Stepper>
       <Months ref={scroller} alwaysBounceVertical={false}>
         {inBatches(MONTHS, columns).map((months, row) => (

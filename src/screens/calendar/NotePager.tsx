@@ -42,6 +42,7 @@ export function NotePager({
         {entry && (
           <StoredSheet
             key={entry.id}
+            isInView={side === 0}
             {...{entry, width, height, has24HourClock}}
           />
         )}

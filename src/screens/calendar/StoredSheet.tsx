@@ -11,6 +11,8 @@ import {useStoredNote} from './useStoredNote';
 
 interface StoredSheetProps {
   entry: IndexEntry;
+  /** Off for the slides that wait on either side. */
+  isInView: boolean;
   width: number;
   height: number;
   has24HourClock: boolean;
@@ -21,7 +23,7 @@ const MARGIN = 16;
 
 /** One slide of the Day viewer: a note with its time, read when it comes near. */
 export const StoredSheet = memo(
-  ({entry, width, height, has24HourClock}: StoredSheetProps) => {
+  ({entry, isInView, width, height, has24HourClock}: StoredSheetProps) => {
     const {t} = useTranslation();
     const dates = useDateLabels();
     const {note, fault, failure, retry} = useStoredNote(entry);
@@ -38,7 +40,7 @@ export const StoredSheet = memo(
           </ReadableSheet>
         )}
         {fault === 'damaged' && <FaultyNote fault={fault} side={side} />}
-        {failure && (
+        {failure && isInView && (
           <ReadFailure
             title={t('day.unreadable')}
             failure={failure}

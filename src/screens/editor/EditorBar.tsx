@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 import {IconButton} from '../../components/IconButton';
-import {Label} from '../../components/Label';
+import {StatusLabel} from '../../components/StatusLabel';
 import {Row} from '../../components/layout';
 import {TextButton} from '../../components/TextButton';
 import {useDateLabels} from '../../i18n/useDateLabels';
@@ -49,16 +49,16 @@ export const EditorBar = memo(
         ) : (
           <TextButton {...cancel} title={t('cancel')} />
         )}
-        <Title $gap={8} aria-live="polite">
+        <Title $gap={8}>
           {isSlow && <ActivityIndicator aria-hidden color={theme.accentText} />}
-          <Label
+          <StatusLabel
             role="heading"
             $bold
             $centred
             numberOfLines={2}
             maxFontSizeMultiplier={LARGE_TEXT}>
             {isSlow ? t('editor.keeping') : dates.day(today, 'day')}
-          </Label>
+          </StatusLabel>
         </Title>
         <TextButton
           testID="keep"

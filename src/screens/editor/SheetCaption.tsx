@@ -2,6 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Label} from '../../components/Label';
+import {StatusLabel} from '../../components/StatusLabel';
 import {Row} from '../../components/layout';
 import {MAX_CHARACTERS, countCharacters} from '../../rules/note/text';
 import {PAPERS} from '../../theme/papers';
@@ -27,9 +28,9 @@ export function SheetCaption({
   const {t} = useTranslation();
   return (
     <Line>
-      <Label testID="paper-name" $size={14} $bold aria-live="polite">
+      <StatusLabel testID="paper-name" $size={14} $bold>
         {t(`paper.${PAPERS[content.paperColor].name}`)}
-      </Label>
+      </StatusLabel>
       <CharacterCount text={content.text} />
     </Line>
   );

@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {causeOf} from '../../components/Cause';
+import {withCause} from '../../components/Cause';
 import {useDiaryDispatch} from '../../store/hooks';
 import {tryCode} from '../../store/thunks/lock';
 import type {Failure} from '../../types/failure';
@@ -37,7 +37,7 @@ export function CodeCheck({
     setIsChecking(true);
     setRemark(undefined);
     const explainWait = (cause: Failure): void =>
-      setRemark(`${t('lock.unstored')}\n${causeOf(cause, t)}`);
+      setRemark(withCause(t('lock.unstored'), cause, t));
     try {
       if (await dispatch(tryCode(code, explainWait))) {
         return onPass();
@@ -49,15 +49,13 @@ export function CodeCheck({
     setIsChecking(false);
   }
 
+  const isPaused = pause > 0 && !isChecking;
   return (
     <CodeEntry
       kind={kind}
       title={t(`${kind}.current`)}
-      problem={
-        pause > 0 && !isChecking
-          ? t('lock.paused', {time: asClock(pause)})
-          : remark
-      }
+      problem={isPaused ? t('lock.paused', {time: asClock(pause)}) : remark}
+      isCountdown={isPaused}
       disabled={isChecking || pause > 0}
       onEnter={check}>
       {pause === 0 && children}

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
 import {Label} from '../../components/Label';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useIsLargeText} from '../../components/useIsLargeText';
 import {SHORTEST_CODE} from '../../rules/lock/lockCode';
 import {useDiarySelector} from '../../store/hooks';
@@ -18,6 +19,8 @@ interface CodeEntryProps
   kind: CodeKind;
   title: string;
   problem?: string;
+  /** The problem changes every second, and is spoken only the first time. */
+  isCountdown?: boolean;
 }
 
 const SMALL_PHONE_HEIGHT = 640;
@@ -26,6 +29,7 @@ export function CodeEntry({
   kind,
   title,
   problem,
+  isCountdown,
   disabled,
   onEnter,
   children,
@@ -37,6 +41,12 @@ export function CodeEntry({
   const inBackground = useDiarySelector(state => state.session.inBackground);
   const screen = useRef<ScrollView>(null);
   const message = slip ? t(slip) : problem;
+  const [firstCount, setFirstCount] = useState<string>();
+  if (Boolean(isCountdown) !== Boolean(firstCount)) {
+    setFirstCount(isCountdown ? message : undefined);
+  }
+  const spoken = firstCount ?? message;
+  const alert = useAnnouncement(spoken, 'alert');
   const Pad = kind === 'passcode' ? PasscodePad : PatternPad;
 
   useEffect(() => {
@@ -44,6 +54,8 @@ export function CodeEntry({
       screen.current?.scrollTo({y: 0, animated: false});
     }
   }, [message]);
+
+  useEffect(() => setSlip(undefined), [inBackground]);
 
   // A pattern with too few dots doesn't count as an attempt.
   function enter(code: string): void {
@@ -69,8 +81,7 @@ export function CodeEntry({
         </Label>
         <Problem
           testID="code-problem"
-          role="alert"
-          aria-live="polite"
+          {...(spoken === message && alert)}
           $size={14}
           $tone="danger"
           $centred>
@@ -82,7 +93,9 @@ export function CodeEntry({
         key={String(inBackground)}
         disabled={disabled}
         onEnter={enter}
-        onOverflow={() => setSlip('passcode.long')}
+        onOverflow={overflows =>
+          setSlip(overflows ? 'passcode.long' : undefined)
+        }
       />
       {children}
     </ScrollView>
