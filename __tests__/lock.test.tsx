@@ -170,6 +170,22 @@ test('a hash that fails opens nothing and can be tried again', async () => {
   expect(screen.getByTestId('key-1')).toBeEnabled();
 });
 
+test.each([
+  ['a digit is erased', () => tap('key-erase')],
+  ['leaving the app empties the pad', () => leaveFor(1000)],
+])('the remark on a seventh digit goes when %s', async (_, change) => {
+  await launch();
+  await tap(
+    'tab-settings',
+    'lock-passcode',
+    'confirm',
+    ...Array(7).fill('key-1'),
+  );
+  expect(problem()).toHaveTextContent('Only the first 6 digits count');
+  await change();
+  expect(problem()).toHaveTextContent('');
+});
+
 test('settings that load slowly keep the diary shut', async () => {
   await launchWithPasscode();
   const slow = held();

@@ -11,6 +11,7 @@ import {guardField} from './guardField';
 import {readDateConventions} from './dateConventions';
 import {haptics} from './haptics';
 import {holdFocus} from './holdFocus';
+import {restoreFocus, watchPadKeys} from './keyboard';
 import {offerBack} from './offerBack';
 import {setSwitcherCover} from './switcherCover';
 import {systemLanguages} from './systemLanguages';
@@ -40,6 +41,8 @@ export const createDevice = (): Device => ({
   cryptography,
   files,
   holdFocus,
+  restoreFocus,
+  watchPadKeys,
   offerBack,
   setSwitcherCover,
   systemLanguages,

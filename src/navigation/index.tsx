@@ -8,6 +8,7 @@ import {DayViewerScreen} from '../screens/calendar/DayViewerScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
 import {FoldHost} from '../screens/jar/FoldHost';
 import {LockSetupScreen} from '../screens/settings/LockSetupScreen';
+import {useDevice} from '../store/hooks';
 import {RouteWithFonts} from './RouteWithFonts';
 import {HomeTabs} from './HomeTabs';
 import type {RootRouteParams} from './types';
@@ -30,6 +31,7 @@ const withFonts = ({children}: React.PropsWithChildren): React.JSX.Element => (
 export const RootRoutes = memo(() => {
   const {dark, background, card, text, line, accentText} = useTheme();
   const raiseGuard = useTapGuard();
+  const {restoreFocus} = useDevice();
   const container = useBrowserBack();
   const theme = useMemo<Theme>(
     () => ({
@@ -54,7 +56,11 @@ export const RootRoutes = memo(() => {
       <FoldHost>
         <Stack.Navigator
           screenOptions={{headerShown: false}}
-          screenListeners={{blur: raiseGuard, beforeRemove: raiseGuard}}>
+          screenListeners={{
+            blur: raiseGuard,
+            beforeRemove: raiseGuard,
+            focus: restoreFocus,
+          }}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen
             name="Editor"

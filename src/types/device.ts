@@ -66,6 +66,10 @@ export interface Device {
   cryptography: Cryptography;
   files: Files;
   holdFocus: HoldFocus;
+  /** Where a screen has closed with the focus in it, gives that back to what had it before. */
+  restoreFocus(): void;
+  /** Reports a keyboard's digits, 'Backspace' and 'Enter', until stopped. */
+  watchPadKeys(onKey: (key: string) => void): () => void;
   /** Tells a browser how many steps its Back button can take in a layer of the app. */
   offerBack(
     layer: 'screens' | 'dialog',

@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import React, {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Glyph} from '../../components/Glyph';
@@ -7,12 +7,13 @@ import {Row} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {useIsLargeText} from '../../components/useIsLargeText';
 import {LONGEST_PASSCODE, SHORTEST_CODE} from '../../rules/lock/lockCode';
+import {useDevice} from '../../store/hooks';
 
 export interface PadProps {
   disabled: boolean;
   onEnter(code: string): void;
-  /** A digit was pressed that the code has no room for. */
-  onOverflow(): void;
+  /** Whether the last key was a digit that the code has no room for. */
+  onOverflow(overflows: boolean): void;
 }
 
 const KEY_SIZE = 72;
@@ -26,8 +27,25 @@ export function PasscodePad({
   onOverflow,
 }: PadProps): React.JSX.Element {
   const {t} = useTranslation();
+  const {watchPadKeys} = useDevice();
   const [code, setCode] = useState('');
   const keyStyle = useIsLargeText() && LOW_KEY;
+
+  /** A digit, 'Backspace' or 'Enter', from the pad or a keyboard. */
+  function press(key: string): void {
+    const isDigit = key.length === 1;
+    onOverflow(isDigit && code.length === LONGEST_PASSCODE);
+    if (key !== 'Enter') {
+      setCode(
+        isDigit ? (code + key).slice(0, LONGEST_PASSCODE) : code.slice(0, -1),
+      );
+    } else if (code.length >= SHORTEST_CODE) {
+      setCode('');
+      onEnter(code);
+    }
+  }
+  const onTyped = useEffectEvent((key: string) => disabled || press(key));
+  useEffect(() => watchPadKeys(key => onTyped(key)), [watchPadKeys]);
 
   const digitKey = (digit: string): React.JSX.Element => (
     <Key
@@ -35,17 +53,10 @@ export function PasscodePad({
       key={digit}
       testID={`key-${digit}`}
       disabled={disabled}
-      onPress={() =>
-        code.length < LONGEST_PASSCODE ? setCode(code + digit) : onOverflow()
-      }>
+      onPress={() => press(digit)}>
       <Label $size={22}>{digit}</Label>
     </Key>
   );
-
-  function enter(): void {
-    setCode('');
-    onEnter(code);
-  }
 
   return (
     <>
@@ -68,7 +79,7 @@ export function PasscodePad({
           testID="key-erase"
           aria-label={t('passcode.erase')}
           disabled={disabled || code === ''}
-          onPress={() => setCode(code.slice(0, -1))}>
+          onPress={() => press('Backspace')}>
           <Glyph name="backspace" tone="text" />
         </Key>
         {digitKey('0')}
@@ -76,7 +87,7 @@ export function PasscodePad({
           style={keyStyle}
           testID="key-ok"
           disabled={disabled || code.length < SHORTEST_CODE}
-          onPress={enter}>
+          onPress={() => press('Enter')}>
           <Label $bold $tone="accentText">
             {t('ok')}
           </Label>
@@ -94,9 +105,8 @@ const Digit = styled.View<{$isTyped: boolean}>`
   width: 14px;
   height: 14px;
   border-radius: 7px;
-  border: 1.5px solid ${({theme}) => theme.accentText};
-  background-color: ${({theme, $isTyped}) =>
-    $isTyped ? theme.accentText : 'transparent'};
+  border-width: ${({$isTyped}) => ($isTyped ? 7 : 1.5)}px;
+  border-color: ${({theme}) => theme.accentText};
 `;
 
 const Keys = styled(Row)`
