@@ -6,6 +6,7 @@ import {
   openApp,
   setPasscode,
   tap,
+  writeNote,
 } from './support/actions';
 import {expect, test} from './support/test';
 
@@ -98,9 +99,7 @@ test('without Skia, the lock still asks, Export works and Retry recovers', async
   await expect(page.getByTestId('jar')).toBeVisible();
 });
 
-test('a launch finds lost notes among more keys than one request lists', async ({
-  page,
-}) => {
+test('a launch finds the notes that the catalogue has lost', async ({page}) => {
   await openApp(page);
   await importNotes(
     page,
@@ -118,6 +117,24 @@ test('a launch finds lost notes among more keys than one request lists', async (
   await expect(page.getByTestId('total')).toHaveText(
     '900 notes since March 2024',
   );
+});
+
+test('after the site’s data is cleared under the open app, Export says so and a reload gives an empty jar that works', async ({
+  page,
+  baseURL,
+}) => {
+  await openWithNote(page);
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Storage.clearDataForOrigin', {
+    origin: baseURL,
+    storageTypes: 'all',
+  });
+  await tap(page, 'export');
+  await expect(page.getByText("Couldn't read your diary")).toBeVisible();
+  await openApp(page);
+  await writeNote(page, 'Afresh');
+  await openApp(page);
+  await expect(page.getByTestId('jar')).toHaveAccessibleName('Jar with 1 note');
 });
 
 test('with WebGL refused, the cause shows and Export works', async ({page}) => {
