@@ -33,6 +33,22 @@
       textarea::selection {
         background: color-mix(in srgb, currentColor 22%, transparent);
       }
+      /* Forced colours take every fill away and show every clear border, so the chosen control is marked afresh. */
+      @media (forced-colors: active) {
+        [aria-checked='false'] {
+          border-color: Canvas !important;
+        }
+        :is([aria-checked='true'], [aria-selected='true'])::after {
+          content: '';
+          position: absolute;
+          inset: 0;
+          border: 3px solid Highlight;
+          border-radius: inherit;
+        }
+        :is([role='dialog'], [role='alert']):not(:empty) {
+          outline: 1px solid !important;
+        }
+      }
     </style>
   </head>
   <body>

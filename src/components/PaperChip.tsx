@@ -2,6 +2,7 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Paper} from '../theme/papers';
 import {Curl} from './Curl';
+import {OWN_COLOURS} from './inBrowser';
 
 interface PaperChipProps extends React.PropsWithChildren {
   paper: Paper;
@@ -30,6 +31,6 @@ export function PaperChip({
 }
 
 const styles = StyleSheet.create({
-  face: {alignItems: 'center', justifyContent: 'center'},
+  face: {alignItems: 'center', justifyContent: 'center', ...OWN_COLOURS},
   edge: {position: 'absolute', borderWidth: 1},
 });

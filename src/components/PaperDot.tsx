@@ -1,6 +1,7 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Paper} from '../theme/papers';
+import {OWN_COLOURS} from './inBrowser';
 
 export const DOT_SIZE = 16;
 
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
     borderRadius: DOT_SIZE / 2,
     borderWidth: 1,
     overflow: 'hidden',
+    ...OWN_COLOURS,
   },
   fold: {
     position: 'absolute',

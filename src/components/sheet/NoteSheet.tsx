@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import type {ViewProps} from 'react-native';
 import {PAPERS} from '../../theme/papers';
 import type {SheetContent} from '../../types/note';
+import {OWN_COLOURS} from '../inBrowser';
 import {describeSheet} from './describeSheet';
 import {KeptText} from './KeptText';
 import type {KeptTextOptions} from './KeptText';
@@ -34,7 +35,10 @@ export function NoteSheet({
     'aria-label': describeSheet(words ? {...content, text: ''} : content, t),
   };
   return (
-    <View testID="bare-sheet" {...spoken} style={{width: side, height: side}}>
+    <View
+      testID="bare-sheet"
+      {...spoken}
+      style={{width: side, height: side, ...OWN_COLOURS}}>
       <PaperFace paper={PAPERS[content.paperColor]} side={side} />
       {isWritten &&
         (words ?? <KeptText content={content} side={side} {...options} />)}

@@ -1,6 +1,7 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
+import {OWN_COLOURS} from '../../components/inBrowser';
 import {monthOf} from '../../rules/calendar/dates';
 import {daysOfMonth, weekdayOf} from '../../rules/calendar/days';
 import {dotOn} from '../../rules/calendar/readingOrder';
@@ -30,7 +31,7 @@ export function MonthPapers({
   return (
     <View
       testID={`papers-${monthOf(firstDay)}`}
-      style={{width: 7 * pitch - GAP, height: 6 * pitch - GAP}}>
+      style={{width: 7 * pitch - GAP, height: 6 * pitch - GAP, ...OWN_COLOURS}}>
       {daysOfMonth(firstDay).map((dayKey, day) => {
         const dot = dotOn(entries, dayKey);
         const paper = dot && PAPERS[dot.latest.paperColor];

@@ -101,10 +101,12 @@ const PenChoice = styled(Choice)`
   flex: 1;
 `;
 
+/** All border, which is what shows under forced colours. */
 const Mark = styled.View<{$color: string; $width: number; $height: number}>`
   width: ${({$width}) => $width}px;
   height: ${({$height}) => $height}px;
   border-radius: ${({$height}) => $height / 2}px;
+  border: ${({$height}) => $height / 2}px solid ${({$color}) => $color};
   background-color: ${({$color}) => $color};
 `;
 

@@ -130,15 +130,14 @@ const Cell = styled(Tappable)`
 `;
 
 const Dot = styled.View<{$isUsed: boolean}>`
-  width: ${({$isUsed}) => ($isUsed ? 26 : 16)}px;
-  aspect-ratio: 1;
+  border-width: ${({$isUsed}) => ($isUsed ? 13 : 8)}px;
   border-radius: 13px;
-  background-color: ${({theme, $isUsed}) =>
+  border-color: ${({theme, $isUsed}) =>
     $isUsed ? theme.accentText : theme.secondText};
 `;
 
 const Line = styled.View`
   position: absolute;
-  height: ${LINE_WIDTH}px;
-  background-color: ${({theme}) => theme.accentText};
+  border-top-width: ${LINE_WIDTH}px;
+  border-color: ${({theme}) => theme.accentText};
 `;
