@@ -28,7 +28,7 @@ export function periodAround(
 export const isInPeriod = (period: Period, dayKey: string): boolean =>
   dayKey >= period.firstDay && dayKey <= period.lastDay;
 
-/** The day that decides which week a month opens on, and which month a week: the one that has most of it. */
+/** The day that stays on show when the grid switches between week and month: a month's first, or a week's middle one. */
 export const openingDayOf = ({unit, firstDay}: Period): string =>
   unit === 'week' ? addDays(firstDay, 3) : firstDay;
 

@@ -31,9 +31,10 @@ export interface LooseNote {
 export interface Pile extends Circles {
   /** Oldest first. */
   notes: LooseNote[];
-  /** The circles one step ago. The screen shows the pile `ahead` of a step back towards them. */
+  /** Where the circles were one step ago. */
   fromX: number[];
   fromY: number[];
+  /** How much of the last step lies in the future, from 0 to 1. The screen draws the circles that far back. */
   ahead: number;
   stepsAwake: number;
   stepsStill: number;

@@ -23,7 +23,7 @@ function placesIn({notes, x, y}: Pile, rise: number): Ends[] {
   ]);
 }
 
-/** Each note's present place. One that comes up from the fill takes that of one that has gone. */
+/** Where each note lies now. After a delete, an older note comes loose and is put where the deleted one was. */
 function placesKept(pile: Pile, notes: LooseNote[], rise: number): Place[] {
   'worklet';
   const free: Place[] = placesIn(pile, rise);

@@ -7,8 +7,9 @@ export const SHEET_WINDOW_PADDING = {top: 4, bottom: 8};
 export const CONTROLS_HEIGHT = 122;
 /** The tallest tools, the stickers'. Every mode leaves this much, so that the sheet keeps its size. */
 const TOOLS_HEIGHT = 4 * TOUCH_TARGET;
-/** The same where they are compact, which they are rather than squeeze the sheet below `ROOMY_SIDE`. */
+/** The tallest tools when the stickers are in one row that scrolls. */
 const COMPACT_TOOLS_HEIGHT = 2 * TOUCH_TARGET + 8;
+/** The tools turn compact if the full ones would leave the sheet less than this. */
 const ROOMY_SIDE = 260;
 const MOST_AIR = 14;
 const MARGIN = 16;
