@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {State} from 'react-native-gesture-handler';
 import {phoneStore} from './fakes/memoryStore';
 import {fakeLocales} from './fakes/native';
 import {
@@ -14,8 +15,8 @@ import {
 import {DAY, makeDiary, makeNote} from './support/diaries';
 import {backupNotes} from './support/fixtures';
 
-const swipe = translationX =>
-  gesture('calendar-swipe', [{translationX: 0}, {translationX}]);
+const swipe = (translationX, ending) =>
+  gesture('calendar-swipe', [{translationX: 0}, {translationX}], ending);
 const shownDays = () =>
   screen.getAllByTestId(/^day-\d/).map(day => day.props.testID.slice(4));
 
@@ -35,6 +36,7 @@ test('the week strip swipes by weeks, expands, and swipes by months up to today'
   expect(shownDays()).toEqual(
     [14, 15, 16, 17, 18, 19, 20].map(day => `2024-07-${day}`),
   );
+  await swipe(90, State.CANCELLED);
   await swipe(90);
   expect(shownDays()[0]).toBe('2024-07-07');
   await tap('calendar-toggle');

@@ -85,6 +85,14 @@ test('a Replace with the same ids on other papers shows the new papers', async (
   expect(canvas().olderPapers).toEqual([0, 0, 0, 0, 10, 0, 0, 0]);
 });
 
+test('once a kept note has landed, the oldest loose one has joined the fill', async () => {
+  const notes = makeDiary(60, {lastDay: '2024-06-01', drawings: 0});
+  await launch(notes.with(0, {...notes[0], paperColor: 2}));
+  await writeNote('One more');
+  await wait(6000);
+  expect(canvas().olderPapers).toEqual([0, 0, 1, 0, 0, 0, 0, 0]);
+});
+
 describe('a kept note', () => {
   beforeEach(async () => {
     await launch();

@@ -1,9 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
+import {State} from 'react-native-gesture-handler';
 import {phoneStore} from './fakes/memoryStore';
 import {fakeLocales} from './fakes/native';
 import {
   TODAY,
+  gesture,
   isShown,
   kill,
   launch,
@@ -60,6 +62,24 @@ describe('the Day viewer', () => {
     }
     await wait(8000);
     await expectInView('n171', /\d/);
+  });
+
+  test('a swipe turns the page, unless it is cancelled or ends under the Delete question', async () => {
+    const swipe = ending =>
+      gesture(
+        'note-swipe',
+        [{translationX: 0}, {translationX: -600, velocityX: -900}],
+        ending,
+      );
+    await launch(on(TODAY, 'a', 'b', 'c'));
+    await tap('open-today');
+    await swipe();
+    await expectInView('b', '2 / 3');
+    await swipe(State.CANCELLED);
+    await expectInView('b', '2 / 3');
+    await tap('delete-note');
+    await swipe();
+    expect(screen.getByTestId('note-to-delete')).toHaveTextContent(/b$/);
   });
 
   test('stays in the day after a delete, and closes with the day’s last note', async () => {

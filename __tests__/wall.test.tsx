@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, VirtualizedList} from 'react-native';
 import {PAPERS} from '../src/theme/papers';
 import {phoneStore} from './fakes/memoryStore';
 import {fakeLocales} from './fakes/native';
@@ -99,6 +99,35 @@ test('after reading on, the grid turns only for a note that is later than its pe
   expect(isShown('day-2024-07-10')).toBe(true);
   await tap('wall-note-2024-07-10', 'next-note', 'back');
   expect(screen.getByTestId(`day-${TODAY}`)).toBeChecked();
+});
+
+test('it scrolls past its old end only once the new rows have their height, as Android needs', async () => {
+  const later = Array.from({length: 30}, (_, i) =>
+    at(`later-${10 + i}`, `${i > 0 ? TODAY : '2024-07-14'}T09:00`),
+  );
+  await launch([at('earlier', '2024-07-10T09:00'), ...later]);
+  const setContentHeight = height =>
+    fireEvent(screen.getByTestId('wall'), 'contentSizeChange', 750, height);
+  const scrollTo = jest.spyOn(VirtualizedList.prototype, 'scrollToOffset');
+  await tap('tab-calendar', 'previous-page');
+  setContentHeight(600);
+  await tap('wall-note-earlier', 'next-note');
+  scrollTo.mockClear();
+  await tap('back');
+  expect(scrollTo).not.toHaveBeenCalled();
+  setContentHeight(7000);
+  expect(scrollTo.mock.calls[0][0].offset).toBeGreaterThan(600);
+  scrollTo.mockRestore();
+});
+
+test('only a day’s first note has the dark tab', async () => {
+  await launch([at('one', `${TODAY}T08:00`), at('two', `${TODAY}T09:00`)]);
+  await tap('tab-calendar');
+  expect(
+    screen
+      .getAllByText('Wed, Jul 17')
+      .map(date => StyleSheet.flatten(date.props.style).backgroundColor),
+  ).toEqual(['#616161', undefined]);
 });
 
 test('scrolling names the month in view, and leaves the grid’s page', async () => {

@@ -120,13 +120,13 @@ export const shake = () =>
   ]);
 
 /** Begins on the first event and moves through the rest. */
-export async function gesture(name, [first, ...rest]) {
+export async function gesture(name, [first, ...rest], ending = State.END) {
   await act(async () =>
     fireGestureHandler(getByGestureTestId(name), [
       {...first, state: State.BEGAN},
       {...first, state: State.ACTIVE},
       ...rest,
-      {...(rest.at(-1) ?? first), state: State.END},
+      {...(rest.at(-1) ?? first), state: ending},
     ]),
   );
   await wait();

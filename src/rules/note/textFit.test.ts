@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {WIDE_PASSAGES, excerpt} from '../../../__tests__/support/passages';
 import {pinned} from '../../../__tests__/support/pinnedLines';
 import FONT_WIDTHS from '../../assets/fontWidths.json';
 import {fitText} from './textFit';
@@ -46,6 +47,10 @@ test('Malayalam shrinks only once it would run off the sheet', () => {
   const words = count => Array(count).fill('കൂട്ടുകാരോടൊപ്പം').join(' ');
   expect(sizeOf(words(3))).toBe(0.092);
   expect(sizeOf(words(8))).toBeLessThan(0.092);
+});
+
+test('Tamil that runs off the sheet only by a hair of its measured widths keeps its size', () => {
+  expect(sizeOf(excerpt(WIDE_PASSAGES.tamil, 22, 88))).toBe(0.092);
 });
 
 test('whatever is written, its words lie on the sheet', () => {
