@@ -120,6 +120,16 @@ test('strokes that touch go together, and a drawing on free paper stays', () => 
   expectNear(now.drawing[1], ringRound(boxOfWords(now, 'tea')));
 });
 
+test('a stroke that lands just after Text mode began is left alone', () => {
+  const start = ringed('tea', 'tea');
+  const late = strokeOf([[0.5, 0.5]]);
+  const now = {...start, text: 'Oh\ntea', drawing: [...start.drawing, late]};
+  expect(placeMarks(start, now).drawing).toEqual([
+    ...edited(start, now.text).drawing,
+    late,
+  ]);
+});
+
 describe('a group stays where it last showed', () => {
   const start = ringed('my warm tea, warm tea', 'warm tea');
   const lower = `Oh\n${start.text}`;
@@ -132,6 +142,11 @@ describe('a group stays where it last showed', () => {
     const {drawing} = edited(start, lower);
     expect(drawing).not.toEqual(start.drawing);
     expect(edited(start, lower, text).drawing).toEqual(drawing);
+  });
+
+  test('when its word is deleted and a twin stays on the line', () => {
+    const twins = ringed('a tea or tea', 'tea');
+    expect(edited(twins, 'a or tea').drawing).toBe(twins.drawing);
   });
 
   test('when it would leave the sheet', () => {
