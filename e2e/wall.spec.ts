@@ -180,7 +180,7 @@ test('after deletes and reading on, the note reached is still in view', async ({
   ).toBeLessThan(height);
 });
 
-test('the same notes stay in view through a change of width, and through a failed read and its Retry', async ({
+test('the same notes stay in view through another tab, a change of width, and a failed read and its Retry', async ({
   page,
 }) => {
   const wall = await openWall(
@@ -189,6 +189,11 @@ test('the same notes stay in view through a change of width, and through a faile
   );
   await scrollTo(wall, 40_000);
   const note = page.getByTestId(await noteInView(page));
+  await tap(page, 'tab-settings');
+  await expect(note).toHaveCSS('width', '179px');
+  await page.waitForTimeout(300);
+  await tap(page, 'tab-calendar');
+  expect(await offsetOf(wall)).toBe(40_000);
   for (const width of [320, 520, 390]) {
     await page.setViewportSize({width, height: 844});
     await expect(note).toHaveCSS('width', `${(width - 32) / 2}px`);

@@ -22,6 +22,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* The other tabs only lie behind the shown one, where they would still take the focus. */
+      [style*='z-index: -1'] [aria-hidden='true'] {
+        visibility: hidden;
+      }
       /* Korean labels break between words. */
       html:lang(ko) {
         word-break: keep-all;

@@ -2,7 +2,6 @@
 /// <reference lib="dom" />
 /// <reference lib="dom.iterable" />
 import {AppRegistry} from 'react-native';
-import {enableScreens} from 'react-native-screens';
 import {name} from '../app.json';
 import {i18n} from '../src/i18n';
 import {BrowserApp} from './BrowserApp';
@@ -12,9 +11,6 @@ i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
   document.title = i18n.t('appName');
 });
-
-// Without it, the other tabs only lie behind the shown one, and still take the focus.
-enableScreens();
 
 loadIcons();
 // It runs while the diary is read and unlocked. `BrowserApp` asks again, and shows a failure.

@@ -50,7 +50,7 @@ const DayTab = styled(Quiet)`
 `;
 
 const styles = StyleSheet.create({
-  caption: {alignSelf: 'stretch', columnGap: 6, paddingBottom: 4},
+  caption: {alignSelf: 'stretch', columnGap: 8, paddingBottom: 4},
   oneLine: {flexDirection: 'row', alignItems: 'center'},
   stacked: {alignItems: 'flex-start', justifyContent: 'flex-end'},
 });
