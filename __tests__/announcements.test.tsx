@@ -1,7 +1,7 @@
 // What a phone's screen reader is told without being moved to it.
 import {AccessibilityInfo} from 'react-native';
 import {phoneStore} from './fakes/memoryStore';
-import {TODAY, launch, tap, type, wait} from './support/app';
+import {TODAY, launch, tap, type, wait, writeNote} from './support/app';
 import {makeNote} from './support/diaries';
 import {guessWrong, launchWithPasscode} from './support/lock';
 import {ioError} from './support/storage';
@@ -32,6 +32,8 @@ test('a note’s place, an empty day, the month and the year are spoken when the
     'day-2024-07-15',
   );
   await tap('calendar-toggle', 'previous-page', 'month-title', 'previous-year');
+  await tap('dismiss', 'tab-jar');
+  await writeNote('It turns the hidden grid');
   expect(said()).toEqual([
     '2 / 2',
     'No notes this day\nMonday, July 15, 2024',

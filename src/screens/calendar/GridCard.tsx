@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
@@ -36,6 +37,8 @@ export function GridCard({
   const {t} = useTranslation();
   const dates = useDateLabels();
   const isMonth = unit === 'month';
+  // A Keep turns the grid too, while another tab is shown.
+  const Title = useIsFocused() ? StatusLabel : Label;
   return (
     <Card containerStyle={styles.card}>
       <Stepper
@@ -54,9 +57,9 @@ export function GridCard({
           testID="month-title"
           accessibilityHint={t('calendar.jump')}
           onPress={onJump}>
-          <StatusLabel $size={18} $bold $centred $tone="accentText">
+          <Title $size={18} $bold $centred $tone="accentText">
             {dates.months(firstDay, lastDay)}
-          </StatusLabel>
+          </Title>
           <Glyph name="arrow-drop-down" />
         </InlineButton>
       </Stepper>
