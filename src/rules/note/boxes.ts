@@ -16,6 +16,13 @@ export const sharedArea = (a: Box, b: Box): number =>
   Math.max(0, Math.min(a.right, b.right) - Math.max(a.left, b.left)) *
   Math.max(0, Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top));
 
+export const grown = (box: Box, by: number): Box => ({
+  left: box.left - by,
+  top: box.top - by,
+  right: box.right + by,
+  bottom: box.bottom + by,
+});
+
 export function boxRound(boxes: Box[]): Box {
   const round = {left: 1, top: 1, right: 0, bottom: 0};
   for (const {left, top, right, bottom} of boxes) {

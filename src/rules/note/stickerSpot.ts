@@ -1,8 +1,8 @@
 import type {Marks, PlacedSticker, Stroke} from '../../types/note';
-import {distance, sum, toThreeDecimals} from '../numbers';
+import {clamp, distance, sum, toThreeDecimals} from '../numbers';
 import type {Spot} from '../numbers';
 import {remembered} from '../remember';
-import {sharedArea} from './boxes';
+import {grown, sharedArea} from './boxes';
 import type {Box} from './boxes';
 import {hasMarks} from './note';
 import {STICKER_SIZE, reachOf} from './sticker';
@@ -27,15 +27,8 @@ const HIDING_REACH = 0.4 * STICKER_SIZE;
 
 const INK_GRID = 10;
 
-const boxAt = ({x, y}: Spot, reach: number): Box => ({
-  left: x - reach,
-  top: y - reach,
-  right: x + reach,
-  bottom: y + reach,
-});
-
-const meetsAny = (box: Box, others: Box[]): boolean =>
-  others.some(other => sharedArea(box, other) > 0);
+const boxAt = ({x, y}: Spot, reach: number): Box =>
+  grown({left: x, top: y, right: x, bottom: y}, reach);
 
 /** The squares of a coarse grid that a line passes through. */
 const inkBoxes = remembered((drawing: Stroke[]): Box[] => {
@@ -61,7 +54,9 @@ const boxesOf = ({stickers, drawing}: Marks): Box[] => [
 ];
 
 export const coversWords = (sticker: PlacedSticker, words: Box[]): boolean =>
-  meetsAny(boxAt(sticker, HIDING_REACH * sticker.scale), words);
+  words.some(
+    line => sharedArea(boxAt(sticker, HIDING_REACH * sticker.scale), line) > 0,
+  );
 
 /** In the middle of a blank sheet. Otherwise on the free paper nearest to the lower left, or else where it covers least. */
 export function newSticker(
@@ -106,17 +101,27 @@ export function steppedAside(
   others: Marks,
   words: Box[],
 ): PlacedSticker | undefined {
-  const taken = boxesOf(others);
   const reach = reachOf(sticker);
-  const isFree = ({x, y}: Spot): boolean =>
-    Math.min(x, y, 1 - x, 1 - y) >= reach &&
-    !meetsAny(boxAt({x, y}, reach + AIR_ROUND_WORDS), words) &&
-    !meetsAny(boxAt({x, y}, reach), taken);
-  let nearest: Spot | undefined;
-  for (const spot of SPOTS) {
-    const isNearer =
-      !nearest || distance(spot, sticker) < distance(nearest, sticker);
-    nearest = isNearer && isFree(spot) ? spot : nearest;
-  }
+  // Where its centre can't be.
+  const barred = [
+    ...words.map(box => grown(box, reach + AIR_ROUND_WORDS)),
+    ...boxesOf(others).map(box => grown(box, reach)),
+  ];
+  const isOnSheet = (place: number): boolean =>
+    Math.min(place, 1 - place) >= (STICKER_SIZE * sticker.scale) / 2;
+  const free = PLACES.filter(isOnSheet).flatMap(y => {
+    const inRow = barred.filter(({top, bottom}) => y > top && y < bottom);
+    function pushed(x: number, way: 'left' | 'right'): Spot {
+      const box = inRow.find(({left, right}) => x > left && x < right);
+      return box ? pushed(box[way], way) : {x: toThreeDecimals(x), y};
+    }
+    const from = clamp(sticker.x, reach, 1 - reach);
+    return [pushed(from, 'left'), pushed(from, 'right')].filter(({x}) =>
+      isOnSheet(x),
+    );
+  });
+  const [nearest] = free.sort(
+    (a, b) => distance(a, sticker) - distance(b, sticker),
+  );
   return nearest && {...sticker, ...nearest};
 }
