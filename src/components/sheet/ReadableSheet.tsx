@@ -32,10 +32,11 @@ export function ReadableSheet({
   const {size} = fitText({...content, isAlone: !hasMarks(content)});
   const isSmall = size * side < BODY_TEXT * fontScale;
   const isCovered = useMemo(() => {
-    const words = wordBoxes(content);
-    return content.stickers.some(
-      each => isKnownSticker(each.stickerId) && coversWords(each, words),
+    const drawn = content.stickers.filter(each =>
+      isKnownSticker(each.stickerId),
     );
+    const words = drawn.length > 0 ? wordBoxes(content) : [];
+    return drawn.some(sticker => coversWords(sticker, words));
   }, [content]);
   return (
     <>
