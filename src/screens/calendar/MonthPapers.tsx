@@ -1,11 +1,14 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {ViewStyle} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {OWN_COLOURS} from '../../components/inBrowser';
 import {monthOf} from '../../rules/calendar/dates';
 import {daysOfMonth, weekdayOf} from '../../rules/calendar/days';
 import {dotOn} from '../../rules/calendar/readingOrder';
+import {remembered} from '../../rules/remember';
 import {PAPERS, tinyRimOf} from '../../theme/papers';
+import type {Tokens} from '../../theme/tokens';
 import type {IndexEntry} from '../../types/diary';
 
 interface MonthPapersProps {
@@ -17,7 +20,6 @@ interface MonthPapersProps {
 }
 
 const GAP = 2;
-const SPECK = 3;
 
 /** A month in small: a tiny sheet of its dot's paper for a day with notes, and a speck for any other. */
 export function MonthPapers({
@@ -26,30 +28,25 @@ export function MonthPapers({
   weekStart,
   pitch,
 }: MonthPapersProps): React.JSX.Element {
-  const {dark, speck} = useTheme();
+  const looks = looksIn(useTheme());
   const firstCell = (weekdayOf(firstDay) - weekStart + 7) % 7;
   return (
     <View
       testID={`papers-${monthOf(firstDay)}`}
       style={{width: 7 * pitch - GAP, height: 6 * pitch - GAP, ...OWN_COLOURS}}>
       {daysOfMonth(firstDay).map((dayKey, day) => {
-        const dot = dotOn(entries, dayKey);
-        const paper = dot && PAPERS[dot.latest.paperColor];
-        const side = paper ? pitch - GAP : SPECK;
-        const inset = (pitch - GAP - side) / 2;
-        const look = {
-          left: ((firstCell + day) % 7) * pitch + inset,
-          top: Math.floor((firstCell + day) / 7) * pitch + inset,
-          width: side,
-          height: side,
-          backgroundColor: paper?.sheet ?? speck,
-          borderColor: paper ? tinyRimOf(paper, dark) : speck,
+        const paper = dotOn(entries, dayKey)?.latest.paperColor;
+        const place = {
+          left: ((firstCell + day) % 7) * pitch,
+          top: Math.floor((firstCell + day) / 7) * pitch,
+          width: pitch - GAP,
+          height: pitch - GAP,
         };
         return (
           <View
             key={day}
-            testID={`${paper ? 'tiny-sheet' : 'speck'}-${dayKey}`}
-            style={[styles.day, paper ? styles.sheet : styles.speck, look]}
+            testID={`${paper === undefined ? 'speck' : 'tiny-sheet'}-${dayKey}`}
+            style={[looks[paper ?? 'speck'], place]}
           />
         );
       })}
@@ -57,8 +54,28 @@ export function MonthPapers({
   );
 }
 
-const styles = StyleSheet.create({
-  day: {position: 'absolute', borderWidth: 0.7},
-  sheet: {borderRadius: 1.5, borderBottomRightRadius: 4.5},
-  speck: {borderRadius: SPECK / 2},
-});
+/** Made once, since a browser changes a class faster than it does colours, 365 times over. */
+const looksIn = remembered(
+  ({dark, speck}: Tokens): Record<string, ViewStyle> =>
+    StyleSheet.create({
+      speck: {
+        position: 'absolute',
+        borderRadius: '50%',
+        backgroundColor: speck,
+        transform: [{scale: 0.28}],
+      },
+      ...Object.fromEntries(
+        PAPERS.map((paper, index) => [
+          index,
+          {
+            position: 'absolute',
+            borderWidth: 0.7,
+            borderRadius: 1.5,
+            borderBottomRightRadius: 4.5,
+            borderColor: tinyRimOf(paper, dark),
+            backgroundColor: paper.sheet,
+          },
+        ]),
+      ),
+    }),
+);
